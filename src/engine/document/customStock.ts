@@ -1,0 +1,81 @@
+import type { Size } from '../geometry/box';
+import { CUSTOM_STOCK_ID, type Stock } from './schema';
+
+export const PAPER_SIZES = { a4: { w: 210, h: 297 }, letter: { w: 215.9, h: 279.4 } } as const;
+export type PaperId = keyof typeof PAPER_SIZES;
+
+/** Clears the unprintable edge of common office printers. */
+const MIN_PAGE_MARGIN = 6.5;
+/** Holds the default bleed of two neighbouring labels. */
+const GUTTER = 3;
+const LETTER_REGIONS = ['US', 'CA', 'MX', 'PH', 'CL', 'CO', 'CR', 'GT', 'PA', 'PR', 'VE'];
+
+export function getRegionalPaper(regionCode: string | null): PaperId {
+  return regionCode !== null && LETTER_REGIONS.includes(regionCode) ? 'letter' : 'a4';
+}
+
+export function findStockPaper(stock: Stock): PaperId | undefined {
+  const paperIds: PaperId[] = ['a4', 'letter'];
+  return paperIds.find((id) => PAPER_SIZES[id].w === stock.pageW && PAPER_SIZES[id].h === stock.pageH);
+}
+
+export function createRollStock({ w, h }: Size): Stock {
+  return {
+    id: CUSTOM_STOCK_ID,
+    maker: '',
+    code: '',
+    kind: 'roll',
+    pageW: w,
+    pageH: h,
+    labelW: w,
+    labelH: h,
+    cols: 1,
+    rows: 1,
+    marginTop: 0,
+    marginLeft: 0,
+    pitchX: w,
+    pitchY: h,
+    cornerRadius: 0,
+    cutLines: false,
+  };
+}
+
+function layOutAxis(pageLength: number, labelLength: number): { count: number; pitch: number; margin: number } {
+  const pitch = labelLength + GUTTER;
+  const count = Math.max(1, Math.floor((pageLength - 2 * MIN_PAGE_MARGIN + GUTTER) / pitch));
+  return { count, pitch, margin: Math.max(0, (pageLength - count * pitch + GUTTER) / 2) };
+}
+
+function doesSizeFit(label: Size, page: Size): boolean {
+  return label.w <= page.w && label.h <= page.h;
+}
+
+/** Returns the size of the label's cell on `paper`, turned when it fits only that way, or undefined when it never fits. */
+export function findCellSize({ w, h }: Size, paper: PaperId): Size | undefined {
+  return [
+    { w, h },
+    { w: h, h: w },
+  ].find((size) => doesSizeFit(size, PAPER_SIZES[paper]));
+}
+
+/** Centres as many labels as fit on `paper`. A label larger than `paper` gets a page of its own size. */
+export function createSheetStock(label: Size, paper: PaperId): Stock {
+  const cell = findCellSize(label, paper);
+  if (!cell) return { ...createRollStock(label), kind: 'sheet' };
+
+  const page = PAPER_SIZES[paper];
+  const horizontal = layOutAxis(page.w, cell.w);
+  const vertical = layOutAxis(page.h, cell.h);
+  return {
+    ...createRollStock(cell),
+    kind: 'sheet',
+    pageW: page.w,
+    pageH: page.h,
+    cols: horizontal.count,
+    rows: vertical.count,
+    marginLeft: horizontal.margin,
+    marginTop: vertical.margin,
+    pitchX: horizontal.pitch,
+    pitchY: vertical.pitch,
+  };
+}
