@@ -1,9 +1,13 @@
 import { z } from 'zod';
+import { LIMITS } from '../limits';
+
+/** Largest magnitudes. With these, `start + index × step` is a safe integer for every record index. */
+export const SERIAL_LIMITS = { start: 999_999_999_999_999, step: 1_000_000, pad: 30 } as const;
 
 const serialSchema = z.object({
-  start: z.int(),
-  step: z.int(),
-  pad: z.int().min(0).max(30),
+  start: z.int().min(-SERIAL_LIMITS.start).max(SERIAL_LIMITS.start),
+  step: z.int().min(-SERIAL_LIMITS.step).max(SERIAL_LIMITS.step),
+  pad: z.int().min(0).max(SERIAL_LIMITS.pad),
   prefix: z.string(),
   /** Appends the GS1 check digit of the serial's digits. */
   checkDigit: z.boolean().default(false),
@@ -16,7 +20,7 @@ export const dataSourceSchema = z.object({
   rows: z.array(z.array(z.string())),
   serial: serialSchema.nullable().default(null),
   /** Number of records when there are no rows. */
-  serialCount: z.int().min(1).default(1),
+  serialCount: z.int().min(1).max(LIMITS.runLabelCount).default(1),
   /** Token name to header, for tokens that differ from their column's header. */
   mapping: z.record(z.string(), z.string()).default({}),
   /** Token names whose empty values are not reported. */

@@ -1,0 +1,41 @@
+import { memoizeByIdentity } from '../boundedCache';
+import type { DataSource, Serial } from '../document/dataSourceSchema';
+
+const SERIAL_FIELD = 'serial';
+const DATE_FIELD = 'date';
+const DATE_FIELD_PATTERN = /^date(?: *([+-]) *(\d{1,5}))?$/;
+
+/** Where the values of a field come from. */
+export type FieldSource =
+  { kind: 'serial'; serial: Serial } | { kind: 'column'; columnIndex: number } | { kind: 'date'; dayOffset: number };
+
+/** A Map, because a header may be named like a property of `Object.prototype`. */
+const getColumnSources = memoizeByIdentity(({ headers, mapping }: DataSource) => {
+  const sources = new Map<string, FieldSource>();
+  headers.forEach((header, columnIndex) => sources.set(header, { kind: 'column', columnIndex }));
+  for (const [field, header] of Object.entries(mapping)) {
+    const columnIndex = headers.indexOf(header);
+    if (columnIndex >= 0) sources.set(field, { kind: 'column', columnIndex });
+  }
+  return sources;
+});
+
+function parseDateField(field: string): FieldSource | undefined {
+  const match = DATE_FIELD_PATTERN.exec(field);
+  if (!match) return undefined;
+  const [, sign = '+', dayCount = '0'] = match;
+  return { kind: 'date', dayOffset: Number(sign + dayCount) };
+}
+
+/** Tries the serial, the mapping, the headers and the date, in that order. Returns undefined for an unknown field. */
+export function resolveField(dataSource: DataSource | null, field: string): FieldSource | undefined {
+  if (!dataSource) return parseDateField(field);
+  if (dataSource.serial && field === SERIAL_FIELD) return { kind: 'serial', serial: dataSource.serial };
+  return getColumnSources(dataSource).get(field) ?? parseDateField(field);
+}
+
+/** Returns the fields that a field picker offers: the headers, then the serial and the date. */
+export function getAvailableFields(dataSource: DataSource | null): string[] {
+  const builtInFields = dataSource?.serial ? [SERIAL_FIELD, DATE_FIELD] : [DATE_FIELD];
+  return [...new Set([...(dataSource?.headers ?? []), ...builtInFields])];
+}

@@ -1,0 +1,124 @@
+import { addDays } from 'date-fns/addDays';
+import { memoizeByIdentity, memoizeByValue } from '../boundedCache';
+import type { DataSource } from '../document/dataSourceSchema';
+import { LIMITS } from '../limits';
+import { resolveField } from './fields';
+import { expandRows, type QuantityProblem } from './quantities';
+import { formatSerial, getSerialNumber } from './serials';
+
+/** The values of one label of a run. */
+export interface MergeRecord {
+  /** Index in the full run, deselected rows included. The serial is a function of it. */
+  index: number;
+  /** Index into `DataSource.rows`, or null when the record has no row. */
+  rowIndex: number | null;
+  /** Returns undefined when `field` is unknown. */
+  getValue(field: string): string | undefined;
+}
+
+export interface RecordSet {
+  /** Records in the full run: 1 without data, and 0 when every quantity is 0. */
+  count: number;
+  /** The length of `getSelectedIndexes()`. */
+  selectedCount: number;
+  /** Bad quantities of selected rows. A run must not be output while there are any. */
+  quantityProblems: readonly QuantityProblem[];
+  /** An `index` of `count` or more gives a record with empty columns. */
+  getRecord(index: number): MergeRecord;
+  /** Returns the record indexes in ascending order, without those of deselected rows. */
+  getSelectedIndexes(): number[];
+  /** Returns null when the row gives no record. */
+  getFirstRecordIndex(rowIndex: number): number | null;
+}
+
+export interface RecordDates {
+  outputDate: Date;
+  formatDate(date: Date): string;
+}
+
+type RecordFactory = (index: number, rowIndex: number | null) => MergeRecord;
+
+const MAX_CACHED_DATE_COUNT = 100;
+
+function createRecordFactory(dataSource: DataSource | null, dates: RecordDates): RecordFactory {
+  const formatOutputDate = memoizeByValue(MAX_CACHED_DATE_COUNT, (dayOffset: number) =>
+    dates.formatDate(addDays(dates.outputDate, dayOffset)),
+  );
+  return (index, rowIndex) => ({
+    index,
+    rowIndex,
+    getValue(field) {
+      const source = resolveField(dataSource, field);
+      switch (source?.kind) {
+        case 'column':
+          return rowIndex === null ? '' : (dataSource?.rows[rowIndex][source.columnIndex] ?? '');
+        case 'serial':
+          return formatSerial(source.serial, getSerialNumber(source.serial, index));
+        case 'date':
+          return formatOutputDate(source.dayOffset);
+        case undefined:
+          return undefined;
+      }
+    },
+  });
+}
+
+/** Binary search for the last row whose offset is at most `recordIndex`. */
+function findRowIndex(recordOffsets: readonly number[], recordIndex: number): number {
+  let low = 0;
+  let high = recordOffsets.length - 1;
+  while (high - low > 1) {
+    const middle = Math.floor((low + high) / 2);
+    if (recordOffsets[middle] <= recordIndex) low = middle;
+    else high = middle;
+  }
+  return low;
+}
+
+function createIndexRange(start: number, end: number): number[] {
+  return Array.from({ length: end - start }, (_, offset) => start + offset);
+}
+
+function createRowRecordSet(dataSource: DataSource, createRecord: RecordFactory): RecordSet {
+  const { recordOffsets, selectedRowIndexes, selectedCount, problems } = expandRows(dataSource);
+  const count = recordOffsets[dataSource.rows.length];
+  return {
+    count,
+    selectedCount,
+    quantityProblems: problems,
+    getRecord: (index) => createRecord(index, index < count ? findRowIndex(recordOffsets, index) : null),
+    getSelectedIndexes: () =>
+      selectedRowIndexes.flatMap((rowIndex) => createIndexRange(recordOffsets[rowIndex], recordOffsets[rowIndex + 1])),
+    getFirstRecordIndex: (rowIndex) =>
+      recordOffsets[rowIndex] < recordOffsets[rowIndex + 1] ? recordOffsets[rowIndex] : null,
+  };
+}
+
+/** Takes constant time when `dataSource` was passed before. */
+export function createRecordSet(dataSource: DataSource | null, dates: RecordDates): RecordSet {
+  const createRecord = createRecordFactory(dataSource, dates);
+  if (dataSource && dataSource.rows.length > 0) return createRowRecordSet(dataSource, createRecord);
+
+  const count = dataSource?.serial ? dataSource.serialCount : 1;
+  return {
+    count,
+    selectedCount: count,
+    quantityProblems: [],
+    getRecord: (index) => createRecord(index, null),
+    getSelectedIndexes: () => createIndexRange(0, count),
+    getFirstRecordIndex: () => null,
+  };
+}
+
+const getColumnReader = memoizeByIdentity((rows: DataSource['rows']) =>
+  memoizeByValue(LIMITS.dataColumnCount, (columnIndex: number) => rows.map((row) => row[columnIndex] ?? '')),
+);
+
+/**
+ * Returns the value of `field` in every row, or undefined when `field` is not a column. The array keeps its identity
+ * while the rows do, so it can key a cache.
+ */
+export function getColumnValues(dataSource: DataSource | null, field: string): readonly string[] | undefined {
+  const source = resolveField(dataSource, field);
+  return dataSource && source?.kind === 'column' ? getColumnReader(dataSource.rows)(source.columnIndex) : undefined;
+}
