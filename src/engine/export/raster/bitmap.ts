@@ -1,0 +1,9 @@
+export interface PixelSize {
+  width: number;
+  height: number;
+}
+
+export interface Bitmap extends PixelSize {
+  /** Unpremultiplied RGBA, row by row from the top. */
+  data: Uint8Array;
+}

@@ -1,0 +1,46 @@
+import type { SkCanvas } from '@shopify/react-native-skia';
+import { doBoxesOverlap } from '../../geometry/box';
+import { multiplyMatrices, transformBounds, type Matrix } from '../../geometry/matrix';
+import { transformPath, type Path } from '../../geometry/path';
+import type { DisplayItem } from '../../render/displayList';
+import type { Bitmap, PixelSize } from './bitmap';
+import { withDisposal } from './disposal';
+import { drawNodes } from './drawNodes';
+import type { SkiaApi } from './skiaApi';
+import { CLIP_OP_INTERSECT, FILL_TYPE_EVEN_ODD } from './skiaEnums';
+import { createSkiaPath } from './skiaGeometry';
+import { drawToBitmap } from './surface';
+
+interface RasterOptions extends PixelSize {
+  /** Maps label millimetres to pixels. */
+  transform: Matrix;
+  /** `#rrggbb` behind the whole bitmap, or null for transparency. */
+  background: string | null;
+  /** Limits the items, but not the background. In label millimetres, with the even-odd rule. */
+  clip?: Path;
+}
+
+export function drawItems(
+  skia: SkiaApi,
+  canvas: SkCanvas,
+  items: readonly DisplayItem[],
+  options: RasterOptions,
+): void {
+  const { transform, width, height, background, clip } = options;
+  if (background) canvas.clear(skia.Color(background));
+  if (clip) {
+    withDisposal(createSkiaPath(skia, transformPath(transform, clip), FILL_TYPE_EVEN_ODD), (path) =>
+      canvas.clipPath(path, CLIP_OP_INTERSECT, true),
+    );
+  }
+  const viewport = { x: 0, y: 0, w: width, h: height };
+  for (const item of items) {
+    if (doBoxesOverlap(transformBounds(transform, item.bounds), viewport)) {
+      drawNodes(skia, canvas, item.nodes, multiplyMatrices(transform, item.transform));
+    }
+  }
+}
+
+export function rasterizeItems(skia: SkiaApi, items: readonly DisplayItem[], options: RasterOptions): Bitmap {
+  return drawToBitmap(skia, options, (canvas) => drawItems(skia, canvas, items, options));
+}

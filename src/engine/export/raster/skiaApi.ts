@@ -1,0 +1,4 @@
+import type { Skia } from '@shopify/react-native-skia';
+
+/** The engine takes Skia as a parameter, so that the same code runs on native Skia and on CanvasKit. */
+export type SkiaApi = typeof Skia;

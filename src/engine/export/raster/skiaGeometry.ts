@@ -1,0 +1,59 @@
+import type { FillType, SkPath, SkPathBuilder } from '@shopify/react-native-skia';
+import { createRotation, createScale, createTranslation, multiplyMatrices, type Matrix } from '../../geometry/matrix';
+import type { Path } from '../../geometry/path';
+import type { GlyphRun } from '../../render/displayList';
+import { memoizeSkiaObjects, withDisposal } from './disposal';
+import type { SkiaApi } from './skiaApi';
+import { PATH_VERBS } from './skiaEnums';
+
+/** About 2,000 Latin glyphs. */
+const MAX_CACHED_SEGMENT_COUNT = 50_000;
+
+/** Returns the 3 × 3 matrix in row-major order. */
+export function convertToSkiaMatrix([a, b, c, d, e, f]: Matrix): number[] {
+  return [a, c, e, b, d, f, 0, 0, 1];
+}
+
+function convertPath(skia: SkiaApi, path: Path): SkPath {
+  const skiaPath = skia.Path.MakeFromCmds(
+    path.map(({ command, coordinates }) => [PATH_VERBS[command], ...coordinates]),
+  );
+  if (!skiaPath) throw new Error(`Could not convert a path of ${path.length} segments`);
+  return skiaPath;
+}
+
+const getCachedPath = memoizeSkiaObjects({
+  create: convertPath,
+  getCost: (path) => path.length + 1,
+  maxTotalCost: MAX_CACHED_SEGMENT_COUNT,
+});
+
+/** The caller disposes the result. */
+export function createSkiaPath(skia: SkiaApi, path: Path, fillType: FillType): SkPath {
+  return withDisposal(skia.PathBuilder.MakeFromPath(getCachedPath(skia, path)), (builder) =>
+    builder.setFillType(fillType).detach(),
+  );
+}
+
+function addGlyphRun(skia: SkiaApi, builder: SkPathBuilder, run: GlyphRun): void {
+  const transform = multiplyMatrices(
+    createTranslation(run.x, run.y),
+    multiplyMatrices(createRotation(run.rotation), createScale(run.fontSize)),
+  );
+  withDisposal(skia.Matrix(convertToSkiaMatrix(transform)), (matrix) => {
+    for (const { face, glyphs } of run.sequences) {
+      for (const glyph of glyphs) {
+        builder.addPath(getCachedPath(skia, face.getGlyphPath(glyph.id)), matrix);
+        matrix.translate(glyph.advance, 0);
+      }
+    }
+  });
+}
+
+/** Joins cached glyph outlines inside Skia, so that no coordinate crosses JSI twice. The caller disposes the result. */
+export function createSkiaTextPath(skia: SkiaApi, runs: readonly GlyphRun[]): SkPath {
+  return withDisposal(skia.PathBuilder.Make(), (builder) => {
+    for (const run of runs) addGlyphRun(skia, builder, run);
+    return builder.detach();
+  });
+}
