@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { documentSchema, SCHEMA_VERSION, type LabelDocument } from './schema';
+
+export type UnreadableStatus = 'damaged' | 'newerVersion';
+export type ParsedDocument = { status: 'ok'; document: LabelDocument } | { status: UnreadableStatus };
+
+const BYTE_ORDER_MARK = '\uFEFF';
+const newerVersionSchema = z.object({ schemaVersion: z.int().gt(SCHEMA_VERSION) });
+
+/** Returns undefined when `text` is not JSON. */
+export function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text.startsWith(BYTE_ORDER_MARK) ? text.slice(1) : text);
+  } catch {
+    return undefined;
+  }
+}
+
+/** Validates `value` and fills in the defaults. One invalid element makes the whole document damaged. */
+export function parseDocument(value: unknown): ParsedDocument {
+  const result = documentSchema.safeParse(value);
+  if (result.success) return { status: 'ok', document: result.data };
+  return { status: newerVersionSchema.safeParse(value).success ? 'newerVersion' : 'damaged' };
+}
