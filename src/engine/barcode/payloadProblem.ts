@@ -50,3 +50,8 @@ export type PayloadResult =
 export function rejectPayload(problem: PayloadProblem): PayloadResult {
   return { status: 'invalid', problem };
 }
+
+/** For a problem in merged data, whose index and fix would not refer to the element's payload. */
+export function omitPayloadFix({ characterIndex, fixedPayload, ...problem }: PayloadProblem): PayloadProblem {
+  return problem;
+}

@@ -1,16 +1,21 @@
 import type { BarcodeElement, QrElement, SymbologyId } from '../document/elementSchema';
 
 export type CodeElement = BarcodeElement | QrElement;
+/** The fields of a `CodeElement` that determine its symbol. */
+export type CodeSettings =
+  | Pick<BarcodeElement, 'type' | 'payload' | 'symbology' | 'shortValueFix'>
+  | Pick<QrElement, 'type' | 'payload' | 'ecLevel'>;
 export type CodeType = SymbologyId | 'qr';
 export type LinearSymbologyId = Exclude<SymbologyId, 'datamatrix'>;
 
-/** Widths and heights are in millimetres. */
+/** Ends a variable-length GS1 value in scanned data. */
+export const GROUP_SEPARATOR = '\u001d';
+
+/** Widths are in millimetres. */
 export interface Symbology {
   name: string;
   samplePayload: string;
   keypad: 'digits' | 'uppercase' | 'ascii' | 'text';
-  /** Number of digits with the check digit, or null when the payload is not a GTIN. */
-  gtinLength: number | null;
   /** In modules. A matrix symbol has the same quiet zone on all four sides. */
   quietZone: { left: number; right: number };
   minModuleWidth: number;
@@ -31,7 +36,6 @@ const EAN_UPC = {
 } as const;
 
 const GENERAL_LINEAR = {
-  gtinLength: null,
   quietZone: { left: 10, right: 10 },
   minModuleWidth: 0.19,
   nominalModuleWidth: 0.33,
@@ -42,7 +46,6 @@ const GS1_LOGISTICS = { ...GENERAL_LINEAR, minModuleWidth: 0.25, nominalModuleWi
 
 const MATRIX = {
   keypad: 'text',
-  gtinLength: null,
   minModuleWidth: 0.25,
   nominalModuleWidth: 0.5,
   maxModuleWidth: 10,
@@ -53,13 +56,12 @@ export const SYMBOLOGIES: Record<CodeType, Symbology> = {
     ...EAN_UPC,
     name: 'EAN-13',
     samplePayload: '2001234567893',
-    gtinLength: 13,
     quietZone: { left: 11, right: 7 },
   },
-  ean8: { ...EAN_UPC, name: 'EAN-8', samplePayload: '20123451', gtinLength: 8, quietZone: { left: 7, right: 7 } },
-  upca: { ...EAN_UPC, name: 'UPC-A', samplePayload: '412345678903', gtinLength: 12, quietZone: { left: 9, right: 9 } },
-  upce: { ...EAN_UPC, name: 'UPC-E', samplePayload: '01234565', gtinLength: 8, quietZone: { left: 9, right: 7 } },
-  itf14: { ...GS1_LOGISTICS, name: 'ITF-14', samplePayload: '19521234000010', keypad: 'digits', gtinLength: 14 },
+  ean8: { ...EAN_UPC, name: 'EAN-8', samplePayload: '20123451', quietZone: { left: 7, right: 7 } },
+  upca: { ...EAN_UPC, name: 'UPC-A', samplePayload: '412345678903', quietZone: { left: 9, right: 9 } },
+  upce: { ...EAN_UPC, name: 'UPC-E', samplePayload: '01234565', quietZone: { left: 9, right: 7 } },
+  itf14: { ...GS1_LOGISTICS, name: 'ITF-14', samplePayload: '19521234000010', keypad: 'digits' },
   'gs1-128': {
     ...GS1_LOGISTICS,
     name: 'GS1-128',
@@ -81,6 +83,23 @@ export const SYMBOLOGIES: Record<CodeType, Symbology> = {
   qr: { ...MATRIX, name: 'QR', samplePayload: 'https://example.com', quietZone: { left: 4, right: 4 } },
 };
 
-export function getCodeType(element: CodeElement): CodeType {
-  return element.type === 'qr' ? 'qr' : element.symbology;
+/** Digit counts with the check digit. */
+export const GTIN_LENGTHS = { ean13: 13, ean8: 8, upca: 12, upce: 8, itf14: 14 };
+export type GtinSymbologyId = keyof typeof GTIN_LENGTHS;
+
+export function isGtinSymbology(codeType: CodeType): codeType is GtinSymbologyId {
+  return codeType in GTIN_LENGTHS;
+}
+
+export function isLinearSymbology(codeType: CodeType): codeType is LinearSymbologyId {
+  return codeType !== 'qr' && codeType !== 'datamatrix';
+}
+
+export function getCodeType(settings: CodeSettings): CodeType {
+  return settings.type === 'qr' ? 'qr' : settings.symbology;
+}
+
+/** Returns the scanned form of the sample payload. */
+export function getSampleData(codeType: CodeType): string {
+  return SYMBOLOGIES[codeType].samplePayload.replace(/[()]/g, '');
 }
