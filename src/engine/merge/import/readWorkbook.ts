@@ -1,0 +1,64 @@
+import { read, type ParsingOptions, type WorkBook } from 'xlsx';
+import { ImportError } from './importError';
+import type { DateOptions } from './numberFormats';
+import { readSheetRows } from './readSheetRows';
+import { MAX_SOURCE_ROW_COUNT, type SourceRow, type SourceTable } from './sourceTable';
+import { expandArchive } from './workbookArchive';
+
+/** A ZIP archive is an XLSX file. A compound file is an XLS file or an encrypted XLSX file. */
+export type WorkbookContainer = 'zip' | 'compoundFile';
+
+type FormatDate = DateOptions['formatDate'];
+
+/** `cellStyles` gives hidden rows, and `sheetStubs` gives formulas without a cached value. */
+const READ_OPTIONS: ParsingOptions = { dense: true, cellNF: true, cellStyles: true, sheetStubs: true, cellHTML: false };
+/** Leaves room for some blank rows among the first `MAX_SOURCE_ROW_COUNT` rows. */
+const PARTIAL_READ_ROW_COUNT = MAX_SOURCE_ROW_COUNT + 500;
+
+function findVisibleSheetIndex(workbook: WorkBook): number {
+  return Math.max(0, workbook.Workbook?.Sheets?.findIndex((sheet) => !sheet.Hidden) ?? 0);
+}
+
+/** Reads the first `sheetRows` rows of the first visible sheet, or all of them when it is undefined. */
+function readFirstSheet(
+  bytes: Uint8Array,
+  formatDate: FormatDate,
+  sheetRows?: number,
+): { sheetName: string; rows: SourceRow[] } {
+  const readSheet = (sheetIndex: number): WorkBook => read(bytes, { ...READ_OPTIONS, sheets: sheetIndex, sheetRows });
+  const firstRead = readSheet(0);
+  const sheetIndex = findVisibleSheetIndex(firstRead);
+  const workbook = sheetIndex === 0 ? firstRead : readSheet(sheetIndex);
+
+  const sheetName = workbook.SheetNames[sheetIndex];
+  const sheet = workbook.Sheets[sheetName];
+  // SheetJS omits a sheet that it fails to parse.
+  if (!sheet) throw new ImportError({ code: 'damagedWorkbook' });
+  const date1904 = workbook.Workbook?.WBProps?.date1904 === true;
+  return { sheetName, rows: readSheetRows(sheet, { date1904, formatDate }) };
+}
+
+function readArchivedSheet(bytes: Uint8Array, formatDate: FormatDate): ReturnType<typeof readFirstSheet> {
+  const archive = expandArchive(bytes);
+  // A partial read refuses a long sheet early. It cannot accept one, since SheetJS skips later rows without a trace.
+  if (archive.maxRowCount > PARTIAL_READ_ROW_COUNT) readFirstSheet(archive.bytes, formatDate, PARTIAL_READ_ROW_COUNT);
+  return readFirstSheet(archive.bytes, formatDate);
+}
+
+function convertToImportError(error: unknown): ImportError {
+  if (error instanceof ImportError) return error;
+  // SheetJS's errors have no codes.
+  const isEncrypted = error instanceof Error && /password|encrypt/i.test(error.message);
+  return new ImportError({ code: isEncrypted ? 'passwordProtected' : 'damagedWorkbook' });
+}
+
+export function readWorkbook(bytes: Uint8Array, container: WorkbookContainer, formatDate: FormatDate): SourceTable {
+  try {
+    const readSheet = container === 'zip' ? readArchivedSheet : readFirstSheet;
+    const { sheetName, rows } = readSheet(bytes, formatDate);
+    if (rows.length === 0) throw new ImportError({ code: 'emptySheet', sheetName });
+    return { rows, settings: { format: 'workbook', sheetName } };
+  } catch (error) {
+    throw convertToImportError(error);
+  }
+}

@@ -1,0 +1,32 @@
+import { distance } from 'fastest-levenshtein';
+
+const MAX_SUGGESTION_COUNT = 3;
+/** Allows two edits, which is one transposition, in a name of four characters. */
+const MAX_DISTANCE_RATIO = 0.5;
+const MAX_DISTANCE = 2;
+const MIN_SUBSTRING_LENGTH = 3;
+
+/** Removes differences of case, width, accents and word separators. */
+function normalizeName(name: string): string {
+  return name
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f\s_.-]/g, '');
+}
+
+function isNearMatch(name: string, otherName: string): boolean {
+  const [shorterName, longerName] = name.length <= otherName.length ? [name, otherName] : [otherName, name];
+  if (shorterName.length >= MIN_SUBSTRING_LENGTH && longerName.includes(shorterName)) return true;
+  return distance(name, otherName) <= Math.min(MAX_DISTANCE, shorterName.length * MAX_DISTANCE_RATIO);
+}
+
+/** Returns the headers that the unknown token `field` may have meant, nearest first. */
+export function suggestHeaders(field: string, headers: readonly string[]): string[] {
+  const fieldName = normalizeName(field);
+  return headers
+    .map((header) => ({ header, name: normalizeName(header) }))
+    .filter(({ name }) => isNearMatch(name, fieldName))
+    .sort((a, b) => distance(a.name, fieldName) - distance(b.name, fieldName))
+    .slice(0, MAX_SUGGESTION_COUNT)
+    .map(({ header }) => header);
+}
