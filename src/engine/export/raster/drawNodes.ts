@@ -9,58 +9,70 @@ import { CLIP_OP_INTERSECT, FILL_TYPE_EVEN_ODD, FILL_TYPE_NONZERO } from './skia
 import { convertToSkiaMatrix, createSkiaPath, createSkiaTextPath } from './skiaGeometry';
 import { createFillPaint, createStrokePaint } from './skiaPaints';
 
-/** Draws `path`, then disposes `paint`. */
-function paintPath(canvas: SkCanvas, path: SkPath, paint: SkPaint): void {
-  withDisposal(paint, () => canvas.drawPath(path, paint));
+interface DrawContext {
+  skia: SkiaApi;
+  canvas: SkCanvas;
+  antiAlias: boolean;
 }
 
-function drawPathNode(skia: SkiaApi, canvas: SkCanvas, { path, fillRule, fill, stroke }: PathNode): void {
+/** Draws `path`, then disposes `paint`. */
+function paintPath({ canvas, antiAlias }: DrawContext, path: SkPath, paint: SkPaint): void {
+  withDisposal(paint, () => {
+    paint.setAntiAlias(antiAlias);
+    canvas.drawPath(path, paint);
+  });
+}
+
+function drawPathNode(context: DrawContext, { path, fillRule, fill, stroke }: PathNode): void {
+  const { skia } = context;
   const fillType = fillRule === 'evenodd' ? FILL_TYPE_EVEN_ODD : FILL_TYPE_NONZERO;
   withDisposal(createSkiaPath(skia, path, fillType), (skiaPath) => {
-    if (fill) paintPath(canvas, skiaPath, createFillPaint(skia, fill));
-    if (stroke) paintPath(canvas, skiaPath, createStrokePaint(skia, stroke));
+    if (fill) paintPath(context, skiaPath, createFillPaint(skia, fill));
+    if (stroke) paintPath(context, skiaPath, createStrokePaint(skia, stroke));
   });
 }
 
-function drawTextNode(skia: SkiaApi, canvas: SkCanvas, { runs, fill, stroke }: TextNode): void {
+function drawTextNode(context: DrawContext, { runs, fill, stroke }: TextNode): void {
+  const { skia } = context;
   withDisposal(createSkiaTextPath(skia, runs), (skiaPath) => {
-    if (stroke) paintPath(canvas, skiaPath, createStrokePaint(skia, stroke));
-    paintPath(canvas, skiaPath, createFillPaint(skia, fill));
+    if (stroke) paintPath(context, skiaPath, createStrokePaint(skia, stroke));
+    paintPath(context, skiaPath, createFillPaint(skia, fill));
   });
 }
 
-/** One path for the whole symbol: separately antialiased modules would leave seams between them. */
-function drawBarcodeNode(skia: SkiaApi, canvas: SkCanvas, node: BarcodeNode): void {
+function drawBarcodeNode(context: DrawContext, node: BarcodeNode): void {
+  const { skia } = context;
   withDisposal(createSkiaPath(skia, createBarcodePath(node), FILL_TYPE_NONZERO), (skiaPath) =>
-    paintPath(canvas, skiaPath, createFillPaint(skia, { kind: 'solid', color: node.color })),
+    paintPath(context, skiaPath, createFillPaint(skia, { kind: 'solid', color: node.color })),
   );
 }
 
-function drawImageNode(skia: SkiaApi, canvas: SkCanvas, { image, box, clip }: ImageNode): void {
+function drawImageNode({ skia, canvas, antiAlias }: DrawContext, { image, box, clip }: ImageNode): void {
   canvas.save();
-  if (clip) canvas.clipRect({ x: clip.x, y: clip.y, width: clip.w, height: clip.h }, CLIP_OP_INTERSECT, true);
+  if (clip) canvas.clipRect({ x: clip.x, y: clip.y, width: clip.w, height: clip.h }, CLIP_OP_INTERSECT, antiAlias);
   drawImage(skia, canvas, image, box);
   canvas.restore();
 }
 
-function drawNode(skia: SkiaApi, canvas: SkCanvas, node: DisplayNode): void {
+function drawNode(context: DrawContext, node: DisplayNode): void {
   switch (node.kind) {
     case 'path':
-      return drawPathNode(skia, canvas, node);
+      return drawPathNode(context, node);
     case 'text':
-      return drawTextNode(skia, canvas, node);
+      return drawTextNode(context, node);
     case 'image':
-      return drawImageNode(skia, canvas, node);
+      return drawImageNode(context, node);
     case 'bars':
     case 'matrix':
-      return drawBarcodeNode(skia, canvas, node);
+      return drawBarcodeNode(context, node);
   }
 }
 
-/** `transform` maps node coordinates to the canvas's current coordinates. */
-export function drawNodes(skia: SkiaApi, canvas: SkCanvas, nodes: readonly DisplayNode[], transform: Matrix): void {
+/** `transform` maps node coordinates to pixels. */
+export function drawNodes(context: DrawContext, nodes: readonly DisplayNode[], transform: Matrix): void {
+  const { canvas } = context;
   canvas.save();
   canvas.concat(convertToSkiaMatrix(transform));
-  for (const node of nodes) drawNode(skia, canvas, node);
+  for (const node of nodes) drawNode(context, node);
   canvas.restore();
 }

@@ -18,6 +18,8 @@ interface RasterOptions extends PixelSize {
   background: string | null;
   /** Limits the items, but not the background. In label millimetres, with the even-odd rule. */
   clip?: Path;
+  /** Defaults to true. */
+  antiAlias?: boolean;
 }
 
 export function drawItems(
@@ -26,17 +28,17 @@ export function drawItems(
   items: readonly DisplayItem[],
   options: RasterOptions,
 ): void {
-  const { transform, width, height, background, clip } = options;
+  const { transform, width, height, background, clip, antiAlias = true } = options;
   if (background) canvas.clear(skia.Color(background));
   if (clip) {
     withDisposal(createSkiaPath(skia, transformPath(transform, clip), FILL_TYPE_EVEN_ODD), (path) =>
-      canvas.clipPath(path, CLIP_OP_INTERSECT, true),
+      canvas.clipPath(path, CLIP_OP_INTERSECT, antiAlias),
     );
   }
   const viewport = { x: 0, y: 0, w: width, h: height };
   for (const item of items) {
     if (doBoxesOverlap(transformBounds(transform, item.bounds), viewport)) {
-      drawNodes(skia, canvas, item.nodes, multiplyMatrices(transform, item.transform));
+      drawNodes({ skia, canvas, antiAlias }, item.nodes, multiplyMatrices(transform, item.transform));
     }
   }
 }

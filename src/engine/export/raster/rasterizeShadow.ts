@@ -52,7 +52,11 @@ export function rasterizeShadow(
       withDisposal(filter, () => paint.setImageFilter(filter));
       canvas.saveLayer(paint);
     });
-    drawNodes(skia, canvas, nodes, multiplyMatrices(createScale(scale), createTranslation(-area.x, -area.y)));
+    drawNodes(
+      { skia, canvas, antiAlias: true },
+      nodes,
+      multiplyMatrices(createScale(scale), createTranslation(-area.x, -area.y)),
+    );
     canvas.restore();
   });
   return { image, box: { x: area.x, y: area.y, w: width / scale, h: height / scale } };

@@ -1,7 +1,8 @@
 import type { FillType, SkPath, SkPathBuilder } from '@shopify/react-native-skia';
-import { createRotation, createScale, createTranslation, multiplyMatrices, type Matrix } from '../../geometry/matrix';
+import type { Matrix } from '../../geometry/matrix';
 import type { Path } from '../../geometry/path';
 import type { GlyphRun } from '../../render/displayList';
+import { getRunTransform } from '../../text/textPath';
 import { memoizeSkiaObjects, withDisposal } from './disposal';
 import type { SkiaApi } from './skiaApi';
 import { PATH_VERBS } from './skiaEnums';
@@ -36,15 +37,12 @@ export function createSkiaPath(skia: SkiaApi, path: Path, fillType: FillType): S
 }
 
 function addGlyphRun(skia: SkiaApi, builder: SkPathBuilder, run: GlyphRun): void {
-  const transform = multiplyMatrices(
-    createTranslation(run.x, run.y),
-    multiplyMatrices(createRotation(run.rotation), createScale(run.fontSize)),
-  );
-  withDisposal(skia.Matrix(convertToSkiaMatrix(transform)), (matrix) => {
+  withDisposal(skia.Matrix(convertToSkiaMatrix(getRunTransform(run))), (matrix) => {
     for (const { face, glyphs } of run.sequences) {
-      for (const glyph of glyphs) {
-        builder.addPath(getCachedPath(skia, face.getGlyphPath(glyph.id)), matrix);
-        matrix.translate(glyph.advance, 0);
+      for (const { id, advance, rise = 0 } of glyphs) {
+        if (rise !== 0) matrix.translate(0, -rise);
+        builder.addPath(getCachedPath(skia, face.getGlyphPath(id)), matrix);
+        matrix.translate(advance, rise);
       }
     }
   });
