@@ -4,11 +4,6 @@ import { getErrorCode } from '../errorCode';
 import { writeTemporaryFile } from '../sharing/temporaryFile';
 import type { Printer } from './printer';
 
-/** expo-print's Android options hold integers. */
-function convertToWholePoints(millimeters: number): number {
-  return Math.round(millimeters / MILLIMETERS_PER_POINT);
-}
-
 export function createDevicePrinter(): Printer {
   return {
     async printPdf(file, pageSize) {
@@ -16,8 +11,8 @@ export function createDevicePrinter(): Printer {
         // With a PDF, `width` and `height` take effect only through patches/expo-print+*.patch.
         await printAsync({
           uri: writeTemporaryFile(file.name, file.bytes),
-          width: convertToWholePoints(pageSize.w),
-          height: convertToWholePoints(pageSize.h),
+          width: pageSize.w / MILLIMETERS_PER_POINT,
+          height: pageSize.h / MILLIMETERS_PER_POINT,
         });
         return 'sent';
       } catch (error) {
