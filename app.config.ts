@@ -91,6 +91,7 @@ function createAndroidConfig(repositoryRoot: string): ExpoConfig['android'] {
       monochromeImage: `${repositoryRoot}/assets/android-icon-monochrome.png`,
     },
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -137,6 +138,7 @@ export function createAppConfig(repositoryRoot: string): ExpoConfig {
         },
       ],
       `${repositoryRoot}/plugins/withOfflineAndroidRelease`,
+      `${repositoryRoot}/plugins/withOptionalCamera`,
       ['@bacons/apple-targets', { root: `${repositoryRoot}/targets` }],
     ],
   };
