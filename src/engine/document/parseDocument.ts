@@ -16,9 +16,13 @@ export function parseJson(text: string): unknown {
   }
 }
 
+/** Tells why a `value` that failed its schema cannot be read. */
+export function getUnreadableStatus(value: unknown): UnreadableStatus {
+  return newerVersionSchema.safeParse(value).success ? 'newerVersion' : 'damaged';
+}
+
 /** Validates `value` and fills in the defaults. One invalid element makes the whole document damaged. */
 export function parseDocument(value: unknown): ParsedDocument {
   const result = documentSchema.safeParse(value);
-  if (result.success) return { status: 'ok', document: result.data };
-  return { status: newerVersionSchema.safeParse(value).success ? 'newerVersion' : 'damaged' };
+  return result.success ? { status: 'ok', document: result.data } : { status: getUnreadableStatus(value) };
 }
