@@ -9,7 +9,7 @@ import { CLIP_OP_INTERSECT, FILL_TYPE_EVEN_ODD, FILL_TYPE_NONZERO } from './skia
 import { convertToSkiaMatrix, createSkiaPath, createSkiaTextPath } from './skiaGeometry';
 import { createFillPaint, createStrokePaint } from './skiaPaints';
 
-interface DrawContext {
+export interface DrawContext {
   skia: SkiaApi;
   canvas: SkCanvas;
   antiAlias: boolean;

@@ -5,7 +5,8 @@ import { transformPath, type Path } from '../../geometry/path';
 import type { DisplayItem } from '../../render/displayList';
 import type { Bitmap, PixelSize } from './bitmap';
 import { withDisposal } from './disposal';
-import { drawNodes } from './drawNodes';
+import { drawNodes, type DrawContext } from './drawNodes';
+import { getItemOpacity } from './itemOpacity';
 import type { SkiaApi } from './skiaApi';
 import { CLIP_OP_INTERSECT, FILL_TYPE_EVEN_ODD } from './skiaEnums';
 import { createSkiaPath } from './skiaGeometry';
@@ -20,6 +21,19 @@ interface RasterOptions extends PixelSize {
   clip?: Path;
   /** Defaults to true. */
   antiAlias?: boolean;
+}
+
+function drawItem(context: DrawContext, item: DisplayItem, transform: Matrix): void {
+  const { skia, canvas } = context;
+  const opacity = getItemOpacity(item);
+  if (opacity < 1) {
+    withDisposal(skia.Paint(), (paint) => {
+      paint.setAlphaf(opacity);
+      canvas.saveLayer(paint);
+    });
+  }
+  drawNodes(context, item.nodes, multiplyMatrices(transform, item.transform));
+  if (opacity < 1) canvas.restore();
 }
 
 export function drawItems(
@@ -38,7 +52,7 @@ export function drawItems(
   const viewport = { x: 0, y: 0, w: width, h: height };
   for (const item of items) {
     if (doBoxesOverlap(transformBounds(transform, item.bounds), viewport)) {
-      drawNodes({ skia, canvas, antiAlias }, item.nodes, multiplyMatrices(transform, item.transform));
+      drawItem({ skia, canvas, antiAlias }, item, transform);
     }
   }
 }

@@ -13,7 +13,7 @@ export type StrokeAttributes = {
 type GradientAttributes = { id: string; gradientUnits: 'userSpaceOnUse' };
 
 interface AttributesByTag {
-  g: { transform?: string; clipPath?: string };
+  g: { transform?: string; clipPath?: string; opacity?: number };
   defs: Record<string, never>;
   path: { d: string; fill?: string; fillRule?: 'nonzero' | 'evenodd' } & Partial<StrokeAttributes>;
   image: { x: number; y: number; width: number; height: number; preserveAspectRatio: 'none'; href: string };

@@ -13,6 +13,7 @@ import type {
   TextNode,
 } from '../../render/displayList';
 import { createTextPath } from '../../text/textPath';
+import { getItemOpacity } from '../raster/itemOpacity';
 import type { SvgNode } from './svgNode';
 import { createGradientSvg, createStrokeAttributes } from './svgPaints';
 import { encodeXmlId } from './xml';
@@ -94,8 +95,8 @@ function createGroupSvg(item: DisplayItem, idPrefix: string): SvgNode {
   const itemId = encodeXmlId(`${idPrefix}-${item.elementId}`);
   return {
     tag: 'g',
-    attributes: { transform: formatTransform(item.transform) },
-    children: item.nodes.flatMap((node, nodeIndex) => createNodeSvg(node, `${itemId}-${nodeIndex}`)),
+    attributes: { transform: formatTransform(item.transform), opacity: getItemOpacity(item) },
+    children: item.nodes.flatMap((node, nodeIndex) => createNodeSvg(node, `${itemId}_${nodeIndex}`)),
   };
 }
 
