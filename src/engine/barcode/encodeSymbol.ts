@@ -10,7 +10,7 @@ export interface ModuleMatrix {
   modules: readonly number[];
 }
 
-type RawSymbol = ReturnType<typeof bwipJs.raw>[number];
+type RawSymbol = { sbs: number[] } | { pixs: number[]; pixx: number; pixy: number };
 type Encoder = (text: string) => RawSymbol | null;
 
 const MAX_CACHED_SYMBOL_COUNT = 50;
@@ -73,4 +73,11 @@ export function encodeMatrix(settings: CodeSettings, data: string): ModuleMatrix
   const eci = /[\u0080-\uffff]/.test(data) ? UTF8_ECI : '';
   const symbol = getMatrixEncoder(settings, data)(eci + data.replace(/\^/g, '^^'));
   return symbol && 'pixs' in symbol ? { columnCount: symbol.pixx, rowCount: symbol.pixy, modules: symbol.pixs } : null;
+}
+
+/** Like `encodeMatrix`, for `data` that comes from `resolvePayload` and is therefore known to fit. */
+export function encodeValidMatrix(settings: CodeSettings, data: string): ModuleMatrix {
+  const matrix = encodeMatrix(settings, data);
+  if (!matrix) throw new RangeError(`No matrix symbol holds data of length ${data.length}`);
+  return matrix;
 }

@@ -1,7 +1,6 @@
-import { encodeMatrix, type ModuleMatrix } from './encodeSymbol';
+import { encodeValidMatrix } from './encodeSymbol';
 import {
   CAPTION_METRICS,
-  clampCaptionFontSize,
   floorToDots,
   getMinModuleWidth,
   getSymbolColor,
@@ -11,22 +10,10 @@ import {
 } from './symbolLayout';
 import { getCodeType, SYMBOLOGIES, type CodeElement } from './symbologies';
 
-/** In modules. */
-const CAPTION_FONT_SIZE = 4;
-
-function getCaptionFontSize(element: CodeElement): number {
-  const hasCaption = element.type === 'barcode' && element.showText;
-  return hasCaption ? clampCaptionFontSize(CAPTION_FONT_SIZE * element.moduleWidth) : 0;
-}
+const CAPTION_FONT_SIZE = 2.5;
 
 export function getMatrixCaptionHeight(element: CodeElement): number {
-  return CAPTION_METRICS.height * getCaptionFontSize(element);
-}
-
-function encodeValidMatrix(element: CodeElement, data: string): ModuleMatrix {
-  const matrix = encodeMatrix(element, data);
-  if (!matrix) throw new RangeError(`${getCodeType(element)} cannot encode data of length ${data.length}`);
-  return matrix;
+  return element.type === 'barcode' && element.showText ? CAPTION_METRICS.height * CAPTION_FONT_SIZE : 0;
 }
 
 /** Lays out a square symbol. A QR fills its box, and a Data Matrix grows no further than its `moduleWidth`. */
@@ -53,12 +40,12 @@ export function layoutMatrixSymbol(
   const x = left + quietZone * moduleWidth;
   const y = top + quietZone * moduleWidth;
   const color = getSymbolColor(element);
-  const fontSize = getCaptionFontSize(element);
-  const baselineY = top + side + CAPTION_METRICS.baseline * fontSize;
+  const baselineY = top + side + CAPTION_METRICS.baseline * CAPTION_FONT_SIZE;
   return {
     node: { kind: 'matrix', symbology, data, x, y, moduleWidth, color, columnCount, rowCount, modules },
     bearerBars: [],
-    captions: fontSize > 0 && side > 0 ? [{ text, centerX: element.w / 2, baselineY, fontSize }] : [],
+    captions:
+      captionHeight > 0 && side > 0 ? [{ text, centerX: element.w / 2, baselineY, fontSize: CAPTION_FONT_SIZE }] : [],
     scanArea: { x: left, y: top, w: side, h: side },
     minSize: { w: moduleCount * minModuleWidth, h: moduleCount * minModuleWidth + captionHeight },
   };

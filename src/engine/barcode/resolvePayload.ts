@@ -15,8 +15,8 @@ import {
 } from './payloadProblem';
 import { getCodeType, isGtinSymbology, isLinearSymbology, type CodeSettings } from './symbologies';
 
-/** A `RenderContext` is one. */
-interface PayloadContext {
+/** The part of a `RenderContext` that a payload depends on. */
+export interface PayloadContext {
   document: { dataSource: DataSource | null };
   record: MergeRecord;
   options: PayloadOptions;

@@ -1,4 +1,4 @@
-import { clamp, type Box, type Size } from '../geometry/box';
+import type { Box, Size } from '../geometry/box';
 import type { BarcodeNode, Color } from '../render/displayList';
 import type { CodeElement, Symbology } from './symbologies';
 
@@ -30,13 +30,6 @@ export const LENGTH_TOLERANCE = 1e-6;
 
 /** Distances in ems from the bottom of a symbol to its caption's baseline and to the end of the descenders. */
 export const CAPTION_METRICS = { baseline: 0.95, height: 1.2 };
-
-const MIN_CAPTION_FONT_SIZE = 2.2;
-const MAX_CAPTION_FONT_SIZE = 5;
-
-export function clampCaptionFontSize(fontSize: number): number {
-  return clamp(fontSize, MIN_CAPTION_FONT_SIZE, MAX_CAPTION_FONT_SIZE);
-}
 
 export function getSymbolColor({ fill }: CodeElement): Color {
   return { hex: fill.stops[0].color, cmyk: fill.stops[0].cmyk };
