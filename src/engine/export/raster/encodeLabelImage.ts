@@ -2,7 +2,7 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 import type { Die } from '../../document/schema';
 import { createDiePath, getDieBox } from '../../geometry/die';
 import { createScale, createTranslation, multiplyMatrices } from '../../geometry/matrix';
-import { transformPath, type Path } from '../../geometry/path';
+import { createRectanglePath, transformPath, type Path } from '../../geometry/path';
 import { MILLIMETERS_PER_INCH } from '../../geometry/units';
 import type { DisplayList, ImageAsset } from '../../render/displayList';
 import type { PixelSize } from './bitmap';
@@ -11,7 +11,7 @@ import { addResolution } from './imageResolution';
 import { drawItems } from './rasterize';
 import { getRasterSize } from './rasterSize';
 import type { SkiaApi } from './skiaApi';
-import { BLEND_MODE_SOURCE, FILL_TYPE_INVERSE_EVEN_ODD } from './skiaEnums';
+import { BLEND_MODE_SOURCE, FILL_TYPE_EVEN_ODD } from './skiaEnums';
 import { createSkiaPath } from './skiaGeometry';
 import { drawToImage } from './surface';
 
@@ -26,19 +26,23 @@ interface LabelImageOptions {
   includeSpotLayers?: boolean;
 }
 
-/** Stretches the die by under half a pixel to fill `size`, so that a straight edge leaves no translucent row. */
-function createDieMask(die: Die, bleed: number, size: PixelSize): Path {
+/**
+ * Returns the area outside the die as an even-odd path in pixels. The die is stretched by under half a pixel to fill
+ * the image, so that a straight edge leaves no translucent row.
+ */
+function createExteriorPath(die: Die, bleed: number, { width, height }: PixelSize): Path {
   const { x, y, w, h } = getDieBox(die, bleed);
-  const transform = multiplyMatrices(createScale(size.width / w, size.height / h), createTranslation(-x, -y));
-  return transformPath(transform, createDiePath(die, bleed));
+  const transform = multiplyMatrices(createScale(width / w, height / h), createTranslation(-x, -y));
+  const imagePath = createRectanglePath({ x: 0, y: 0, w: width, h: height });
+  return [...imagePath, ...transformPath(transform, createDiePath(die, bleed))];
 }
 
-/** Replaces the pixels outside `mask`. A clip would antialias paper and artwork separately and leave a white fringe. */
-function fillExterior(skia: SkiaApi, canvas: SkCanvas, mask: Path, color: string): void {
+/** Unlike a clip, which antialiases paper and artwork separately, this leaves no white fringe on the edge. */
+function replacePixels(skia: SkiaApi, canvas: SkCanvas, area: Path, color: string): void {
   withDisposal(skia.Paint(), (paint) => {
     paint.setColor(skia.Color(color));
     paint.setBlendMode(BLEND_MODE_SOURCE);
-    withDisposal(createSkiaPath(skia, mask, FILL_TYPE_INVERSE_EVEN_ODD), (path) => canvas.drawPath(path, paint));
+    withDisposal(createSkiaPath(skia, area, FILL_TYPE_EVEN_ODD), (path) => canvas.drawPath(path, paint));
   });
 }
 
@@ -55,7 +59,7 @@ export function encodeLabelImage(skia: SkiaApi, { die, items }: DisplayList, opt
 
   const image = drawToImage(skia, { format, ...size }, (canvas) => {
     drawItems(skia, canvas, visibleItems, { ...size, transform, background: PAPER_COLOR });
-    fillExterior(skia, canvas, createDieMask(die, bleed, size), EXTERIOR_COLORS[format]);
+    replacePixels(skia, canvas, createExteriorPath(die, bleed, size), EXTERIOR_COLORS[format]);
   });
   return addResolution(image, dpi);
 }

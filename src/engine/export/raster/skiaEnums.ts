@@ -21,7 +21,6 @@ export const BLEND_MODE_SOURCE: BlendMode.Src = 1;
 export const CLIP_OP_INTERSECT: ClipOp.Intersect = 1;
 export const COLOR_TYPE_RGBA: ColorType.RGBA_8888 = 4;
 export const FILL_TYPE_EVEN_ODD: FillType.EvenOdd = 1;
-export const FILL_TYPE_INVERSE_EVEN_ODD: FillType.InverseEvenOdd = 3;
 export const FILL_TYPE_NONZERO: FillType.Winding = 0;
 export const FILTER_MODE_LINEAR: FilterMode.Linear = 1;
 export const MIPMAP_MODE_LINEAR: MipmapMode.Linear = 2;
