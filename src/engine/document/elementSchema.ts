@@ -120,13 +120,14 @@ const textElementSchema = baseElementSchema.extend({
    * A positive value arches upward. The box's width is the longest chord that the text may span.
    */
   arcRadius: z.number().nullable().default(null),
+  /** Overrides `arcRadius`. `align` then positions the block of columns, and `verticalAlign` the text in each column. */
   vertical: z.boolean().default(false),
   autoShrink: z.boolean().default(true),
   weight: z.literal([400, 700, 900]).default(400),
   italic: z.boolean().default(false),
   /** Fraction of the font size. */
   letterSpacing: z.number().default(0),
-  /** Multiple of the font size. */
+  /** Multiple of the font size. Capital letters are centred in each line. */
   lineHeight: z.number().positive().default(1.2),
   verticalAlign: z.enum(['top', 'middle', 'bottom']).default('top'),
 });
@@ -137,7 +138,7 @@ const shapeElementSchema = baseElementSchema.extend({
   shape: z.enum(['rect', 'ellipse', 'line', 'polygon', 'star', 'path']).default('rect'),
   filled: z.boolean().default(true),
   cornerRadius: z.number().min(0).default(0),
-  /** Corners of a polygon, or points of a star. */
+  /** Corners of a polygon, or points of a star. The first points up, and the shape is stretched to fill the box. */
   pointCount: z.int().min(3).max(100).default(5),
   /** Inner radius of a star, as a fraction of its outer radius. */
   innerRatio: fractionSchema.default(0.5),
@@ -186,6 +187,7 @@ const tableElementSchema = baseElementSchema.extend({
   /** Sets the first row in bold, on `headerColor` when that is not null. */
   headerRow: z.boolean().default(false),
   headerColor: hexColorSchema.nullable().default(null),
+  /** `rows` draws only the lines between rows. */
   gridLines: z.enum(['all', 'rows']).default('all'),
 });
 

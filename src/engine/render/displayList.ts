@@ -3,6 +3,7 @@ import type { Die, SpotLayer } from '../document/schema';
 import type { Box, Point } from '../geometry/box';
 import type { Matrix } from '../geometry/matrix';
 import type { Path } from '../geometry/path';
+import type { Polygon } from '../geometry/polygon';
 import type { FontFace } from '../text/fontFace';
 
 // Lengths are in millimetres and y points down. Every value is immutable, so back ends may cache by identity.
@@ -51,6 +52,10 @@ export interface ShapedGlyph {
   text: string;
   /** Distance to the next glyph in ems, with kerning and letter spacing. */
   advance: number;
+  /** Box of the outline in ems, from the glyph's origin; null for a space. */
+  bounds: Box | null;
+  /** Ems above the baseline. Only a combining mark that has no precomposed form has one. */
+  rise?: number;
 }
 
 /** Glyphs of one face, typically a word. Equal text gives the same object while it is cached. */
@@ -59,6 +64,8 @@ export interface GlyphSequence {
   glyphs: readonly ShapedGlyph[];
   /** Sum of the glyph advances. */
   advance: number;
+  /** Box of all outlines in ems, from the first glyph's origin; null when there are only spaces. */
+  bounds: Box | null;
 }
 
 /** Sequences set one after another on a baseline that starts at `x`, `y`. */
@@ -143,6 +150,8 @@ export interface DisplayItem {
   /** Contains everything that the nodes paint, in label coordinates. */
   bounds: Box;
   nodes: readonly DisplayNode[];
+  /** The area that the element occupies, in label coordinates, when that is not its box. */
+  quads?: readonly Polygon[];
 }
 
 export interface DisplayList {

@@ -1,5 +1,6 @@
 import type { LabelDocument } from '../document/schema';
 import type { Box } from '../geometry/box';
+import type { Polygon } from '../geometry/polygon';
 import type { MergeRecord } from '../merge/records';
 import type { Diagnostic } from './diagnostics';
 import type { DisplayNode } from './displayList';
@@ -13,10 +14,13 @@ export interface RenderOptions {
   correctCheckDigits?: boolean;
 }
 
-export interface RenderContext {
+export interface LayoutContext {
   document: LabelDocument;
   record: MergeRecord;
   resources: RenderResources;
+}
+
+export interface RenderContext extends LayoutContext {
   options: RenderOptions;
 }
 
@@ -29,4 +33,6 @@ export interface ElementDrawing {
   diagnostics: Diagnostic[];
   /** A barcode or QR symbol with its quiet zones, without its human-readable text. */
   scanArea?: Box;
+  /** The area that the element occupies, when that is not its box. */
+  quads?: Polygon[];
 }

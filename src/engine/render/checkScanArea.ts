@@ -1,0 +1,137 @@
+import type { Rgb } from '../color/hexColor';
+import type { LabelElement } from '../document/elementSchema';
+import type { SkiaApi } from '../export/raster/skiaApi';
+import { doBoxesOverlap, expandBox, type Box, type Point } from '../geometry/box';
+import { invertMatrix, multiplyMatrices, transformBounds } from '../geometry/matrix';
+import { createDependencyCache } from './dependencyCache';
+import type { Diagnostic } from './diagnostics';
+import type { BarcodeNode, DisplayItem, DisplayNode } from './displayList';
+import { getLuminance, linearizeChannel } from './luminance';
+import { getSymbolBox } from './nodeBounds';
+import { findPaintedRegions, type PaintedRegion } from './paintedRegions';
+import type { RenderedElement } from './renderElement';
+import { getRgb } from './sampleColors';
+
+/** A symbol with what is painted under and over it, in the coordinates of its element. */
+interface SymbolStack {
+  symbol: BarcodeNode;
+  area: Box;
+  regionsBelow: PaintedRegion[];
+  regionsAbove: PaintedRegion[];
+}
+
+/** Reflectance of the spaces minus that of the bars: the lowest symbol contrast of ISO/IEC 15416 grade C. */
+const MIN_SYMBOL_CONTRAST = 0.4;
+/** A mark can pass for a bar when it reflects under half as much as the spaces, and at least this much less. */
+const MIN_MARK_CONTRAST = 0.15;
+/** Millimetres by which artwork may touch the quiet zone: half a dot at 203 dpi, as far as a code is snapped. */
+const EDGE_TOLERANCE = 0.07;
+const GRID_SIDE_COUNT = 8;
+const MAX_EDGE_POINT_COUNT = 101;
+/** The symbols of a run differ in width, and each width has its own result. */
+const MAX_CACHED_RESULT_COUNT = 32;
+const PAPER_COLOR: Rgb = [255, 255, 255];
+const NO_DIAGNOSTICS: readonly Diagnostic[] = [];
+
+const getCachedDiagnostics = createDependencyCache<LabelElement, Diagnostic[]>(MAX_CACHED_RESULT_COUNT);
+
+function isSymbol(node: DisplayNode): node is BarcodeNode {
+  return node.kind === 'bars' || node.kind === 'matrix';
+}
+
+/** Bars are read under red light, so red bars are blank. Matrix codes are read by cameras. */
+function getReflectance(symbol: BarcodeNode, color: Rgb): number {
+  return symbol.kind === 'bars' ? linearizeChannel(color[0]) : getLuminance(color);
+}
+
+function getGridPoints({ x, y, w, h }: Box): Point[] {
+  return Array.from({ length: GRID_SIDE_COUNT ** 2 }, (_, index) => ({
+    x: x + (w * (index % GRID_SIDE_COUNT)) / (GRID_SIDE_COUNT - 1),
+    y: y + (h * Math.floor(index / GRID_SIDE_COUNT)) / (GRID_SIDE_COUNT - 1),
+  }));
+}
+
+/** Thins the edge points of detailed artwork. The stride is odd, so that both sides of the edges stay represented. */
+function getEdgePoints({ edgePoints }: PaintedRegion): Point[] {
+  const stride = 2 * Math.floor(edgePoints.length / MAX_EDGE_POINT_COUNT) + 1;
+  return edgePoints.filter((_, index) => index % stride === 0);
+}
+
+function getColorAt(point: Point, regions: readonly PaintedRegion[], backdrop: Rgb): Rgb {
+  return regions.reduce(
+    (color, region) => (region.containsPoint(point) ? region.getColor(point, color) : color),
+    backdrop,
+  );
+}
+
+/** Returns the lower quartile, which ignores a thin line under the symbol but not the dark end of a gradient. */
+function getSpaceReflectance({ symbol, regionsBelow }: SymbolStack): number {
+  const reflectances = getGridPoints(expandBox(getSymbolBox(symbol), -EDGE_TOLERANCE))
+    .map((point) => getReflectance(symbol, getColorAt(point, regionsBelow, PAPER_COLOR)))
+    .sort((first, second) => first - second);
+  return reflectances[reflectances.length / 4];
+}
+
+function hasDarkMark({ symbol, area, regionsBelow, regionsAbove }: SymbolStack, spaceReflectance: number): boolean {
+  const regions = [...regionsBelow, ...regionsAbove];
+  const minReflectance = Math.min(spaceReflectance / 2, spaceReflectance - MIN_MARK_CONTRAST);
+  return [...regions.flatMap(getEdgePoints), ...getGridPoints(area)].some(
+    (point) => getReflectance(symbol, getColorAt(point, regions, PAPER_COLOR)) < minReflectance,
+  );
+}
+
+function hasHiddenBars({ symbol, regionsAbove }: SymbolStack): boolean {
+  const box = expandBox(getSymbolBox(symbol), -EDGE_TOLERANCE);
+  const barColor = getRgb(symbol.color);
+  const maxReflectance = getReflectance(symbol, barColor) + MIN_MARK_CONTRAST;
+  const edgePoints = regionsAbove
+    .flatMap(getEdgePoints)
+    .filter((point) => doBoxesOverlap(box, { ...point, w: 0, h: 0 }));
+  return [...edgePoints, ...getGridPoints(box)].some(
+    (point) => getReflectance(symbol, getColorAt(point, regionsAbove, barColor)) > maxReflectance,
+  );
+}
+
+/** `items` are those that reach the scan area, from back to front, with `codeItem` among them. */
+function inspectSymbol(codeItem: DisplayItem, scanArea: Box, items: DisplayItem[], skia: SkiaApi): Diagnostic[] {
+  const symbol = codeItem.nodes.find(isSymbol);
+  if (!symbol) return [];
+  const area = expandBox(scanArea, -EDGE_TOLERANCE);
+  const findRegions = ({ nodes, transform }: Pick<DisplayItem, 'nodes' | 'transform'>): PaintedRegion[] => {
+    const toCodeCoordinates = multiplyMatrices(invertMatrix(codeItem.transform), transform);
+    return nodes.flatMap((node) => findPaintedRegions(node, toCodeCoordinates, area, skia));
+  };
+  const codeIndex = items.indexOf(codeItem);
+  const background = { ...codeItem, nodes: codeItem.nodes.slice(0, codeItem.nodes.indexOf(symbol)) };
+  const regionsBelow = [...items.slice(0, codeIndex), background].flatMap(findRegions);
+  const stack = { symbol, area, regionsBelow, regionsAbove: items.slice(codeIndex + 1).flatMap(findRegions) };
+
+  const { elementId } = codeItem;
+  const spaceReflectance = getSpaceReflectance(stack);
+  const diagnostics: Diagnostic[] = [];
+  if (hasDarkMark(stack, spaceReflectance) || hasHiddenBars(stack)) {
+    diagnostics.push({ elementId, code: 'quietZoneCovered' });
+  }
+  if (spaceReflectance - getReflectance(symbol, getRgb(symbol.color)) < MIN_SYMBOL_CONTRAST) {
+    diagnostics.push({ elementId, code: 'lowContrast' });
+  }
+  return diagnostics;
+}
+
+/** Checks the quiet zones and the contrast of a barcode or QR code against the process art of the whole label. */
+export function checkScanArea(
+  { element, item, scanArea }: RenderedElement,
+  labelItems: readonly DisplayItem[],
+  skia: SkiaApi,
+): readonly Diagnostic[] {
+  if (!item || !scanArea || item.spotLayer) return NO_DIAGNOSTICS;
+
+  const bounds = transformBounds(item.transform, scanArea);
+  const items = labelItems.filter(
+    (other) => other === item || (!other.spotLayer && doBoxesOverlap(other.bounds, bounds)),
+  );
+  // The result does not depend on the encoded data, so the code's own item is represented by its transform.
+  const dependencies: unknown[] = items.map((other) => (other === item ? item.transform : other));
+  dependencies.push(scanArea.x, scanArea.y, scanArea.w, scanArea.h);
+  return getCachedDiagnostics(element, dependencies, () => inspectSymbol(item, scanArea, items, skia));
+}

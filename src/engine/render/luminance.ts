@@ -1,0 +1,18 @@
+import type { Rgb } from '../color/hexColor';
+
+/** Converts an sRGB channel from 0 to 255 to linear light from 0 to 1. */
+export function linearizeChannel(value: number): number {
+  const fraction = value / 255;
+  return fraction <= 0.04045 ? fraction / 12.92 : ((fraction + 0.055) / 1.055) ** 2.4;
+}
+
+/** Returns the relative luminance from 0 to 1. */
+export function getLuminance([red, green, blue]: Rgb): number {
+  return 0.2126 * linearizeChannel(red) + 0.7152 * linearizeChannel(green) + 0.0722 * linearizeChannel(blue);
+}
+
+/** Returns the WCAG contrast ratio, from 1 to 21. */
+export function getContrastRatio(first: Rgb, second: Rgb): number {
+  const ratio = (getLuminance(first) + 0.05) / (getLuminance(second) + 0.05);
+  return Math.max(ratio, 1 / ratio);
+}

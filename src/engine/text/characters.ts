@@ -1,0 +1,60 @@
+/** Width of each space in ems, or null for that of the font's word space. Few fonts have glyphs for all of them. */
+export const SPACE_WIDTHS: ReadonlyMap<string, number | null> = new Map([
+  [' ', null],
+  ['\u00a0', null],
+  ['\u1680', null],
+  ['\u2000', 1 / 2],
+  ['\u2001', 1],
+  ['\u2002', 1 / 2],
+  ['\u2003', 1],
+  ['\u2004', 1 / 3],
+  ['\u2005', 1 / 4],
+  ['\u2006', 1 / 6],
+  ['\u2007', 9 / 16],
+  ['\u2008', 1 / 4],
+  ['\u2009', 1 / 5],
+  ['\u200a', 1 / 10],
+  ['\u202f', 1 / 5],
+  ['\u205f', 2 / 9],
+  ['\u3000', 1],
+]);
+
+const LAYOUT_CONTROL_PATTERN = /\r\n?|[\t\v\f\u0085\u00ad\u2028\u2029]/g;
+/** Any other match of `LAYOUT_CONTROL_PATTERN` ends a line. Soft hyphens are removed because words are not hyphenated. */
+const LAYOUT_CONTROL_REPLACEMENTS: Partial<Record<string, string>> = { '\t': ' ', '\u00ad': '' };
+/** Controls, zero-width and directional formatting characters, and the emoji presentation selectors. */
+const INVISIBLE_PATTERN =
+  /[\u0000-\u001f\u007f-\u009f\u00ad\u061c\u200b-\u200f\u2028-\u202e\u2060-\u206f\ufeff]|\ufe0e|\ufe0f/g;
+const HYPHEN_PATTERN = /[\u2010\u2011]/g;
+const DECOMPOSED_PATTERN = /.[\u0300-\u036f\u3099\u309a]+/g;
+const COMBINING_MARK_PATTERN = /^[\u0300-\u036f\u20d0-\u20ff\u3099\u309a]/;
+const VARIATION_SELECTOR_PATTERN = /^(?:[\ufe00-\ufe0f]|\udb40[\udd00-\uddef])/;
+
+export function splitParagraphs(text: string): string[] {
+  return text.replace(LAYOUT_CONTROL_PATTERN, (control) => LAYOUT_CONTROL_REPLACEMENTS[control] ?? '\n').split('\n');
+}
+
+/**
+ * Removes invisible characters and composes accents. NFC is not applied to the whole of `text`, because it would
+ * replace the compatibility ideographs of Japanese names.
+ */
+export function normalizeCharacters(text: string): string {
+  return text
+    .replace(INVISIBLE_PATTERN, '')
+    .replace(HYPHEN_PATTERN, '-')
+    .replace(DECOMPOSED_PATTERN, (cluster) => cluster.normalize('NFC'));
+}
+
+export function isCombiningMark(character: string): boolean {
+  return COMBINING_MARK_PATTERN.test(character);
+}
+
+export function isVariationSelector(character: string): boolean {
+  return VARIATION_SELECTOR_PATTERN.test(character);
+}
+
+/** Returns the distinct characters of `text` that need a glyph, except ASCII, which every font has. */
+export function getNonAsciiCharacters(text: string): string[] {
+  const characters = new Set(normalizeCharacters(text).replace(/[ -~]+/g, ''));
+  return [...characters].filter((character) => !SPACE_WIDTHS.has(character) && !isVariationSelector(character));
+}

@@ -1,0 +1,69 @@
+import '../textDecoderPolyfill';
+import { create, registerFormat, type Font } from 'fontkit/core';
+import { TTFFont } from 'fontkit/formats/TTFFont';
+import { memoizeByValue } from '../boundedCache';
+import type { Point } from '../geometry/box';
+import { convertQuadraticCurve, type Path, type PathSegment } from '../geometry/path';
+import type { ShapingFace } from './fontLibrary';
+import { createLayoutShaper, createPairShaper } from './glyphShaper';
+
+const MAX_CACHED_PATH_COUNT = 2000;
+const MAX_CACHED_CHARACTER_COUNT = 20_000;
+
+registerFormat(TTFFont);
+
+function createGlyphPath(font: Font, glyphId: number): Path {
+  let currentPoint: Point = { x: 0, y: 0 };
+  return font.getGlyph(glyphId).path.commands.map(({ command, args }): PathSegment => {
+    if (command === 'closePath') return { command: 'Z', coordinates: [] };
+
+    const coordinates = args.map((value, index) => (index % 2 === 0 ? value : -value) / font.unitsPerEm);
+    const startPoint = currentPoint;
+    currentPoint = { x: coordinates[args.length - 2], y: coordinates[args.length - 1] };
+    switch (command) {
+      case 'moveTo':
+        return { command: 'M', coordinates };
+      case 'lineTo':
+        return { command: 'L', coordinates };
+      case 'bezierCurveTo':
+        return { command: 'C', coordinates };
+      case 'quadraticCurveTo':
+        return convertQuadraticCurve(startPoint, { x: coordinates[0], y: coordinates[1] }, currentPoint);
+    }
+  });
+}
+
+export function parseFontFace(bytes: Uint8Array): ShapingFace {
+  const font = create(bytes);
+  if (font.type !== 'TTF' || font.postscriptName === null) {
+    throw new TypeError(`Expected a TrueType font with a PostScript name, received type ${font.type}`);
+  }
+  const { unitsPerEm, bbox } = font;
+  // `locl` is off because Noto Sans uses it to swap its digits in any word that also has a Latin letter.
+  const shapers = {
+    normal: createPairShaper(font, { locl: false }),
+    spaced: createPairShaper(font, { locl: false, liga: false, clig: false }),
+    vertical: createLayoutShaper(font, { vert: true, kern: false }),
+  };
+
+  return {
+    postscriptName: font.postscriptName,
+    ascent: font.ascent / unitsPerEm,
+    descent: font.descent / unitsPerEm,
+    capHeight: font.capHeight / unitsPerEm,
+    italicAngle: font.italicAngle,
+    boundingBox: [bbox.minX / unitsPerEm, bbox.minY / unitsPerEm, bbox.maxX / unitsPerEm, bbox.maxY / unitsPerEm],
+    spaceGlyphId: font.glyphsForString(' ')[0].id,
+    hasCharacter: memoizeByValue(MAX_CACHED_CHARACTER_COUNT, (character: string) =>
+      font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0),
+    ),
+    shapeText: (text, mode) => shapers[mode](text),
+    getGlyphAdvance: (glyphId) => font.getGlyph(glyphId).advanceWidth / unitsPerEm,
+    getGlyphPath: memoizeByValue(MAX_CACHED_PATH_COUNT, (glyphId: number) => createGlyphPath(font, glyphId)),
+    createSubset(glyphIds) {
+      const subset = font.createSubset();
+      const subsetGlyphIds = glyphIds.map((glyphId) => subset.includeGlyph(glyphId));
+      return { bytes: subset.encode(), subsetGlyphIds };
+    },
+  };
+}
