@@ -41,8 +41,6 @@ export interface ExportOptions extends FormatOptions {
   skippedRecordIndexes: readonly number[];
   /** Outputs the right check digit in place of a wrong one, which is otherwise an error. */
   correctCheckDigits: boolean;
-  /** The caption of the process art page in separations, in the user's language. */
-  processStationName: string;
 }
 
 interface FormatDefinition {
@@ -89,7 +87,6 @@ export const DEFAULT_EXPORT_OPTIONS: ExportOptions = {
   recordIndex: 0,
   skippedRecordIndexes: [],
   correctCheckDigits: false,
-  processStationName: 'CMYK',
 };
 
 function isCmykComposite({ format, colorMode }: ExportOptions): boolean {

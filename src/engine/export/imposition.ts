@@ -2,6 +2,9 @@ import type { Stock } from '../document/schema';
 import { clamp, type Box, type Point, type Size } from '../geometry/box';
 import { getElementTransform, type Matrix } from '../geometry/matrix';
 
+/** Millimetres. Covers a design whose size is the stock's, rounded. */
+const FIT_TOLERANCE = 0.5;
+
 /** `x` and `y` are the cell's top-left corner, in millimetres from the page's. The indexes are zero-based. */
 export interface CellPosition extends Point {
   pageIndex: number;
@@ -47,6 +50,11 @@ export function getGutters(stock: Stock): Point {
 /** Returns whether one of the design and the stock's cell is landscape and the other is portrait. */
 export function isDesignRotated(die: Size, stock: Stock): boolean {
   return (die.w - die.h) * (stock.labelW - stock.labelH) < 0;
+}
+
+export function doesDesignFitCell(die: Size, stock: Stock): boolean {
+  const [width, height] = isDesignRotated(die, stock) ? [die.h, die.w] : [die.w, die.h];
+  return width <= stock.labelW + FIT_TOLERANCE && height <= stock.labelH + FIT_TOLERANCE;
 }
 
 /**

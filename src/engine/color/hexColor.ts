@@ -1,0 +1,11 @@
+/** Channel values from 0 to 255. */
+export type Rgb = [red: number, green: number, blue: number];
+
+/** Parses `#rrggbb`. The alpha of `#rrggbbaa` is ignored. */
+export function parseHexColor(hex: string): Rgb {
+  return [parseInt(hex.slice(1, 3), 16), parseInt(hex.slice(3, 5), 16), parseInt(hex.slice(5, 7), 16)];
+}
+
+export function formatHexColor(rgb: Rgb): string {
+  return `#${rgb.map((value) => Math.round(value).toString(16).padStart(2, '0')).join('')}`;
+}
