@@ -1,6 +1,6 @@
 import type { SkCanvas, SkPaint, SkPath } from '@shopify/react-native-skia';
 import { createBarcodePath } from '../../barcode/barcodePath';
-import type { Matrix } from '../../geometry/matrix';
+import { transformPoint, type Matrix } from '../../geometry/matrix';
 import type { BarcodeNode, DisplayNode, ImageNode, PathNode, TextNode } from '../../render/displayList';
 import { withDisposal } from './disposal';
 import { drawImage } from './images';
@@ -8,6 +8,8 @@ import type { SkiaApi } from './skiaApi';
 import { CLIP_OP_INTERSECT, FILL_TYPE_EVEN_ODD, FILL_TYPE_NONZERO } from './skiaEnums';
 import { convertToSkiaMatrix, createSkiaPath, createSkiaTextPath } from './skiaGeometry';
 import { createFillPaint, createStrokePaint } from './skiaPaints';
+
+const PIXEL_GRID_TOLERANCE = 0.001;
 
 export interface DrawContext {
   skia: SkiaApi;
@@ -40,10 +42,18 @@ function drawTextNode(context: DrawContext, { runs, fill, stroke }: TextNode): v
   });
 }
 
-function drawBarcodeNode(context: DrawContext, node: BarcodeNode): void {
+function isOnPixelGrid({ x, y, moduleWidth }: BarcodeNode, transform: Matrix): boolean {
+  const start = transformPoint(transform, { x, y });
+  const end = transformPoint(transform, { x: x + moduleWidth, y });
+  return [start.x, start.y, end.x, end.y].every((value) => Math.abs(value - Math.round(value)) < PIXEL_GRID_TOLERANCE);
+}
+
+function drawBarcodeNode(context: DrawContext, node: BarcodeNode, transform: Matrix): void {
   const { skia } = context;
+  // On the grid, antialiasing would only turn single-precision rounding errors into grey pixels.
+  const antiAlias = context.antiAlias && !isOnPixelGrid(node, transform);
   withDisposal(createSkiaPath(skia, createBarcodePath(node), FILL_TYPE_NONZERO), (skiaPath) =>
-    paintPath(context, skiaPath, createFillPaint(skia, { kind: 'solid', color: node.color })),
+    paintPath({ ...context, antiAlias }, skiaPath, createFillPaint(skia, { kind: 'solid', color: node.color })),
   );
 }
 
@@ -54,7 +64,7 @@ function drawImageNode({ skia, canvas, antiAlias }: DrawContext, { image, box, c
   canvas.restore();
 }
 
-function drawNode(context: DrawContext, node: DisplayNode): void {
+function drawNode(context: DrawContext, node: DisplayNode, transform: Matrix): void {
   switch (node.kind) {
     case 'path':
       return drawPathNode(context, node);
@@ -64,7 +74,7 @@ function drawNode(context: DrawContext, node: DisplayNode): void {
       return drawImageNode(context, node);
     case 'bars':
     case 'matrix':
-      return drawBarcodeNode(context, node);
+      return drawBarcodeNode(context, node, transform);
   }
 }
 
@@ -73,6 +83,6 @@ export function drawNodes(context: DrawContext, nodes: readonly DisplayNode[], t
   const { canvas } = context;
   canvas.save();
   canvas.concat(convertToSkiaMatrix(transform));
-  for (const node of nodes) drawNode(context, node);
+  for (const node of nodes) drawNode(context, node, transform);
   canvas.restore();
 }
