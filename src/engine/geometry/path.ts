@@ -85,7 +85,7 @@ export function parsePathData(data: string): Path {
     .abs()
     .unarc()
     .unshort()
-    .iterate((segment, x, y) => {
+    .iterate((segment, _index, x, y) => {
       switch (segment[0]) {
         case 'M':
         case 'L':
