@@ -1,0 +1,58 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { de } from 'date-fns/locale/de';
+import { enGB } from 'date-fns/locale/en-GB';
+import { fr } from 'date-fns/locale/fr';
+import { ja } from 'date-fns/locale/ja';
+import { zhCN } from 'date-fns/locale/zh-CN';
+import { zhTW } from 'date-fns/locale/zh-TW';
+import type { Die, Unit } from '../engine/document/schema';
+import { convertToUnit } from '../engine/geometry/units';
+import type { Language } from './languages';
+import { TRANSLATIONS } from './translations';
+
+export interface Formatters {
+  /** Has no digit grouping, so the result can be edited and parsed again. */
+  formatNumber(value: number): string;
+  /** `63.5 mm` */
+  formatLength(millimeters: number, unit: Unit): string;
+  /** `63.5 × 38.1 mm` or `Ø 60 mm` */
+  formatSize(size: Pick<Die, 'w' | 'h'> & Partial<Pick<Die, 'shape'>>, unit: Unit): string;
+  /** `5 minutes ago` within a week, and the date after that. */
+  formatElapsedTime(date: Date, now: Date): string;
+}
+
+const DATE_LOCALES = { en: enGB, 'zh-Hans': zhCN, 'zh-Hant': zhTW, ja, fr, de };
+const MILLISECONDS_PER_MINUTE = 60_000;
+const MAX_RELATIVE_DAY_COUNT = 6;
+
+const deviceDateFormat = new Intl.DateTimeFormat();
+
+/** The device's numeric date format, whatever the app's language. `{{date}}` and imported dates use it. */
+export function formatDeviceDate(date: Date): string {
+  return deviceDateFormat.format(date);
+}
+
+export function createFormatters(language: Language): Formatters {
+  const formatNumber = new Intl.NumberFormat(language, { maximumFractionDigits: 2, useGrouping: false }).format;
+  const locale = DATE_LOCALES[language];
+
+  function formatLength(millimeters: number, unit: Unit): string {
+    return `${formatNumber(convertToUnit(millimeters, unit))} ${unit}`;
+  }
+
+  return {
+    formatNumber,
+    formatLength,
+    formatSize({ shape, w, h }, unit) {
+      if (shape === 'circle') return `Ø ${formatLength(w, unit)}`;
+      return `${formatNumber(convertToUnit(w, unit))} × ${formatLength(h, unit)}`;
+    },
+    formatElapsedTime(date, now) {
+      if (now.getTime() - date.getTime() < MILLISECONDS_PER_MINUTE) return TRANSLATIONS[language].common.justNow;
+      if (differenceInCalendarDays(now, date) > MAX_RELATIVE_DAY_COUNT) return format(date, 'PP', { locale });
+      return formatDistanceStrict(date, now, { addSuffix: true, locale });
+    },
+  };
+}
