@@ -1,0 +1,44 @@
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import type { SerialRange } from '../../engine/document/dataSourceSchema';
+import { documentEdited, documentOpened, editRedone, editUndone } from './history';
+
+/** The state of the open document that undo does not change. */
+interface EditorState {
+  selectedElementId: string | null;
+  recordIndex: number;
+  /** Used positions at the start of the first sheet. */
+  skipCount: number;
+  outputSerials: SerialRange[];
+}
+
+const initialState: EditorState = { selectedElementId: null, recordIndex: 0, skipCount: 0, outputSerials: [] };
+
+export const editorSlice = createSlice({
+  name: 'editor',
+  initialState,
+  reducers: {
+    elementSelected(state, action: PayloadAction<string | null>) {
+      state.selectedElementId = action.payload;
+    },
+    recordSelected(state, action: PayloadAction<number>) {
+      state.recordIndex = action.payload;
+    },
+    skipCountChanged(state, action: PayloadAction<number>) {
+      state.skipCount = action.payload;
+    },
+    outputSerialsChanged(state, action: PayloadAction<SerialRange[]>) {
+      state.outputSerials = action.payload;
+    },
+  },
+  extraReducers(builder) {
+    builder.addCase(documentOpened, (_state, { payload }) => ({
+      ...initialState,
+      outputSerials: payload.document.outputSerials,
+    }));
+  },
+});
+
+export const { elementSelected, recordSelected, skipCountChanged, outputSerialsChanged } = editorSlice.actions;
+
+/** Matches every action after which the open document needs saving. */
+export const isDocumentChange = isAnyOf(documentEdited, editUndone, editRedone, outputSerialsChanged);

@@ -1,0 +1,15 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+export const networkSlice = createSlice({
+  name: 'network',
+  initialState: { isOnline: true },
+  reducers: {
+    connectivityChanged(state, action: PayloadAction<boolean>) {
+      state.isOnline = action.payload;
+    },
+  },
+  selectors: { selectIsOnline: (state) => state.isOnline },
+});
+
+export const { connectivityChanged } = networkSlice.actions;
+export const { selectIsOnline } = networkSlice.selectors;

@@ -1,0 +1,57 @@
+import {
+  combineReducers,
+  configureStore,
+  createListenerMiddleware,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type TypedStartListening,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import { startAutosave } from './editor/autosave';
+import { editorSlice } from './editor/editorSlice';
+import { historyReducer } from './editor/history';
+import { saveSlice } from './editor/saveSlice';
+import { entitlementSlice } from './entitlementSlice';
+import { librarySlice } from './library/librarySlice';
+import { messageSlice } from './messageSlice';
+import { networkSlice } from './networkSlice';
+import { loadPersistedState, startPersistence } from './persistence';
+import type { AppRuntime } from './runtime';
+import { settingsSlice } from './settingsSlice';
+
+const rootReducer = combineReducers({
+  editor: editorSlice.reducer,
+  entitlement: entitlementSlice.reducer,
+  history: historyReducer,
+  library: librarySlice.reducer,
+  message: messageSlice.reducer,
+  network: networkSlice.reducer,
+  save: saveSlice.reducer,
+  settings: settingsSlice.reducer,
+});
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, AppRuntime, UnknownAction>;
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, AppRuntime, UnknownAction>;
+export type StartListening = TypedStartListening<RootState, AppDispatch, AppRuntime>;
+
+/** The store starts with the persisted settings and entitlement, so the first frame has the right language and locks. */
+export async function createStore(runtime: AppRuntime): Promise<AppStore> {
+  const listeners = createListenerMiddleware<RootState, AppDispatch, AppRuntime>({ extra: runtime });
+  startPersistence(listeners.startListening);
+  startAutosave(listeners.startListening);
+
+  return configureStore({
+    reducer: rootReducer,
+    preloadedState: await loadPersistedState(runtime.services.keyValueStore),
+    middleware: (getDefaultMiddleware) =>
+      // The two checks would traverse every data row of every undo step on each action.
+      getDefaultMiddleware({
+        thunk: { extraArgument: runtime },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).prepend(listeners.middleware),
+  });
+}
