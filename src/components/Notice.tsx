@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { getAccentTint, type Accent } from '../theme/colors';
+import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../theme/metrics';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Stack';
+
+export const TONES = {
+  info: { accent: 'selection', icon: 'information-circle' },
+  success: { accent: 'selection', icon: 'checkmark-circle' },
+  warning: { accent: 'warning', icon: 'warning' },
+  error: { accent: 'error', icon: 'alert-circle' },
+} as const satisfies Record<string, { accent: Accent; icon: IconName }>;
+
+export type Tone = keyof typeof TONES;
+
+interface NoticeProps {
+  tone: Tone;
+  message: string;
+  action?: { title: string; onPress: () => void };
+}
+
+/** An inline message that stays until its cause is gone. */
+export function Notice({ tone, message, action }: NoticeProps): ReactElement {
+  const { accent, icon } = TONES[tone];
+  return (
+    <Row gap="small" aria-live="polite" style={[styles.notice, { backgroundColor: getAccentTint(accent) }]}>
+      <Icon name={icon} color={accent} />
+      <AppText variant="caption" style={styles.message}>
+        {message}
+      </AppText>
+      {action && <Button variant="inverse" isCompact {...action} style={styles.action} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingHorizontal: SPACING.gap,
+    paddingVertical: SPACING.tiny,
+    borderRadius: RADII.input,
+  },
+  message: { flex: 1, paddingVertical: SPACING.tiny },
+  action: { maxWidth: '45%' },
+});

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCurrentRecord } from '../hooks/useRecords';
+import { recordSelected } from '../store/editor/editorSlice';
+import { useAppDispatch } from '../store/hooks';
+import { BORDER_WIDTHS, RADII } from '../theme/metrics';
+import { createStyleHook } from '../theme/ThemeProvider';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Row } from './Stack';
+
+export function RecordStepButton({ direction }: { direction: 'previous' | 'next' }): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { records, record } = useCurrentRecord();
+  const targetIndex = record.index + (direction === 'next' ? 1 : -1);
+  return (
+    <IconButton
+      icon={direction === 'next' ? 'chevron-forward' : 'chevron-back'}
+      variant="raised"
+      label={t(`common.record.${direction}`)}
+      isDisabled={targetIndex < 0 || targetIndex >= records.count}
+      onPress={() => dispatch(recordSelected(targetIndex))}
+    />
+  );
+}
+
+/** Steps through the records of the open document. It is absent when there is only one. */
+export function RecordStepper(): ReactElement | null {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { records, record } = useCurrentRecord();
+  if (records.count < 2) return null;
+  return (
+    <Row gap="tiny" style={styles.stepper}>
+      <RecordStepButton direction="previous" />
+      <AppText variant="button" align="center" aria-live="polite" style={styles.position}>
+        {t('common.record.position', { number: record.index + 1, total: records.count })}
+      </AppText>
+      <RecordStepButton direction="next" />
+    </Row>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  stepper: {
+    borderRadius: RADII.round,
+    borderWidth: BORDER_WIDTHS.regular,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  position: { flexGrow: 1, flexShrink: 1 },
+}));

@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { ACCENTS } from '../theme/colors';
+import { BORDER_WIDTHS, COMPACT_CONTROL_SIZE, RADII, SPACING } from '../theme/metrics';
+import { createStyleHook } from '../theme/ThemeProvider';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { ProLock, useLockHint } from './ProLock';
+import { useControlBackground } from './Surface';
+import { Touchable } from './Touchable';
+
+export interface SegmentOption<Value> {
+  value: Value;
+  label: string;
+  /** Shown in place of the label. */
+  icon?: IconName;
+  isLocked?: boolean;
+}
+
+interface SegmentedPickerProps<Value> {
+  label: string;
+  options: readonly SegmentOption<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  role?: 'radio' | 'tab';
+  style?: StyleProp<ViewStyle>;
+}
+
+interface SegmentProps {
+  option: SegmentOption<unknown>;
+  role: 'radio' | 'tab';
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function Segment({ option, role, isSelected, onPress }: SegmentProps): ReactElement {
+  const styles = useStyles();
+  const color = isSelected ? 'onAccent' : 'textSecondary';
+  return (
+    <Touchable
+      role={role}
+      aria-label={option.label}
+      {...(role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected })}
+      accessibilityHint={useLockHint(option.isLocked)}
+      onPress={onPress}
+      style={styles.segment}
+    >
+      <View style={[styles.face, isSelected && styles.selectedFace]}>
+        {option.icon ? (
+          <Icon name={option.icon} color={color} />
+        ) : (
+          <AppText variant="button" color={color} numberOfLines={1} adjustsFontSizeToFit style={styles.label}>
+            {option.label}
+          </AppText>
+        )}
+        {option.isLocked && <ProLock />}
+      </View>
+    </Touchable>
+  );
+}
+
+export function SegmentedPicker<const Value>(props: SegmentedPickerProps<Value>): ReactElement {
+  const { label, options, value, onChange, role = 'radio', style } = props;
+  const styles = useStyles();
+  return (
+    <View
+      role={role === 'tab' ? 'tablist' : 'radiogroup'}
+      aria-label={label}
+      style={[styles.track, useControlBackground(), style]}
+    >
+      {options.map((option) => (
+        <Segment
+          key={option.label}
+          option={option}
+          role={role}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  track: {
+    flexDirection: 'row',
+    paddingHorizontal: SPACING.tiny - BORDER_WIDTHS.regular,
+    borderRadius: RADII.round,
+    borderWidth: BORDER_WIDTHS.regular,
+    borderColor: colors.border,
+  },
+  segment: { flexGrow: 1, flexShrink: 1, marginVertical: -BORDER_WIDTHS.regular },
+  face: {
+    minHeight: COMPACT_CONTROL_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.tiny,
+    paddingHorizontal: SPACING.small,
+    borderRadius: RADII.round,
+  },
+  selectedFace: { backgroundColor: ACCENTS.selection },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,149 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { applyOpacity } from '../theme/colors';
+import { MAX_CONTENT_WIDTH, RADII, SPACING } from '../theme/metrics';
+import { createStyleHook } from '../theme/ThemeProvider';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { useModalOverlay } from './OverlayProvider';
+import { Row } from './Stack';
+import { Surface } from './Surface';
+
+export interface SheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  title?: string;
+  /** Fills the screen whatever the content, so that a filtered list does not resize the sheet. */
+  isFullHeight?: boolean;
+  /** When false, neither a swipe nor a press on the backdrop closes the sheet. */
+  isDismissible?: boolean;
+  children: ReactNode;
+}
+
+const FULL_HEIGHT = ['100%'];
+
+export function SheetHandle(): ReactElement {
+  return <View style={useStyles().handle} />;
+}
+
+export function SheetHeader({ title, onClose }: { title: string; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row>
+      <AppText role="heading" variant="title" numberOfLines={2} style={useStyles().title}>
+        {title}
+      </AppText>
+      <IconButton icon="close" variant="raised" label={t('common.close')} onPress={onClose} />
+    </Row>
+  );
+}
+
+/** A modal bottom sheet. Its content scrolls, and is mounted only while the sheet is visible. */
+export function Sheet({
+  isOpen,
+  onClose,
+  title,
+  isFullHeight,
+  isDismissible = true,
+  children,
+}: SheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+  useModalOverlay(isOpen, onClose);
+
+  useEffect(() => {
+    if (isOpen === isPresentedRef.current) return;
+    isPresentedRef.current = isOpen;
+    Keyboard.dismiss();
+    if (isOpen) modalRef.current?.present();
+    else modalRef.current?.dismiss();
+  }, [isOpen]);
+
+  function handleDismiss(): void {
+    if (!isPresentedRef.current) return;
+    isPresentedRef.current = false;
+    onClose();
+  }
+
+  const renderBackdrop = useCallback(
+    (backdropProps: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...backdropProps}
+        accessible={false}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={1}
+        pressBehavior={isDismissible ? 'close' : 'none'}
+        style={[backdropProps.style, styles.backdrop]}
+      />
+    ),
+    [isDismissible, styles],
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityLabel={null}
+      accessibilityRole={null}
+      stackBehavior="push"
+      topInset={insets.top + SPACING.large}
+      snapPoints={isFullHeight ? FULL_HEIGHT : undefined}
+      enableDynamicSizing={!isFullHeight}
+      enablePanDownToClose={isDismissible}
+      // Leaves horizontal drags to the sliders and strips inside the sheet.
+      activeOffsetY={[-SPACING.gap, SPACING.gap]}
+      failOffsetX={[-SPACING.gap, SPACING.gap]}
+      keyboardBlurBehavior="restore"
+      backdropComponent={renderBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      onDismiss={handleDismiss}
+      style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <Surface
+          role="dialog"
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[styles.content, { paddingBottom: insets.bottom + SPACING.screen }]}
+        >
+          {title !== undefined && <SheetHeader title={title} onClose={onClose} />}
+          {children}
+        </Surface>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+/** Replaces the library's background, which announces an untranslated label. */
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, useStyles().background]} />;
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  backdrop: { backgroundColor: colors.backdrop },
+  background: { borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet, backgroundColor: colors.surface },
+  handle: {
+    width: 36,
+    height: 4,
+    alignSelf: 'center',
+    marginVertical: SPACING.small,
+    borderRadius: RADII.round,
+    backgroundColor: applyOpacity(colors.text, 0.2),
+  },
+  content: { gap: SPACING.gap, paddingHorizontal: SPACING.screen },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,109 @@
+import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { useInteraction, type ChangeHandler } from '../hooks/useInteraction';
+import { BORDER_WIDTHS, RADII, SPACING, TOUCH_TARGET_SIZE } from '../theme/metrics';
+import { createStyleHook, useTheme } from '../theme/ThemeProvider';
+import { MAX_FONT_SCALES } from '../theme/typography';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Column, Row } from './Stack';
+import { useControlBackground } from './Surface';
+
+/** A longer pause in typing starts a new undo step. */
+const TYPING_PAUSE_MS = 1500;
+
+export interface TextFieldProps extends Omit<TextInputProps, 'onChange' | 'onChangeText' | 'style'> {
+  label: string;
+  /**
+   * Sheets and dialogs render their children through a portal, one render late, which moves the cursor of a
+   * controlled input. There, keep the state inside the sheet's content or pass `defaultValue`.
+   */
+  value?: string;
+  onChange: ChangeHandler<string>;
+  /** Leaves the label to screen readers, where the context already names the field. */
+  isLabelHidden?: boolean;
+  isMonospace?: boolean;
+  error?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function TextField(props: TextFieldProps): ReactElement {
+  const { label, onChange, isLabelHidden, isMonospace, error, leading, trailing, style, ...inputProps } = props;
+  const styles = useStyles();
+  const { colors, scheme } = useTheme();
+  const background = useControlBackground();
+  const interaction = useInteraction();
+  const [isFocused, setIsFocused] = useState(false);
+  // A sheet moves above the keyboard only for its own input component.
+  const Input = useBottomSheetInternal(true) ? BottomSheetTextInput : TextInput;
+
+  return (
+    <Column gap="tiny" style={style}>
+      {!isLabelHidden && (
+        <AppText aria-hidden variant="caption" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
+          {label}
+        </AppText>
+      )}
+      <View style={[styles.frame, background, isFocused && styles.focused, error !== undefined && styles.invalid]}>
+        {leading}
+        <Input
+          aria-label={label}
+          accessibilityHint={error}
+          keyboardAppearance={scheme}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.code}
+          placeholderTextColor={colors.textSecondary}
+          returnKeyType={inputProps.multiline ? 'default' : 'done'}
+          {...inputProps}
+          onChangeText={(text) => onChange(text, interaction.getId(TYPING_PAUSE_MS))}
+          onFocus={(event) => {
+            setIsFocused(true);
+            inputProps.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            interaction.end();
+            inputProps.onBlur?.(event);
+          }}
+          style={[styles.input, isMonospace && styles.monospace]}
+        />
+        {trailing}
+      </View>
+      {error ? (
+        <Row gap="tiny" role="alert" aria-live="polite">
+          <Icon name="alert-circle" size="small" color="error" />
+          <AppText variant="caption" color="error" style={styles.errorText}>
+            {error}
+          </AppText>
+        </Row>
+      ) : null}
+    </Column>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, typography }) => ({
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADII.input,
+    borderWidth: BORDER_WIDTHS.regular,
+    borderColor: colors.border,
+  },
+  focused: { borderColor: colors.selection },
+  invalid: { borderColor: colors.error },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET_SIZE,
+    maxHeight: 3 * TOUCH_TARGET_SIZE,
+    paddingHorizontal: 12,
+    paddingTop: 12,
+    paddingBottom: 12,
+    color: colors.text,
+    fontSize: typography.body.fontSize,
+  },
+  monospace: { fontFamily: typography.code.fontFamily, paddingRight: SPACING.tiny },
+  errorText: { flex: 1 },
+}));

@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import { isProFeature, type Feature } from '../engine/features';
+import { selectIsPro } from '../store/entitlementSlice';
+import { useAppSelector } from '../store/hooks';
+
+interface ProGate {
+  isLocked(feature: Feature): boolean;
+  /** Runs `action`, or opens the Paywall when `feature` is locked. */
+  runIfUnlocked(feature: Feature, action: () => void): void;
+}
+
+export function useProGate(): ProGate {
+  const navigation = useNavigation();
+  const isPro = useAppSelector(selectIsPro);
+  return {
+    isLocked: (feature) => !isPro && isProFeature(feature),
+    runIfUnlocked(feature, action) {
+      if (!isPro && isProFeature(feature)) navigation.navigate('Paywall', { feature });
+      else action();
+    },
+  };
+}
