@@ -1,0 +1,7 @@
+import 'tsx/cjs';
+import type { ExpoConfig } from 'expo/config';
+import { createAppConfig } from '../app.config';
+
+const config: ExpoConfig = { ...createAppConfig('..'), platforms: ['ios', 'android', 'web'] };
+
+export default config;
