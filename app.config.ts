@@ -117,6 +117,8 @@ export function createAppConfig(repositoryRoot: string): ExpoConfig {
     name: 'Peelpress',
     slug: 'peelpress',
     version,
+    // Without a scheme, expo-dev-client adds its own only to the label file intent filter, where no link matches it.
+    scheme: 'peelpress',
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
