@@ -53,8 +53,8 @@ export function createCode128Field(node: LinearBarcodeNode): Code128Field | null
   if (subsets === null || node.data.includes('>')) return null;
 
   const characters = node.symbology === 'gs1-128' ? GROUP_SEPARATOR + node.data : node.data;
-  // Some interpreters misread a change to subset C, and drop a single character after an invocation code.
-  if (/^(B+|C+|C+BB+)$/.test(subsets)) {
+  // Some interpreters misread a change to subset C, and drop a lone character in subset B.
+  if (/^C*(BB+)?$/.test(subsets)) {
     const numericPart = characters.slice(0, subsets.lastIndexOf('C') + 1);
     const textPart = characters.slice(numericPart.length);
     const parts = [numericPart && START_IN_SUBSET_C + numericPart, textPart].filter((part) => part !== '');

@@ -62,15 +62,15 @@ export function getRegionRow(bitmap: MonoBitmap, region: Box, row: number): Uint
   return bitmap.data.subarray(start, start + getBytesPerRow(region));
 }
 
-/** Returns the dots of `region`, and makes them white in `bitmap`. */
-export function extractRegion(bitmap: MonoBitmap, region: Box): MonoBitmap {
-  const extracted = createMonoBitmap(region);
-  for (let row = 0; row < region.h; row++) {
-    const bytes = getRegionRow(bitmap, region, row);
-    extracted.data.set(bytes, row * bytes.length);
-    bytes.fill(0);
-  }
-  return extracted;
+export function copyRegion(bitmap: MonoBitmap, region: Box): MonoBitmap {
+  const copy = createMonoBitmap(region);
+  const bytesPerRow = getBytesPerRow(region);
+  for (let row = 0; row < region.h; row++) copy.data.set(getRegionRow(bitmap, region, row), row * bytesPerRow);
+  return copy;
+}
+
+export function clearRegion(bitmap: MonoBitmap, region: Box): void {
+  for (let row = 0; row < region.h; row++) getRegionRow(bitmap, region, row).fill(0);
 }
 
 /** Returns the byte-aligned bounds of the black dots, or null when there are none. */
@@ -95,6 +95,13 @@ export function findInkRegion(bitmap: MonoBitmap): Box | null {
   }
   if (bottom === 0) return null;
   return { x: bitmap.x + left * DOTS_PER_BYTE, y: bitmap.y + top, w: (right - left) * DOTS_PER_BYTE, h: bottom - top };
+}
+
+/** Returns the byte-aligned bounds of the dots that differ between two bitmaps of the same box, or null. */
+export function findDifferingRegion(first: MonoBitmap, second: MonoBitmap): Box | null {
+  const data = new Uint8Array(first.data.length);
+  for (let index = 0, end = data.length; index < end; index++) data[index] = first.data[index] ^ second.data[index];
+  return findInkRegion({ ...first, data });
 }
 
 /** Splits `region` into horizontal bands of at most `maxByteCount` bytes at one bit per dot. */

@@ -8,8 +8,8 @@ import { doesPaintOnlyBlack, isPrintedBlack } from './monochromeItem';
 import type { ZplPage } from './zplPage';
 
 interface SeparatedItems {
-  /** Element id to the ZPL field of each barcode that the printer draws. */
-  nativeFields: ReadonlyMap<string, string>;
+  /** The ZPL field of each barcode that the printer draws. */
+  nativeFields: string[];
   /** Everything else, from back to front. */
   rasterItems: DisplayItem[];
 }
@@ -56,11 +56,11 @@ const omitSymbol = memoizeByIdentity((item: DisplayItem): DisplayItem | null => 
 });
 
 export function separateNativeBarcodes(page: ZplPage, items: readonly DisplayItem[]): SeparatedItems {
-  const nativeFields = new Map<string, string>();
+  const nativeFields: string[] = [];
   const rasterItems = items.flatMap((item) => {
     const field = createNativeField(page, item, items);
     if (!field) return item;
-    nativeFields.set(item.elementId, field);
+    nativeFields.push(field);
     return omitSymbol(item) ?? [];
   });
   return { nativeFields, rasterItems };

@@ -1,53 +1,97 @@
 import { uniteBoxes } from '../../geometry/bounds';
-import type { Box } from '../../geometry/box';
+import { doBoxesOverlap, type Box } from '../../geometry/box';
+import { createDependencyCache } from '../../render/dependencyCache';
 import type { DisplayItem } from '../../render/displayList';
 import { encodeGraphics, type Graphic } from './graphicCommands';
-import { extractRegion } from './monoBitmap';
-import { separateNativeBarcodes } from './nativeBarcodes';
-import { getPageRegion, rasterizeRegion, type ZplPage } from './zplPage';
+import { clearRegion, copyRegion, findDifferingRegion, type MonoBitmap } from './monoBitmap';
+import { getDotRegion, getPageRegion, rasterizeRegion, type ZplPage } from './zplPage';
 
 /** A part of the static artwork, which the first `labelCount` labels of the run print. */
-export interface StaticGraphic {
+interface StaticGraphic {
   graphic: Graphic;
   labelCount: number;
 }
 
-/**
- * The dots that do not depend on the record. ZPL fields only add black, so the region of each variable element is left
- * blank here, and every label rasterises that region with its whole stack.
- */
-export interface StaticArtwork {
-  /** Returns whether the element is a static barcode that was left out, for the printer to draw. */
-  isSymbolOmitted(elementId: string): boolean;
-  /** Leaves `region` to this and every later label. A region never shrinks. */
-  reserveRegion(elementId: string, region: Box, labelIndex: number): void;
-  getReservedRegions(): Box[];
-  getGraphics(labelCount: number): StaticGraphic[];
+/** The part of the page that one variable element affects. Both boxes only grow. */
+interface VariableArea {
+  /** The first label's dots in a box around everything that the element has painted so far. */
+  firstDots: MonoBitmap;
+  /** A box around every dot of `firstDots` that a label has changed. */
+  clearedRegion: Box | null;
 }
 
-export function createStaticArtwork(page: ZplPage, staticItems: readonly DisplayItem[]): StaticArtwork {
-  const { nativeFields, rasterItems } = separateNativeBarcodes(page, staticItems);
-  const bitmap = rasterizeRegion(page, rasterItems, getPageRegion(page));
-  const reservedRegions = new Map<string, Box>();
-  const extractedGraphics: StaticGraphic[] = [];
+/**
+ * The dots that the labels of a run share with the first one, the unchanging digits of a serial included.
+ * ZPL fields only add black. So where a label differs, the artwork is cleared, and each label from then on rasterises
+ * that region with its whole stack of items.
+ */
+export interface StaticArtwork {
+  page: ZplPage;
+  firstItems: readonly DisplayItem[];
+  sharedDots: MonoBitmap;
+  /** Dots that were cleared from `sharedDots`, which the labels before that still need. */
+  clearedGraphics: StaticGraphic[];
+  /** By element id. */
+  variableAreas: Map<string, VariableArea>;
+}
 
-  return {
-    isSymbolOmitted: (elementId) => nativeFields.has(elementId),
-    reserveRegion(elementId, region, labelIndex) {
-      const previousRegion = reservedRegions.get(elementId);
-      const grownRegion = uniteBoxes(previousRegion ?? null, region);
-      if (grownRegion.w === previousRegion?.w && grownRegion.h === previousRegion.h) return;
+/** An area is rasterised again only when one of the items in it changes. */
+const getCachedAreaGraphics = createDependencyCache<VariableArea, Graphic[]>(1);
 
-      reservedRegions.set(elementId, grownRegion);
-      const extractedDots = extractRegion(bitmap, grownRegion);
-      if (labelIndex === 0) return;
-      // The earlier labels did not rasterise these dots, so they become a graphic of those labels alone.
-      extractedGraphics.push(...encodeGraphics(extractedDots).map((graphic) => ({ graphic, labelCount: labelIndex })));
-    },
-    getReservedRegions: () => [...reservedRegions.values()],
-    getGraphics: (labelCount) => [
-      ...encodeGraphics(bitmap).map((graphic) => ({ graphic, labelCount })),
-      ...extractedGraphics,
-    ],
-  };
+export function createStaticArtwork(page: ZplPage, firstItems: readonly DisplayItem[]): StaticArtwork {
+  const sharedDots = rasterizeRegion(page, firstItems, getPageRegion(page));
+  return { page, firstItems, sharedDots, clearedGraphics: [], variableAreas: new Map() };
+}
+
+/** Returns the union, or null when `region` already contains `addition`. */
+function growRegion(region: Box | null, addition: Box | null): Box | null {
+  const union = addition && uniteBoxes(region, addition);
+  return union?.w === region?.w && union?.h === region?.h ? null : union;
+}
+
+/** Covers the items that this label or the first one has and the other lacks. An unchanged item is the same object. */
+function growVariableAreas({ page, firstItems, variableAreas }: StaticArtwork, items: readonly DisplayItem[]): void {
+  const addedItems = items.filter((item) => !firstItems.includes(item));
+  const removedItems = firstItems.filter((item) => !items.includes(item));
+  for (const { elementId, bounds } of [...addedItems, ...removedItems]) {
+    const { firstDots = null, clearedRegion = null } = variableAreas.get(elementId) ?? {};
+    const region = growRegion(firstDots, getDotRegion(page, bounds));
+    // A copy from the whole page would not do: at another offset, Skia rounds a few edge dots differently.
+    if (region) variableAreas.set(elementId, { firstDots: rasterizeRegion(page, firstItems, region), clearedRegion });
+  }
+}
+
+function encodeSharedDots({ sharedDots }: StaticArtwork, region: Box, labelCount: number): StaticGraphic[] {
+  return encodeGraphics(copyRegion(sharedDots, region)).map((graphic) => ({ graphic, labelCount }));
+}
+
+function encodeArea(artwork: StaticArtwork, area: VariableArea, stack: DisplayItem[], labelIndex: number): Graphic[] {
+  const dots = rasterizeRegion(artwork.page, stack, area.firstDots);
+  const region = growRegion(area.clearedRegion, findDifferingRegion(dots, area.firstDots));
+  if (region) {
+    artwork.clearedGraphics.push(...encodeSharedDots(artwork, region, labelIndex));
+    clearRegion(artwork.sharedDots, region);
+    area.clearedRegion = region;
+  }
+  return area.clearedRegion ? encodeGraphics(copyRegion(dots, area.clearedRegion)) : [];
+}
+
+/** Clears `artwork` wherever the label of `items` differs from it, and returns the graphics that complete that label. */
+export function extractVariableGraphics(
+  artwork: StaticArtwork,
+  items: readonly DisplayItem[],
+  labelIndex: number,
+): Graphic[] {
+  growVariableAreas(artwork, items);
+  const itemRegions = items.map((item) => ({ item, region: getDotRegion(artwork.page, item.bounds) }));
+  return [...artwork.variableAreas.values()].flatMap((area) => {
+    const stack = itemRegions
+      .filter(({ region }) => region && doBoxesOverlap(region, area.firstDots))
+      .map(({ item }) => item);
+    return getCachedAreaGraphics(area, stack, () => encodeArea(artwork, area, stack, labelIndex));
+  });
+}
+
+export function getStaticGraphics(artwork: StaticArtwork, labelCount: number): StaticGraphic[] {
+  return [...encodeSharedDots(artwork, artwork.sharedDots, labelCount), ...artwork.clearedGraphics];
 }
