@@ -6,7 +6,7 @@ import { withDisposal } from './disposal';
 import { drawImage } from './images';
 import type { SkiaApi } from './skiaApi';
 import { CLIP_OP_INTERSECT, FILL_TYPE_EVEN_ODD, FILL_TYPE_NONZERO } from './skiaEnums';
-import { convertToSkiaMatrix, createSkiaPath, createSkiaTextPath } from './skiaGeometry';
+import { convertToSkiaMatrix, copyCachedPath, createSkiaPath, createSkiaTextPath } from './skiaGeometry';
 import { createFillPaint, createStrokePaint } from './skiaPaints';
 
 const PIXEL_GRID_TOLERANCE = 0.001;
@@ -28,7 +28,7 @@ function paintPath({ canvas, antiAlias }: DrawContext, path: SkPath, paint: SkPa
 function drawPathNode(context: DrawContext, { path, fillRule, fill, stroke }: PathNode): void {
   const { skia } = context;
   const fillType = fillRule === 'evenodd' ? FILL_TYPE_EVEN_ODD : FILL_TYPE_NONZERO;
-  withDisposal(createSkiaPath(skia, path, fillType), (skiaPath) => {
+  withDisposal(copyCachedPath(skia, path, fillType), (skiaPath) => {
     if (fill) paintPath(context, skiaPath, createFillPaint(skia, fill));
     if (stroke) paintPath(context, skiaPath, createStrokePaint(skia, stroke));
   });
@@ -60,7 +60,10 @@ function drawBarcodeNode(context: DrawContext, node: BarcodeNode, transform: Mat
 function drawImageNode({ skia, canvas, antiAlias }: DrawContext, { image, box, clip }: ImageNode): void {
   canvas.save();
   if (clip) canvas.clipRect({ x: clip.x, y: clip.y, width: clip.w, height: clip.h }, CLIP_OP_INTERSECT, antiAlias);
-  drawImage(skia, canvas, image, box);
+  withDisposal(skia.Paint(), (paint) => {
+    paint.setAntiAlias(antiAlias);
+    drawImage(skia, canvas, image, box, paint);
+  });
   canvas.restore();
 }
 

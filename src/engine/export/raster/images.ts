@@ -1,24 +1,16 @@
-import type { SkCanvas, SkData, SkImage } from '@shopify/react-native-skia';
+import type { SkCanvas, SkData, SkImage, SkPaint } from '@shopify/react-native-skia';
 import type { Box, Size } from '../../geometry/box';
 import { LIMITS } from '../../limits';
 import type { ImageAsset } from '../../render/displayList';
 import type { Bitmap, PixelSize } from './bitmap';
 import { memoizeSkiaObjects, withDisposal } from './disposal';
+import { detectImageFormat } from './imageFormat';
 import type { SkiaApi } from './skiaApi';
 import { FILTER_MODE_LINEAR, MIPMAP_MODE_LINEAR } from './skiaEnums';
 import { drawToBitmap } from './surface';
 
 /** Two 12-megapixel photos with their shadows: about 100 MB. */
 const MAX_CACHED_PIXEL_COUNT = 26_000_000;
-
-const FILE_SIGNATURES: { format: ImageAsset['format']; signature: number[] }[] = [
-  { format: 'png', signature: [0x89, 0x50, 0x4e, 0x47] },
-  { format: 'jpeg', signature: [0xff, 0xd8, 0xff] },
-];
-
-function detectFormat(bytes: Uint8Array): ImageAsset['format'] | undefined {
-  return FILE_SIGNATURES.find(({ signature }) => signature.every((byte, index) => bytes[index] === byte))?.format;
-}
 
 function createSkiaData(skia: SkiaApi, bytes: Uint8Array): SkData {
   // The native `fromBytes` reads the whole underlying buffer and ignores the offset and length of a view.
@@ -33,7 +25,7 @@ function readImageSize(skia: SkiaApi, bytes: Uint8Array): PixelSize | null {
 
 /**
  * `MakeImageFromEncoded` accepts truncated data, and decodes a large photo again on every draw.
- * The animation decoder handles still images too, decodes once, and returns null on any error.
+ * The animation decoder handles still images too, decodes once, and returns null on an error.
  */
 function decodeImage(skia: SkiaApi, { bytes }: ImageAsset): SkImage | null {
   const decoder = withDisposal(createSkiaData(skia, bytes), (data) =>
@@ -50,7 +42,7 @@ const getDecodedImage = memoizeSkiaObjects({
 
 /** Returns null unless `bytes` is a PNG or JPEG file that decodes completely, within the raster pixel limit. */
 export function decodeImageAsset(skia: SkiaApi, bytes: Uint8Array): ImageAsset | null {
-  const format = detectFormat(bytes);
+  const format = detectImageFormat(bytes);
   if (!format) return null;
   const size = readImageSize(skia, bytes);
   if (!size || size.width * size.height > LIMITS.rasterPixelCount) return null;
@@ -59,14 +51,20 @@ export function decodeImageAsset(skia: SkiaApi, bytes: Uint8Array): ImageAsset |
 }
 
 /** Stretches `image` over `box`. Mipmaps average every source pixel, so a reduced photo shows no moiré. */
-export function drawImage(skia: SkiaApi, canvas: SkCanvas, image: ImageAsset, box: Box): void {
+export function drawImage(
+  skia: SkiaApi,
+  canvas: SkCanvas,
+  image: ImageAsset,
+  box: Box,
+  paint: SkPaint | null = null,
+): void {
   const decodedImage = getDecodedImage(skia, image);
   if (!decodedImage) throw new Error(`Could not decode a ${image.format} of ${image.width} × ${image.height} pixels`);
   // `drawImageRectOptions` would need no transform, but its strict source constraint turns mipmaps off.
   canvas.save();
   canvas.translate(box.x, box.y);
   canvas.scale(box.w / image.width, box.h / image.height);
-  canvas.drawImageOptions(decodedImage, 0, 0, FILTER_MODE_LINEAR, MIPMAP_MODE_LINEAR);
+  canvas.drawImageOptions(decodedImage, 0, 0, FILTER_MODE_LINEAR, MIPMAP_MODE_LINEAR, paint);
   canvas.restore();
 }
 

@@ -21,7 +21,7 @@ const WHITE = [255, 255, 255, 255];
 const RED = [255, 0, 0, 255];
 const BLUE = [0, 0, 255, 255];
 const FULL_BOX = { x: 0, y: 0, w: 10, h: 10 };
-const NESTED_SQUARES = parsePathData('M1 1 9 1 9 9 1 9Z M3 3 7 3 7 7 3 7Z');
+const NESTED_SQUARES = parsePathData('M1 1H9V9H1Z M3 3H7V7H3Z');
 /** 10 × 10 mm at 10 pixels per millimetre. */
 const OPTIONS = { transform: createScale(10), width: 100, height: 100, background: '#ffffff' };
 

@@ -29,11 +29,18 @@ const getCachedPath = memoizeSkiaObjects({
   maxTotalCost: MAX_CACHED_SEGMENT_COUNT,
 });
 
-/** The caller disposes the result. */
+function copyWithFillType(skia: SkiaApi, skiaPath: SkPath, fillType: FillType): SkPath {
+  return withDisposal(skia.PathBuilder.MakeFromPath(skiaPath), (builder) => builder.setFillType(fillType).detach());
+}
+
+/** For a `path` that is used once. The caller disposes the result. */
 export function createSkiaPath(skia: SkiaApi, path: Path, fillType: FillType): SkPath {
-  return withDisposal(skia.PathBuilder.MakeFromPath(getCachedPath(skia, path)), (builder) =>
-    builder.setFillType(fillType).detach(),
-  );
+  return withDisposal(convertPath(skia, path), (skiaPath) => copyWithFillType(skia, skiaPath, fillType));
+}
+
+/** For a `path` of the display list, which a run draws for every record. The caller disposes the result. */
+export function copyCachedPath(skia: SkiaApi, path: Path, fillType: FillType): SkPath {
+  return copyWithFillType(skia, getCachedPath(skia, path), fillType);
 }
 
 function addGlyphRun(skia: SkiaApi, builder: SkPathBuilder, run: GlyphRun): void {

@@ -30,7 +30,7 @@ it('draws all glyphs of a text node as one path', () => {
   const item = buildItem([buildTextNode({ x: 0, y: 2, fontSize: 2, glyphs: [{}, {}] })]);
 
   expect(createItemSvg(item, 'canvas').children).toMatchObject([
-    { tag: 'path', attributes: { d: 'M0 1L1 1L1 2L0 2ZM2 1L3 1L3 2L2 2Z', fill: '#000000' } },
+    { tag: 'path', attributes: { d: 'M0 1l1 0l0 1l-1 0zM2 1l1 0l0 1l-1 0z', fill: '#000000' } },
   ]);
 });
 

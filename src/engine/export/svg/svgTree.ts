@@ -12,10 +12,10 @@ import type {
   PathNode,
   TextNode,
 } from '../../render/displayList';
-import { createTextPath } from '../../text/textPath';
 import { getItemOpacity } from '../raster/itemOpacity';
 import type { SvgNode } from './svgNode';
 import { createGradientSvg, createStrokeAttributes } from './svgPaints';
+import { formatTextPathData } from './textPathData';
 import { encodeXmlId } from './xml';
 
 /** A rotation with six decimals is within a micrometre across the largest label. */
@@ -48,13 +48,17 @@ function createPathSvg(d: string, { fillRule, fill, stroke }: Omit<PathNode, 'ki
 
 /** react-native-svg has no `paint-order`, so an outline is a second path behind the fill. */
 function createTextSvg(node: TextNode, id: string): SvgNode[] {
-  const d = getPathData(createTextPath(node));
+  const d = formatTextPathData(node.runs);
   const outline = node.stroke ? createPathSvg(d, { fillRule: 'nonzero', fill: null, stroke: node.stroke }, id) : [];
   return [...outline, ...createPathSvg(d, { fillRule: 'nonzero', fill: node.fill, stroke: null }, id)];
 }
 
 function createBarcodeSvg(node: BarcodeNode): SvgNode {
-  return { tag: 'path', attributes: { d: getPathData(createBarcodePath(node)), fill: node.color.hex }, children: [] };
+  return {
+    tag: 'path',
+    attributes: { d: formatPathData(createBarcodePath(node)), fill: node.color.hex },
+    children: [],
+  };
 }
 
 function createImageSvg({ image, box, clip }: ImageNode, id: string): SvgNode[] {
