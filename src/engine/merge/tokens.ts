@@ -48,7 +48,8 @@ export function substituteTextTokens(text: string, record: MergeRecord): string 
   return lines.join('\n');
 }
 
-function getMergeableTexts(element: LabelElement): string[] {
+/** Returns the texts of `element` in which tokens are substituted. */
+export function getMergeableTexts(element: LabelElement): string[] {
   switch (element.type) {
     case 'text':
       return [element.content];

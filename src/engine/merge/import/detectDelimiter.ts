@@ -23,9 +23,10 @@ function isProseBelowHeader(rows: readonly CsvRow[], rowIndex: number): boolean 
 }
 
 /** Returns null when `delimiter` does not split the table's first row. */
-function scoreDelimiter(sample: string, delimiter: Delimiter, headerRowNumber?: number | null): DelimiterScore | null {
+function scoreDelimiter(sample: string, delimiter: Delimiter, headerRowNumber?: number): DelimiterScore | null {
   const { rows } = parseCsv(sample, delimiter, SAMPLE_ROW_COUNT);
-  if (rows.length === 0) return null;
+  // The sample holds nothing but this delimiter.
+  if (rows.length === 0) return { delimiter, splitRowCount: 0, splitRowRatio: 1 };
 
   const firstIndex = findHeaderIndex(rows, headerRowNumber) ?? 0;
   if (rows[firstIndex].fields.length === 1) return null;
@@ -37,7 +38,7 @@ function scoreDelimiter(sample: string, delimiter: Delimiter, headerRowNumber?: 
 }
 
 /** papaparse's own detection splits a single column at its decimal commas and is misled by a title row. */
-export function detectDelimiter(text: string, headerRowNumber?: number | null): Delimiter {
+export function detectDelimiter(text: string, headerRowNumber?: number): Delimiter {
   const sample = text.slice(0, SAMPLE_LENGTH);
   const scores = CANDIDATES.flatMap((delimiter) => scoreDelimiter(sample, delimiter, headerRowNumber) ?? []).sort(
     (a, b) =>

@@ -1,4 +1,4 @@
-import { SSF } from 'xlsx';
+import { SSF, type CellObject } from 'xlsx';
 import { memoizeByValue } from '../../boundedCache';
 import { roundHalfUp } from '../roundHalfUp';
 
@@ -15,14 +15,17 @@ const formatter: {
   parse_date_code(value: number, options: { date1904: boolean }): { y: number; m: number; d: number } | null;
 } = SSF;
 
-type NumberFormatter = (value: number) => string;
+/** Returns undefined where the text that SheetJS has already produced is correct. */
+type TextCorrector = (value: number) => string | undefined;
 
 const MAX_CACHED_FORMAT_COUNT = 500;
 const MAX_CACHED_DATE_COUNT = 5000;
+const HALF_TOLERANCE = 1e-4;
 const GENERAL_FORMAT_PATTERN = /^(general|@)$/i;
-/** SheetJS's names for the built-in formats that Excel displays in the system's own date format. */
+/** SheetJS's names for the built-in formats that Excel displays according to the system's region. */
 const SYSTEM_DATE_FORMAT = 'm/d/yy';
 const SYSTEM_DATE_TIME_FORMAT = 'm/d/yy h:mm';
+const SYSTEM_CURRENCY_FORMAT = '"$"#,##0.00_);\\("$"#,##0.00\\)';
 /** Quoted and escaped text, spacing, colours, conditions and locale codes. */
 const LITERALS = /"[^"]*"|[\\_*].|\[[^\]]*\]/g;
 /** A literal, or a dot that does not start the fraction of a second. */
@@ -32,8 +35,9 @@ const NON_ENGLISH_LOCALE_PATTERN = /\[\$-(?![\da-f]*09\]|en\b|f800\]|x-sys)/i;
 const SYSTEM_LONG_DATE_PATTERN = /\[\$-(f800|x-sysdate)\]/i;
 const LONG_DATE_FORMAT = 'dddd, mmmm d, yyyy';
 
-function formatGeneral(value: number): string {
-  return Number.isInteger(value) ? String(value) : formatter.format('General', value);
+/** SheetJS, like Excel, displays a 13-digit barcode as `4.00638E+12`. */
+function correctGeneralText(value: number): string | undefined {
+  return Number.isInteger(value) ? String(value) : undefined;
 }
 
 /** SheetJS has only English month and day names, and no eras. */
@@ -43,18 +47,18 @@ function needsDeviceDateFormat(numberFormat: string): boolean {
   return /[ge]|aaa/i.test(codes) || (/mmm|ddd/i.test(codes) && NON_ENGLISH_LOCALE_PATTERN.test(numberFormat));
 }
 
-function createDeviceDateFormatter(numberFormat: string, options: DateOptions): NumberFormatter {
+function createDeviceDateFormatter(numberFormat: string, options: DateOptions): TextCorrector {
   const hasTime = /h/i.test(numberFormat.replace(LITERALS, ''));
   return (value) => {
     const parts = formatter.parse_date_code(value, options);
-    if (!parts || parts.d === 0) return formatGeneral(value);
+    if (!parts || parts.d === 0) return String(value);
     // Built in local time, which `formatDate` reads, so the day is the same in every time zone.
     const dateText = options.formatDate(new Date(parts.y, parts.m - 1, parts.d));
     return hasTime ? `${dateText} ${formatter.format('h:mm', value)}` : dateText;
   };
 }
 
-function createDateFormatter(numberFormat: string, options: DateOptions): NumberFormatter {
+function createDateFormatter(numberFormat: string, options: DateOptions): TextCorrector {
   if (needsDeviceDateFormat(numberFormat)) return createDeviceDateFormatter(numberFormat, options);
   // SheetJS rejects the unescaped dots of `dd.mm.yyyy`.
   const supportedFormat = SYSTEM_LONG_DATE_PATTERN.test(numberFormat)
@@ -71,41 +75,47 @@ function getFractionDigitCount(section: string): number | null {
 }
 
 /** SheetJS rounds the binary value, which gives 8.32 for 8.325 where spreadsheets display 8.33. */
-function createDecimalFormatter(numberFormat: string): NumberFormatter {
+function createRoundingCorrector(numberFormat: string): TextCorrector {
   const sections = numberFormat.replace(LITERALS, '').split(';');
   const [positiveDigitCount, negativeDigitCount = positiveDigitCount] = sections.map(getFractionDigitCount);
   const hasConditions = /\[[<>=]/.test(numberFormat);
   return (value) => {
     const digitCount = value < 0 ? negativeDigitCount : positiveDigitCount;
-    const roundedValue = digitCount === null || hasConditions ? value : roundHalfUp(value, digitCount);
-    // A value that only rounds to zero must not select the format's section for zero.
-    return formatter.format(numberFormat, roundedValue === 0 ? value : roundedValue);
+    if (digitCount === null || hasConditions) return undefined;
+    const remainder = (Math.abs(value) * 10 ** digitCount) % 1;
+    const isHalf = Math.abs(remainder - 0.5) < HALF_TOLERANCE;
+    return isHalf ? formatter.format(numberFormat, roundHalfUp(value, digitCount)) : undefined;
   };
 }
 
-/** Returns a function that gives the text that Excel displays for `value`, except that integers keep their digits. */
-export function createNumberFormatter(options: DateOptions): (value: number, numberFormat: string) => string {
-  const getFormatter = memoizeByValue(MAX_CACHED_FORMAT_COUNT, (numberFormat: string): NumberFormatter => {
-    if (GENERAL_FORMAT_PATTERN.test(numberFormat)) return formatGeneral;
-    if (!formatter.is_date(numberFormat)) return createDecimalFormatter(numberFormat);
+/** SheetJS leaves `z` unset on the first cell of a locale-dependent built-in format, whose text reveals the format. */
+function getNumberFormat({ z: numberFormat, w: text = '' }: CellObject): string | undefined {
+  if (typeof numberFormat === 'string') return numberFormat;
+  if (/^\d+\/\d+\/\d+$/.test(text)) return SYSTEM_DATE_FORMAT;
+  if (/\$[\d,]+\.\d\d/.test(text)) return SYSTEM_CURRENCY_FORMAT;
+  return text.includes('E+') ? 'General' : undefined;
+}
+
+/** The returned function formats a number cell as Excel displays it, except that a long integer keeps its digits. */
+export function createNumberFormatter(options: DateOptions): (cell: CellObject) => string {
+  const getCorrector = memoizeByValue(MAX_CACHED_FORMAT_COUNT, (numberFormat: string): TextCorrector => {
+    if (GENERAL_FORMAT_PATTERN.test(numberFormat)) return correctGeneralText;
+    if (!formatter.is_date(numberFormat)) return createRoundingCorrector(numberFormat);
     return memoizeByValue(MAX_CACHED_DATE_COUNT, createDateFormatter(numberFormat, options));
   });
-  return (value, numberFormat) => {
+
+  function getCorrectedText(value: number, numberFormat: string): string | undefined {
     try {
-      return getFormatter(numberFormat)(value).trim();
+      return getCorrector(numberFormat)(value);
     } catch {
       // SheetJS throws on a format that it does not support.
-      return getFormatter(formatter.is_date(numberFormat) ? SYSTEM_DATE_FORMAT : 'General')(value);
+      return formatter.is_date(numberFormat) ? getCorrector(SYSTEM_DATE_FORMAT)(value) : undefined;
     }
-  };
-}
+  }
 
-/**
- * SheetJS leaves `z` unset on the first cell of a locale-dependent built-in format, so that format is recognised from
- * the text that SheetJS produced. Returns null when the text can be used as it is.
- */
-export function inferBuiltInFormat(text: string): string | null {
-  if (/^\d+\/\d+\/\d+$/.test(text)) return SYSTEM_DATE_FORMAT;
-  if (/\$[\d,]+\.\d\d/.test(text)) return '"$"#,##0.00_);\\("$"#,##0.00\\)';
-  return text.includes('E+') ? 'General' : null;
+  return (cell) => {
+    const numberFormat = getNumberFormat(cell);
+    const correctedText = numberFormat === undefined ? undefined : getCorrectedText(Number(cell.v), numberFormat);
+    return (correctedText ?? cell.w ?? String(cell.v)).trim();
+  };
 }

@@ -11,8 +11,8 @@ export interface CsvRow {
 
 interface ParsedCsv {
   rows: CsvRow[];
-  /** The text offset of the quoted cell at which parsing stopped, or null. */
-  quoteErrorOffset: number | null;
+  /** The line on which the first malformed quoted cell starts, or null. */
+  quoteErrorLineNumber: number | null;
 }
 
 /** papaparse needs a delimiter, so `none` is NUL, which no accepted text contains. */
@@ -32,19 +32,25 @@ function convertToCell(field: string): string {
   return cell[0] === '=' ? cell.replace(TEXT_FORMULA_PATTERN, '$1') : cell;
 }
 
+/** papaparse would split `Fig, "sweet, soft"` into three cells, because a space precedes the opening quote. */
+function removeSpacesBeforeQuotes(text: string, delimiterCharacter: string): string {
+  if (!text.includes(`${delimiterCharacter} "`)) return text;
+  const boundary = `[\n${delimiterCharacter}]`;
+  return text.replace(new RegExp(`(^|${boundary}) *((?:"[^"]*")+)(?= *(?:${boundary}|$))`, 'g'), '$1$2');
+}
+
 /** Parses up to `maxRowCount` non-blank rows of `text`, whose line endings are line feeds. */
 export function parseCsv(text: string, delimiter: Delimiter, maxRowCount: number): ParsedCsv {
-  const result: ParsedCsv = { rows: [], quoteErrorOffset: null };
+  const result: ParsedCsv = { rows: [], quoteErrorLineNumber: null };
+  const delimiterCharacter = DELIMITER_CHARACTERS[delimiter];
+  const input = removeSpacesBeforeQuotes(text, delimiterCharacter);
   let rowNumber = 0;
-  Papa.parse<string[]>(text, {
-    delimiter: DELIMITER_CHARACTERS[delimiter],
+  Papa.parse<string[]>(input, {
+    delimiter: delimiterCharacter,
     // papaparse's own newline detection takes quadratic time on Hermes.
     newline: '\n',
     step({ data: fields, errors }, parser) {
-      if (errors.length > 0) {
-        result.quoteErrorOffset = errors[0].index ?? 0;
-        return parser.abort();
-      }
+      if (errors.length > 0) result.quoteErrorLineNumber ??= input.slice(0, errors[0].index).split('\n').length;
       rowNumber++;
       const cells = fields.map(convertToCell);
       if (cells.some((cell) => cell !== '')) result.rows.push({ rowNumber, fields, cells });

@@ -1,6 +1,6 @@
-import { getBOMEncoding, legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { utf8toString } from '@exodus/bytes/utf8.js';
-import { DELIMITERS, type Delimiter, type ImportOverrides } from '../importResult';
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
+import { DELIMITERS, type Delimiter, type Encoding, type ImportOverrides } from '../importResult';
+import { isRoundedNumber } from '../roundedNumber';
 import { detectDelimiter } from './detectDelimiter';
 import { ImportError } from './importError';
 import { DELIMITER_CHARACTERS, parseCsv } from './parseCsv';
@@ -14,15 +14,13 @@ const BINARY_SAMPLE_LENGTH = 4096;
 const MAX_CONTROL_CHARACTER_RATIO = 0.05;
 /** Excel's `sep=;` first line. */
 const SEPARATOR_LINE_PATTERN = /^"?sep=(.)"?[,;\t ]*(?=\n|$)/i;
-/** How a spreadsheet saves a number of 12 or more digits, such as `2.00123E+12`. */
-const ROUNDED_NUMBER_PATTERN = /^\d([.,]\d+)?E\+0?[1-9]\d$/;
 
-function isUtf8(bytes: Uint8Array): boolean {
+/** Without `encoding`, bytes that are not valid UTF-8 are windows-1252. */
+function decodeText(bytes: Uint8Array, encoding?: Encoding): { text: string; encoding: Encoding } {
   try {
-    utf8toString(bytes);
-    return true;
+    return { text: new TextDecoder(encoding, { fatal: !encoding }).decode(bytes), encoding: encoding ?? 'utf-8' };
   } catch {
-    return false;
+    return decodeText(bytes, 'windows-1252');
   }
 }
 
@@ -38,16 +36,12 @@ function findDeclaredDelimiter(text: string): Delimiter | undefined {
 }
 
 function findLostDigits(cells: readonly string[]): SourceRow['notices'] {
-  return cells.flatMap((cell, columnIndex) =>
-    ROUNDED_NUMBER_PATTERN.test(cell) ? { code: 'digitsLost', columnIndex } : [],
-  );
+  return cells.flatMap((cell, columnIndex) => (isRoundedNumber(cell) ? { code: 'digitsLost', columnIndex } : []));
 }
 
 function readRows(text: string, delimiter: Delimiter): SourceRow[] {
-  const { rows, quoteErrorOffset } = parseCsv(text, delimiter, MAX_SOURCE_ROW_COUNT + 1);
-  if (quoteErrorOffset !== null) {
-    throw new ImportError({ code: 'unclosedQuote', lineNumber: text.slice(0, quoteErrorOffset).split('\n').length });
-  }
+  const { rows, quoteErrorLineNumber } = parseCsv(text, delimiter, MAX_SOURCE_ROW_COUNT + 1);
+  if (quoteErrorLineNumber) throw new ImportError({ code: 'unclosedQuote', lineNumber: quoteErrorLineNumber });
   if (rows.length === 0) throw new ImportError({ code: 'emptyFile' });
   if (rows.length > MAX_SOURCE_ROW_COUNT) throw createRowLimitError();
 
@@ -61,12 +55,14 @@ function readRows(text: string, delimiter: Delimiter): SourceRow[] {
 }
 
 export function readCsv(bytes: Uint8Array, overrides: ImportOverrides): SourceTable {
-  const encoding = getBOMEncoding(bytes) ?? overrides.encoding ?? (isUtf8(bytes) ? 'utf-8' : 'windows-1252');
-  const fileText = legacyHookDecode(bytes, encoding).replace(/\r\n?/g, '\n');
+  const { text: decodedText, encoding } = decodeText(bytes, getBOMEncoding(bytes) ?? overrides.encoding);
+  const fileText = decodedText.replace(/\r\n?/g, '\n');
   if (isBinary(fileText) || OTHER_DOCUMENT_PATTERN.test(fileText)) throw new ImportError({ code: 'unsupportedFormat' });
 
   const text = fileText.replace(SEPARATOR_LINE_PATTERN, '');
   const delimiter =
-    overrides.delimiter ?? findDeclaredDelimiter(fileText) ?? detectDelimiter(text, overrides.headerRowNumber);
+    overrides.delimiter ??
+    findDeclaredDelimiter(fileText) ??
+    detectDelimiter(text, overrides.headerRowNumber ?? undefined);
   return { rows: readRows(text, delimiter), settings: { format: 'csv', delimiter, encoding } };
 }

@@ -1,6 +1,6 @@
 import type { CellObject, WorkSheet } from 'xlsx';
 import type { NoticeCode } from '../importResult';
-import { createNumberFormatter, inferBuiltInFormat, type DateOptions } from './numberFormats';
+import { createNumberFormatter, type DateOptions } from './numberFormats';
 import { createRowLimitError, MAX_SOURCE_ROW_COUNT, type SourceRow } from './sourceTable';
 
 type FormatNumber = ReturnType<typeof createNumberFormatter>;
@@ -8,20 +8,14 @@ type FormatNumber = ReturnType<typeof createNumberFormatter>;
 /** A spreadsheet keeps 15 significant digits and replaces the rest with zeros. */
 const MIN_ROUNDED_MAGNITUDE = 1e15;
 
+function hasLostDigits(cell: CellObject): boolean {
+  return cell.t === 'n' && Math.abs(Number(cell.v)) >= MIN_ROUNDED_MAGNITUDE;
+}
+
 function getNoticeCode(cell: CellObject): NoticeCode | null {
   if (cell.t === 'e') return 'errorCell';
   if (cell.t === 'z' && (cell.f ?? cell.F)) return 'uncachedFormula';
-  return cell.t === 'n' && Math.abs(Number(cell.v)) >= MIN_ROUNDED_MAGNITUDE ? 'digitsLost' : null;
-}
-
-function getNumberText(cell: CellObject, formatNumber: FormatNumber): string {
-  const value = Number(cell.v);
-  // Padded with zeros, the number could pass for a valid code. Scientific notation cannot.
-  if (Math.abs(value) >= MIN_ROUNDED_MAGNITUDE) return value.toExponential(5).toUpperCase();
-
-  const sheetJsText = (cell.w ?? String(value)).trim();
-  const numberFormat = typeof cell.z === 'string' ? cell.z : inferBuiltInFormat(sheetJsText);
-  return numberFormat === null ? sheetJsText : formatNumber(value, numberFormat);
+  return hasLostDigits(cell) ? 'digitsLost' : null;
 }
 
 function getCellText(cell: CellObject, formatNumber: FormatNumber): string {
@@ -31,7 +25,8 @@ function getCellText(cell: CellObject, formatNumber: FormatNumber): string {
         .replace(/\r+\n?/g, '\n')
         .trim();
     case 'n':
-      return getNumberText(cell, formatNumber);
+      // Padded with zeros, a rounded number could pass for a valid code. Scientific notation cannot.
+      return hasLostDigits(cell) ? Number(cell.v).toExponential(5).toUpperCase() : formatNumber(cell);
     case 'b':
       return cell.v ? 'TRUE' : 'FALSE';
     default:

@@ -1,4 +1,4 @@
-import { read, type ParsingOptions, type WorkBook } from 'xlsx';
+import { CFB, read, type ParsingOptions, type WorkBook } from 'xlsx';
 import { ImportError } from './importError';
 import type { DateOptions } from './numberFormats';
 import { readSheetRows } from './readSheetRows';
@@ -7,6 +7,11 @@ import { expandArchive } from './workbookArchive';
 
 /** A ZIP archive is an XLSX file. A compound file is an XLS file or an encrypted XLSX file. */
 export type WorkbookContainer = 'zip' | 'compoundFile';
+
+interface SheetContent {
+  sheetName: string;
+  rows: SourceRow[];
+}
 
 type FormatDate = DateOptions['formatDate'];
 
@@ -20,11 +25,7 @@ function findVisibleSheetIndex(workbook: WorkBook): number {
 }
 
 /** Reads the first `sheetRows` rows of the first visible sheet, or all of them when it is undefined. */
-function readFirstSheet(
-  bytes: Uint8Array,
-  formatDate: FormatDate,
-  sheetRows?: number,
-): { sheetName: string; rows: SourceRow[] } {
+function readFirstSheet(bytes: Uint8Array, formatDate: FormatDate, sheetRows?: number): SheetContent {
   const readSheet = (sheetIndex: number): WorkBook => read(bytes, { ...READ_OPTIONS, sheets: sheetIndex, sheetRows });
   const firstRead = readSheet(0);
   const sheetIndex = findVisibleSheetIndex(firstRead);
@@ -38,23 +39,30 @@ function readFirstSheet(
   return { sheetName, rows: readSheetRows(sheet, { date1904, formatDate }) };
 }
 
-function readArchivedSheet(bytes: Uint8Array, formatDate: FormatDate): ReturnType<typeof readFirstSheet> {
+function readArchivedSheet(bytes: Uint8Array, formatDate: FormatDate): SheetContent {
   const archive = expandArchive(bytes);
   // A partial read refuses a long sheet early. It cannot accept one, since SheetJS skips later rows without a trace.
   if (archive.maxRowCount > PARTIAL_READ_ROW_COUNT) readFirstSheet(archive.bytes, formatDate, PARTIAL_READ_ROW_COUNT);
   return readFirstSheet(archive.bytes, formatDate);
 }
 
+function readCompoundFileSheet(bytes: Uint8Array, formatDate: FormatDate): SheetContent {
+  if (CFB.find(CFB.read(bytes, { type: 'array' }), 'EncryptedPackage')) {
+    throw new ImportError({ code: 'passwordProtected' });
+  }
+  return readFirstSheet(bytes, formatDate);
+}
+
 function convertToImportError(error: unknown): ImportError {
   if (error instanceof ImportError) return error;
-  // SheetJS's errors have no codes.
+  // Only the message distinguishes an encrypted XLS file from a damaged one.
   const isEncrypted = error instanceof Error && /password|encrypt/i.test(error.message);
   return new ImportError({ code: isEncrypted ? 'passwordProtected' : 'damagedWorkbook' });
 }
 
 export function readWorkbook(bytes: Uint8Array, container: WorkbookContainer, formatDate: FormatDate): SourceTable {
   try {
-    const readSheet = container === 'zip' ? readArchivedSheet : readFirstSheet;
+    const readSheet = container === 'zip' ? readArchivedSheet : readCompoundFileSheet;
     const { sheetName, rows } = readSheet(bytes, formatDate);
     if (rows.length === 0) throw new ImportError({ code: 'emptySheet', sheetName });
     return { rows, settings: { format: 'workbook', sheetName } };

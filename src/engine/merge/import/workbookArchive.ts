@@ -1,4 +1,3 @@
-import { crc32 } from '@exodus/bytes/crc.js';
 import { isomorphicDecode } from '@exodus/bytes/encoding.js';
 import { unzipSync, zipSync, type Unzipped, type UnzipFileInfo } from 'fflate';
 import { convertToMegabytes, LIMITS } from '../../limits';
@@ -65,9 +64,11 @@ export function expandArchive(bytes: Uint8Array): WorkbookArchive {
 
   // fflate allocates only the declared size, so an entry that understates its size fails the checksum.
   const contents = unzipSync(bytes, { filter: (entry) => !UNUSED_ENTRY_PATTERN.test(entry.name) });
-  const checksums = new Set(readChecksums(bytes, entries.length));
-  if (Object.values(contents).some((content) => !checksums.has(crc32(content)))) {
+  const expandedBytes = zipSync(contents, { level: 0 });
+  const declaredChecksums = new Set(readChecksums(bytes, entries.length));
+  const actualChecksums = readChecksums(expandedBytes, Object.keys(contents).length);
+  if (actualChecksums.some((checksum) => !declaredChecksums.has(checksum))) {
     throw new ImportError({ code: 'damagedWorkbook' });
   }
-  return { bytes: zipSync(contents, { level: 0 }), maxRowCount: getMaxRowCount(contents) };
+  return { bytes: expandedBytes, maxRowCount: getMaxRowCount(contents) };
 }
