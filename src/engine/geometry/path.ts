@@ -78,7 +78,7 @@ export function convertQuadraticCurve(start: Point, control: Point, end: Point):
   };
 }
 
-/** Parses SVG path data. Invalid `data` gives an empty path. */
+/** Parses SVG path data. Parsing stops at the first error, as in SVG. */
 export function parsePathData(data: string): Path {
   const path: PathSegment[] = [];
   svgpath(data)
