@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { PDFiumLibrary } from '@hyzyla/pdfium';
 
 const POINTS_PER_INCH = 72;
@@ -6,7 +7,8 @@ const MILLIMETERS_PER_POINT = 25.4 / POINTS_PER_INCH;
 let libraryPromise;
 
 async function readPdf(bytes, readDocument) {
-  libraryPromise ??= PDFiumLibrary.init();
+  // Under the phone presets, PDFium does not detect Node and cannot load its own module.
+  libraryPromise ??= PDFiumLibrary.init({ wasmBinary: readFileSync(require.resolve('@hyzyla/pdfium/pdfium.wasm')) });
   const pdfDocument = await (await libraryPromise).loadDocument(bytes);
   try {
     return await readDocument(pdfDocument);

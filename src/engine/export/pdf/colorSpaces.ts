@@ -5,7 +5,7 @@ import { parseHexColor } from '../../color/hexColor';
 import type { Cmyk } from '../../document/elementSchema';
 import type { Color } from '../../render/displayList';
 import type { ColorMode } from '../exportOptions';
-import { formatNumbers } from './operators';
+import { formatOperands } from './operators';
 import type { PdfFile } from './pdfFile';
 
 const MAX_CACHED_COLOR_COUNT = 1000;
@@ -27,13 +27,13 @@ function createProcessColorSpace(
   fillOperator: string,
   strokeOperator: string,
 ): ColorSpace {
-  const formatComponents = (color: Color): string => formatNumbers(colorSpace.getComponents(color));
+  const formatComponents = (color: Color): string => formatOperands(colorSpace.getComponents(color));
   const formatHex = memoizeByValue(MAX_CACHED_COLOR_COUNT, (hex: string) => formatComponents({ hex, cmyk: null }));
   const formatColor = (color: Color): string => (color.cmyk ? formatComponents(color) : formatHex(color.hex));
   return {
     ...colorSpace,
-    formatFillColor: (color) => `${formatColor(color)} ${fillOperator}\n`,
-    formatStrokeColor: (color) => `${formatColor(color)} ${strokeOperator}\n`,
+    formatFillColor: (color) => `${formatColor(color)}${fillOperator}\n`,
+    formatStrokeColor: (color) => `${formatColor(color)}${strokeOperator}\n`,
   };
 }
 

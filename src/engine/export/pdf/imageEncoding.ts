@@ -29,12 +29,10 @@ const PIXEL_CONVERTERS = {
 };
 const MASK_EXTRACTORS = { alpha: extractAlpha, darkness: extractDarkness };
 
-type MaskKind = keyof typeof MASK_EXTRACTORS;
-
 /** `pixels` stores every pixel's colour. `silhouette` paints one colour through a mask that is derived from the image. */
 export type ImageEncoding =
   | { kind: 'pixels'; colorSpaceName: keyof typeof PIXEL_CONVERTERS }
-  | { kind: 'silhouette'; colorSpace: ColorSpace; color: Color; mask: MaskKind };
+  | { kind: 'silhouette'; colorSpace: ColorSpace; color: Color; mask: keyof typeof MASK_EXTRACTORS };
 
 export interface ImageRequest {
   reference: PDFRef;
@@ -44,9 +42,15 @@ export interface ImageRequest {
   encoding: ImageEncoding;
 }
 
+interface PixelFormat {
+  colorSpace: ColorSpace['definition'];
+  convertPixels(rgba: Uint8Array): Uint8Array;
+  extractMask(rgba: Uint8Array): Uint8Array;
+}
+
 type Task = () => void;
 
-function createImageDictionary({ width, height }: PixelSize, colorSpace: string | PDFRef): PdfDictionary {
+function createImageDictionary({ width, height }: PixelSize, colorSpace: ColorSpace['definition']): PdfDictionary {
   return {
     Type: 'XObject',
     Subtype: 'Image',
@@ -58,30 +62,26 @@ function createImageDictionary({ width, height }: PixelSize, colorSpace: string 
   };
 }
 
-function createPixelTasks({ width, height, data }: Bitmap, processPixels: (rgba: Uint8Array) => void): Task[] {
+function splitPixels({ data }: Bitmap): Uint8Array[] {
   const chunkLength = PIXELS_PER_TASK * RGBA_CHANNEL_COUNT;
-  return Array.from(
-    { length: Math.ceil((width * height) / PIXELS_PER_TASK) },
-    (_, index) => () => processPixels(data.subarray(index * chunkLength, (index + 1) * chunkLength)),
+  return Array.from({ length: Math.ceil(data.length / chunkLength) }, (_, index) =>
+    data.subarray(index * chunkLength, (index + 1) * chunkLength),
   );
 }
 
-/** The last task passes the soft mask to `addImage`, or undefined when every pixel is opaque. */
-function createSoftMaskTasks(
-  file: PdfFile,
-  bitmap: Bitmap,
-  mask: MaskKind,
-  addImage: (softMask?: PDFRef) => void,
-): Task[] {
-  const compressor = createCompressor();
-  const dictionary = createImageDictionary(bitmap, 'DeviceGray');
-  let isOpaque = true;
-  const tasks = createPixelTasks(bitmap, (rgba) => {
-    const samples = MASK_EXTRACTORS[mask](rgba);
-    isOpaque &&= isMaskOpaque(samples);
-    compressor.addChunk(samples);
-  });
-  return [...tasks, () => addImage(isOpaque ? undefined : file.addCompressedStream(compressor.finish(), dictionary))];
+function getPixelFormat(encoding: ImageEncoding): PixelFormat {
+  if (encoding.kind === 'pixels') {
+    const { colorSpaceName } = encoding;
+    return { colorSpace: colorSpaceName, convertPixels: PIXEL_CONVERTERS[colorSpaceName], extractMask: extractAlpha };
+  }
+  // One pixel under the mask would draw the same, but a print shop's preflight would report its low resolution.
+  const pixel = encoding.colorSpace.getComponents(encoding.color).map((component) => Math.round(component * 255));
+  const solidChunk = new Uint8Array(PIXELS_PER_TASK * pixel.length).map((_, index) => pixel[index % pixel.length]);
+  return {
+    colorSpace: encoding.colorSpace.definition,
+    convertPixels: (rgba) => solidChunk.subarray(0, (rgba.length / RGBA_CHANNEL_COUNT) * pixel.length),
+    extractMask: MASK_EXTRACTORS[encoding.mask],
+  };
 }
 
 /** Skia encodes the photo again, which applies its orientation and colour profile and costs no JavaScript time. */
@@ -100,23 +100,24 @@ export function createImageTasks(file: PdfFile, skia: SkiaApi, request: ImageReq
   }
 
   const bitmap = readImagePixels(skia, image, size);
-  if (encoding.kind === 'silhouette') {
-    const pixel = Uint8Array.from(encoding.colorSpace.getComponents(encoding.color), (value) =>
-      Math.round(value * 255),
-    );
-    const dictionary = createImageDictionary({ width: 1, height: 1 }, encoding.colorSpace.definition);
-    return createSoftMaskTasks(file, bitmap, encoding.mask, (softMask) =>
-      file.addCompressedStream(compressBytes(pixel), { ...dictionary, SMask: softMask }, reference),
-    );
+  const { colorSpace, convertPixels, extractMask } = getPixelFormat(encoding);
+  const colorCompressor = createCompressor();
+  const maskCompressor = createCompressor();
+  let isOpaque = true;
+
+  function compressPixels(rgba: Uint8Array): void {
+    const mask = extractMask(rgba);
+    isOpaque &&= isMaskOpaque(mask);
+    maskCompressor.addChunk(mask);
+    colorCompressor.addChunk(convertPixels(rgba));
   }
 
-  const compressor = createCompressor();
-  const convertPixels = PIXEL_CONVERTERS[encoding.colorSpaceName];
-  const dictionary = createImageDictionary(bitmap, encoding.colorSpaceName);
-  return [
-    ...createPixelTasks(bitmap, (rgba) => compressor.addChunk(convertPixels(rgba))),
-    ...createSoftMaskTasks(file, bitmap, 'alpha', (softMask) =>
-      file.addCompressedStream(compressor.finish(), { ...dictionary, SMask: softMask }, reference),
-    ),
-  ];
+  function addImage(): void {
+    const maskDictionary = createImageDictionary(bitmap, 'DeviceGray');
+    const softMask = isOpaque ? undefined : file.addCompressedStream(maskCompressor.finish(), maskDictionary);
+    const dictionary = { ...createImageDictionary(bitmap, colorSpace), SMask: softMask };
+    file.addCompressedStream(colorCompressor.finish(), dictionary, reference);
+  }
+
+  return [...splitPixels(bitmap).map((rgba) => () => compressPixels(rgba)), addImage];
 }

@@ -9,7 +9,7 @@ import {
 import { formatBars, formatMatrixCode } from './barcodeContent';
 import type { ColorSpace } from './colorSpaces';
 import type { ImageWriter } from './imageWriter';
-import { formatNumber, formatNumbers, formatPath, isolateState } from './operators';
+import { formatNumber, formatOperands, formatPath, isolateState } from './operators';
 import type { GradientFormatter } from './shadings';
 import type { TextWriter } from './textWriter';
 
@@ -30,7 +30,7 @@ export interface NodeContext {
 
 function formatStrokeStyle({ color, width, dashes, cap, join }: StrokeStyle, colorSpace: ColorSpace): string {
   const lineStyle = `${formatNumber(width)} w ${LINE_CAPS[cap]} J ${LINE_JOINS[join]} j ${MITER_LIMIT} M`;
-  return `${colorSpace.formatStrokeColor(color)}${lineStyle} [${formatNumbers(dashes)}] 0 d\n`;
+  return `${colorSpace.formatStrokeColor(color)}${lineStyle} [${formatOperands(dashes)}] 0 d\n`;
 }
 
 function formatPathNode({ path, fillRule, fill, stroke }: PathNode, context: NodeContext): string {

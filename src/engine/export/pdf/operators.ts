@@ -15,16 +15,19 @@ export const formatNumber = memoizeByValue(MAX_CACHED_NUMBER_COUNT, (value: numb
   String(roundCoordinate(clamp(value, -MAX_MAGNITUDE, MAX_MAGNITUDE))),
 );
 
-export function formatNumbers(values: readonly number[]): string {
-  return values.map(formatNumber).join(' ');
+/** Returns each value followed by a space. */
+export function formatOperands(values: readonly number[]): string {
+  let text = '';
+  for (const value of values) text += `${formatNumber(value)} `;
+  return text;
 }
 
 export function formatTransform(matrix: Matrix): string {
-  return `${formatNumbers(matrix)} cm\n`;
+  return `${formatOperands(matrix)}cm\n`;
 }
 
 export function formatPath(path: Path): string {
-  return path.map(({ command, coordinates }) => `${formatNumbers(coordinates)} ${PATH_OPERATORS[command]}\n`).join('');
+  return path.map(({ command, coordinates }) => `${formatOperands(coordinates)}${PATH_OPERATORS[command]}\n`).join('');
 }
 
 export function formatEvenOddClip(path: Path): string {
@@ -32,7 +35,7 @@ export function formatEvenOddClip(path: Path): string {
 }
 
 export function formatBoxClip({ x, y, w, h }: Box): string {
-  return `${formatNumbers([x, y, w, h])} re W n\n`;
+  return `${formatOperands([x, y, w, h])}re W n\n`;
 }
 
 /** Maps the unit square of an image, whose first row is at the top, to `box`. */

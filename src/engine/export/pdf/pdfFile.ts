@@ -1,4 +1,5 @@
-import { PDFContext, PDFHexString, PDFName, PDFWriter, typedArrayFor, type PDFRef } from 'pdf-lib/cjs';
+import { latin1fromString } from '@exodus/bytes/single-byte.js';
+import { PDFContext, PDFHexString, PDFName, PDFWriter, type PDFRef } from 'pdf-lib/cjs';
 import type { Box } from '../../geometry/box';
 import { transformBounds, type Matrix } from '../../geometry/matrix';
 import { roundCoordinate } from '../../geometry/path';
@@ -79,7 +80,8 @@ export function createPdfFile(title: string): PdfFile {
   }
 
   function addStream(contents: string | Uint8Array, dictionary: PdfDictionary = {}): PDFRef {
-    return addCompressedStream(compressBytes(typedArrayFor(contents)), dictionary);
+    const bytes = typeof contents === 'string' ? latin1fromString(contents) : contents;
+    return addCompressedStream(compressBytes(bytes), dictionary);
   }
 
   function addResource(kind: ResourceKind, reference: PDFRef): string {

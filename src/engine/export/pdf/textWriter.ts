@@ -1,11 +1,11 @@
-import type { PDFRef } from 'pdf-lib/cjs';
+import { PDFHexString, type PDFRef } from 'pdf-lib/cjs';
 import { memoizeByValue } from '../../boundedCache';
 import type { GlyphRun, GlyphSequence, ShapedGlyph } from '../../render/displayList';
 import type { FontFace } from '../../text/fontFace';
 import { getRunTransform } from '../../text/textPath';
 import { runInSlices } from '../../timeSlices';
 import { embedFont, GLYPH_UNITS_PER_EM, type EmbeddedGlyph } from './fontEmbedding';
-import { formatNumber, formatNumbers } from './operators';
+import { formatNumber, formatOperands } from './operators';
 import type { PdfFile } from './pdfFile';
 
 const MAX_CACHED_SEQUENCE_COUNT = 5000;
@@ -40,22 +40,44 @@ function addGlyph({ face, glyphs }: Font, { id, text }: ShapedGlyph): EncodedGly
   return glyph;
 }
 
-/** Returns the inside of a `TJ` array without its first `(` and last `)`, so that sequences concatenate. */
+function formatString(literal: string): string {
+  // PDFium loses an adjustment that precedes an empty string.
+  return literal === '' ? '' : `(${literal})`;
+}
+
+/** Returns the strings and position adjustments that show `glyphs` inside a `TJ` array. */
 function encodeGlyphs(font: Font, glyphs: readonly ShapedGlyph[]): string {
   let content = '';
+  let pendingLiteral = '';
   for (const glyph of glyphs) {
     const { literal, width } = font.glyphs.get(glyph.id) ?? addGlyph(font, glyph);
     const adjustment = width - Math.round(glyph.advance * GLYPH_UNITS_PER_EM);
-    content += glyph.rise ? `)]TJ ${formatNumber(glyph.rise)} Ts[(${literal})]TJ 0 Ts[(` : literal;
-    if (adjustment !== 0) content += `)${adjustment}(`;
+    if (glyph.rise) {
+      // The rise cannot change inside an array, so the glyph gets an array of its own.
+      content += `${formatString(pendingLiteral)}]TJ ${formatNumber(glyph.rise)} Ts[(${literal})]TJ 0 Ts[`;
+      pendingLiteral = '';
+    } else {
+      pendingLiteral += literal;
+    }
+    if (adjustment !== 0) {
+      content += formatString(pendingLiteral) + adjustment;
+      pendingLiteral = '';
+    }
   }
-  return content;
+  return content + formatString(pendingLiteral);
+}
+
+/** Readers cannot order the rotated glyphs of arc and vertical text, so `content` carries its text for extraction. */
+function addActualText(content: string, runs: readonly GlyphRun[]): string {
+  const glyphs = runs.flatMap((run) => run.sequences).flatMap((sequence) => sequence.glyphs);
+  const text = PDFHexString.fromText(glyphs.map((glyph) => glyph.text).join(''));
+  return `/Span<</ActualText ${text}>> BDC\n${content}EMC\n`;
 }
 
 /** The font size is 1, so the matrix holds the size. It also flips the glyphs, whose y points up. */
 function formatTextMatrix(run: GlyphRun): string {
   const [a, b, c, d, e, f] = getRunTransform(run);
-  return `${formatNumbers([a, b, -c, -d, e, f])} Tm`;
+  return `${formatOperands([a, b, -c, -d, e, f])}Tm`;
 }
 
 export function createTextWriter(file: PdfFile): TextWriter {
@@ -84,16 +106,17 @@ export function createTextWriter(file: PdfFile): TextWriter {
       content += formatTextMatrix(run);
       for (const sequence of run.sequences) {
         if (sequence.face !== currentFace) {
-          if (pendingGlyphs !== '') content += `[(${pendingGlyphs})]TJ`;
+          if (pendingGlyphs !== '') content += `[${pendingGlyphs}]TJ`;
           content += `${getFont(sequence.face).name} 1 Tf`;
           currentFace = sequence.face;
           pendingGlyphs = '';
         }
         pendingGlyphs += encodeSequence(sequence);
       }
-      content += `[(${pendingGlyphs})]TJ\n`;
+      content += `[${pendingGlyphs}]TJ\n`;
     }
-    return `${content}ET\n`;
+    content += 'ET\n';
+    return runs.some((run) => run.rotation !== 0) ? addActualText(content, runs) : content;
   }
 
   function embedFonts(signal?: AbortSignal): Promise<void> {
