@@ -74,11 +74,11 @@ export async function loadDocumentIndex(
     const key = `documentIndex.${shardIndex}`;
     const markerPath = `document-index/${shardIndex}`;
     const [item, marker] = await Promise.all([keyValueStore.getItem(key), files.readText(markerPath)]).catch(() => []);
-    const stored = shardSchema.safeParse(parseJson(item ?? '')).data ?? { generation: 0, entries: [] };
-    const cachedEntries = marker === String(stored.generation) ? stored.entries : [];
+    const stored = item ? shardSchema.safeParse(parseJson(item)).data : undefined;
+    const cachedEntries = stored && marker === String(stored.generation) ? stored.entries : [];
     const cache = new Map(cachedEntries.map((entry) => [entry.id, entry]));
 
-    const generation = Math.max(stored.generation, Number(marker) || 0);
+    const generation = Math.max(stored?.generation ?? 0, Number(marker) || 0);
     const shard: Shard = { key, markerPath, generation, entries: new Map() };
     for (const id of ids) {
       const entry = cache.get(id) ?? (await readEntry(id));

@@ -34,10 +34,22 @@ function getLastSequenceNumber(names: string[]): number {
 export function createRecordFiles(files: FileStore): RecordFiles {
   /** The path at which each `rows` array is stored. Documents are immutable, so the same array means the same rows. */
   let rowsPaths = new WeakMap<string[][], string>();
+  /** Each upload of the open document reads its record, and would otherwise parse the rows again. */
+  let lastRows: { path: string; rows: string[][] } | undefined;
+
+  function cacheRows(path: string, rows: string[][]): void {
+    rowsPaths.set(rows, path);
+    lastRows = { path, rows };
+  }
 
   /** A file that cannot be read counts as damaged, so that it hides no other document. */
   async function readTextOrEmpty(path: string): Promise<string> {
     return (await files.readText(path).catch(() => null)) ?? '';
+  }
+
+  async function readRows(path: string): Promise<string[][] | undefined> {
+    if (lastRows?.path === path) return lastRows.rows;
+    return dataSourceSchema.shape.rows.safeParse(parseJson(await readTextOrEmpty(path))).data;
   }
 
   async function readRecordWithoutRows(documentId: string): Promise<ParsedRecord> {
@@ -52,9 +64,9 @@ export function createRecordFiles(files: FileStore): RecordFiles {
     if (parsed.status !== 'ok' || !parsed.record.document || parsed.rowsFile === null) return parsed;
 
     const rowsPath = `${getDocumentDirectory(documentId)}/${parsed.rowsFile}`;
-    const rows = dataSourceSchema.shape.rows.safeParse(parseJson(await readTextOrEmpty(rowsPath))).data;
+    const rows = await readRows(rowsPath);
     if (!rows) return { status: 'damaged', name: parsed.record.document.name };
-    rowsPaths.set(rows, rowsPath);
+    cacheRows(rowsPath, rows);
     return { ...parsed, record: { ...parsed.record, document: replaceRows(parsed.record.document, rows) } };
   }
 
@@ -72,10 +84,11 @@ export function createRecordFiles(files: FileStore): RecordFiles {
     if (rowsFile && !storedRowsFile) await writeFileAtomically(files, getPath(rowsFile), JSON.stringify(rows));
     // This write is the commit. It takes a new name, because replacing a file is not atomic.
     await writeFileAtomically(files, getPath(getRecordName(sequenceNumber)), recordText);
-    if (rowsFile) rowsPaths.set(rows, getPath(rowsFile));
+    if (rowsFile) cacheRows(getPath(rowsFile), rows);
 
     const isSuperseded = (name: string): boolean =>
       RECORD_NAME_PATTERN.test(name) || (ROWS_NAME_PATTERN.test(name) && name !== rowsFile);
+    // A tombstone also supersedes the assets and the thumbnail.
     const obsoleteNames = record.document ? names.filter(isSuperseded) : names;
     await deleteObsoletePaths(files, obsoleteNames.map(getPath));
   }
@@ -90,6 +103,7 @@ export function createRecordFiles(files: FileStore): RecordFiles {
     for (const name of [...olderNames, currentName]) await files.deletePath(`${directory}/${name}`);
     // A new document with this id would reuse the paths.
     rowsPaths = new WeakMap();
+    lastRows = undefined;
     await deleteObsoletePaths(files, [directory]);
   }
 

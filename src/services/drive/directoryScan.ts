@@ -42,7 +42,7 @@ export function getFingerprint({ name, modifiedAt, size }: DriveFile): string {
 
 async function loadCache({ files, bookmark }: DriveDirectory): Promise<HeaderCache> {
   const text = await files.readText(CACHE_PATH).catch(() => null);
-  const stored = cacheSchema.safeParse(parseJson(text ?? '')).data;
+  const stored = text ? cacheSchema.safeParse(parseJson(text)).data : undefined;
   return new Map(stored?.bookmark === bookmark ? stored.headers : []);
 }
 

@@ -7,6 +7,7 @@ const TOMBSTONE_EXTENSION = `${LABEL_FILE_EXTENSION}-deleted`;
 /** Providers mark a conflict copy with a suffix before the extension. Android can also put ` (1)` after it. */
 const FILE_NAME_PATTERN = new RegExp(
   `^.*\\[id=([\\w-]{1,64})\\].*\\.(?:${LABEL_FILE_EXTENSION}|${TOMBSTONE_EXTENSION})(?: \\(\\d+\\))?$`,
+  's',
 );
 
 /** `documentName` is undefined for a tombstone. */

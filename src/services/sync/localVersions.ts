@@ -78,8 +78,7 @@ async function writeConflictCopies(
   { losers, outputSerials }: Resolution,
   localVersionId: string | undefined,
   context: SyncContext,
-): Promise<string[]> {
-  const copyIds: string[] = [];
+): Promise<void> {
   for (const loser of losers) {
     const id = loser.versionId;
     if (requireReadableRecord(id, await storage.readRecordWithoutRows(id)) !== EMPTY_RECORD) continue;
@@ -89,9 +88,7 @@ async function writeConflictCopies(
     await (isLocal ? copyAssets(storage.files, loser.id, id) : writeAssets(storage.files, id, loser.assets));
     const copy = await writeConflictCopy(storage, loser.document, { id, outputSerials }, context);
     context.onChange(isLocal ? { kind: 'movedToCopy', originalId: loser.id, ...copy } : { kind: 'received', ...copy });
-    copyIds.push(id);
   }
-  return copyIds;
 }
 
 /** Reconciles the stored version with the drive's current version and its siblings. */
@@ -107,7 +104,7 @@ export async function mergeDriveVersions(
   if (!document && local?.document && context.isDocumentOpen(id)) return { status: 'deferred' };
 
   // The copies are committed first, so that an interruption cannot lose a version that is being replaced.
-  const copyIds = await writeConflictCopies(storage, resolution, local?.versionId, context);
+  await writeConflictCopies(storage, resolution, local?.versionId, context);
 
   const revision = (local?.revision ?? 0) + 1;
   const winnerRecord =
@@ -117,5 +114,5 @@ export async function mergeDriveVersions(
     await writeAssets(storage.files, id, assets);
     await replaceRecord(storage, id, record, context);
   }
-  return { status: 'merged', copyIds };
+  return { status: 'merged', copyIds: resolution.losers.map((loser) => loser.versionId) };
 }

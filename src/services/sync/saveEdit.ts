@@ -1,7 +1,7 @@
 import type { LabelDocument } from '../../engine/document/schema';
 import { mergeSerialRanges } from '../../engine/merge/serialRanges';
 import { copyAssets } from '../documents/assetFiles';
-import { requireReadableRecord } from '../documents/documentStorage';
+import { requireReadableRecord, type DocumentStorage } from '../documents/documentStorage';
 import type { ReadableSummary } from '../documents/documentSummary';
 import { applyOutputSerials, writeConflictCopy } from './conflictCopy';
 import { replaceRecord } from './localVersions';
@@ -12,25 +12,24 @@ import type { SyncContext } from './syncContext';
  * conflict copy and reported as `movedToCopy`. Returns the summary of the document that holds the edit, whose `revision`
  * is the base of the next call.
  */
-export function saveEdit(
+export async function saveEdit(
+  storage: DocumentStorage,
   document: LabelDocument,
   baseRevision: number,
   context: SyncContext,
 ): Promise<ReadableSummary> {
   const originalId = document.id;
-  return context.repository.runExclusively(async (storage) => {
-    const summary = storage.getEntry(originalId)?.summary;
-    if (summary?.status !== 'ok' || summary.revision === baseRevision) return storage.saveDocument(document);
+  const summary = storage.getEntry(originalId)?.summary;
+  if (summary?.status !== 'ok' || summary.revision === baseRevision) return storage.saveDocument(document);
 
-    const storedRecord = requireReadableRecord(originalId, await storage.readRecord(originalId));
-    const outputSerials = mergeSerialRanges(document.outputSerials, storedRecord.document?.outputSerials ?? []);
-    const id = context.createId();
-    await copyAssets(storage.files, originalId, id);
-    const copy = await writeConflictCopy(storage, document, { id, outputSerials }, context);
-    context.onChange({ kind: 'movedToCopy', originalId, ...copy });
+  const storedRecord = requireReadableRecord(originalId, await storage.readRecord(originalId));
+  const outputSerials = mergeSerialRanges(document.outputSerials, storedRecord.document?.outputSerials ?? []);
+  const id = context.createId();
+  await copyAssets(storage.files, originalId, id);
+  const copy = await writeConflictCopy(storage, document, { id, outputSerials }, context);
+  context.onChange({ kind: 'movedToCopy', originalId, ...copy });
 
-    const record = applyOutputSerials(storedRecord, outputSerials);
-    if (record !== storedRecord) await replaceRecord(storage, originalId, record, context);
-    return copy.summary;
-  });
+  const record = applyOutputSerials(storedRecord, outputSerials);
+  if (record !== storedRecord) await replaceRecord(storage, originalId, record, context);
+  return copy.summary;
 }

@@ -1,4 +1,5 @@
 import type { LabelFileProblem } from '../../engine/document/labelFile';
+import type { IndexEntry } from '../documents/documentIndex';
 import { DriveError, type DriveEntry, type DriveErrorCode, type ReadableDriveEntry } from '../drive/driveSync';
 import { StorageError } from '../files/storageError';
 import { pullDocument, pushDocument, type SyncPassContext } from './documentTransfer';
@@ -24,7 +25,8 @@ export interface SyncResult {
 interface SyncPass {
   context: SyncPassContext;
   entries: Map<string, DriveEntry>;
-  remainingIds: Set<string>;
+  visitedIds: Set<string>;
+  syncedIds: Set<string>;
   result: SyncResult;
 }
 
@@ -39,23 +41,29 @@ function getFailure(error: unknown): SyncFailure | null {
   return error.code === 'diskFull' ? 'deviceFull' : 'deviceFailure';
 }
 
+function isUnchanged({ versionId, summary }: IndexEntry, entry: DriveEntry | undefined): boolean {
+  if (entry?.status !== 'ok' || entry.hasSiblings || entry.isOverQuota) return false;
+  return entry.versionId === versionId && summary?.status === 'ok' && summary.syncState === 'synced';
+}
+
 /** Returns whether the document may be pushed. */
 async function pullEntry(entry: ReadableDriveEntry, pass: SyncPass): Promise<boolean> {
   const pulled = await pullDocument(entry, pass.context);
-  if (pulled.status === 'merged') {
-    // The copies go first, because pushing the original removes the siblings that they were made from.
-    for (const copyId of pulled.copyIds) await syncDocument(copyId, pass);
-  } else if (pulled.status === 'deferred') {
-    pass.result.hasDeferredWork = true;
-  } else {
-    pass.result.problems.push({ id: entry.id, code: pulled.status, name: entry.fileName });
+  if (pulled.status !== 'merged') {
+    if (pulled.status === 'deferred') pass.result.hasDeferredWork = true;
+    else pass.result.problems.push({ id: entry.id, code: pulled.status, name: entry.fileName });
+    return false;
   }
-  return pulled.status === 'merged';
+  // The copies go first, because pushing the original removes the siblings that they were made from.
+  for (const copyId of pulled.copyIds) {
+    if (!pass.visitedIds.has(copyId)) await syncDocument(copyId, pass);
+  }
+  return pulled.copyIds.every((copyId) => pass.syncedIds.has(copyId));
 }
 
 async function syncDocument(id: string, pass: SyncPass): Promise<void> {
   const { context, result } = pass;
-  pass.remainingIds.delete(id);
+  pass.visitedIds.add(id);
 
   const entry = pass.entries.get(id);
   if (entry && entry.status !== 'ok') {
@@ -63,9 +71,11 @@ async function syncDocument(id: string, pass: SyncPass): Promise<void> {
     else result.problems.push({ id, code: entry.status, name: entry.fileName });
     return;
   }
+  if (entry?.isOverQuota) result.failure ??= 'full';
   if (entry && !(await pullEntry(entry, pass))) return;
 
   const pushed = await pushDocument(id, entry, context);
+  if (pushed === 'ok') pass.syncedIds.add(id);
   if (pushed === 'staleBase') result.hasDeferredWork = true;
   if (pushed === 'tooLarge') {
     const { name } = await context.repository.runExclusively((storage) => storage.getSummary(id));
@@ -77,11 +87,13 @@ async function syncLibrary(context: SyncPassContext, result: SyncResult): Promis
   const driveEntries = await context.drive.list();
   const localEntries = await context.repository.runExclusively((storage) => storage.listEntries());
   const entries = new Map(driveEntries.map((entry) => [entry.id, entry]));
-  const remainingIds = new Set([...localEntries, ...driveEntries].map(({ id }) => id));
+  const unchangedIds = localEntries.filter((local) => isUnchanged(local, entries.get(local.id))).map(({ id }) => id);
+  const pass = { context, entries, visitedIds: new Set(unchangedIds), syncedIds: new Set(unchangedIds), result };
 
-  for (const id of remainingIds) {
+  for (const { id } of [...localEntries, ...driveEntries]) {
+    if (pass.visitedIds.has(id)) continue;
     try {
-      await syncDocument(id, { context, entries, remainingIds, result });
+      await syncDocument(id, pass);
     } catch (error) {
       const failure = getFailure(error);
       if (failure && FATAL_FAILURES.includes(failure)) throw error;
