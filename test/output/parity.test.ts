@@ -42,7 +42,7 @@ it.each(Object.entries(PARITY_LABELS))(
   },
 );
 
-it.each(DIE_SHAPES)('trims artwork to a %s die alike in the PDF and the proof', async (shape) => {
+it.each(DIE_SHAPES)('trims artwork to the %s die alike in the PDF and the proof', async (shape) => {
   const document = buildDocument({
     die: { shape, w: 25.4, h: shape === 'circle' ? 25.4 : 38.1, radius: 6, holeDiameter: 5 },
     elements: [{ type: 'shape', x: -5, y: -5, w: 50, h: 50 }],
