@@ -27,6 +27,8 @@ function ignoreAllExcept(packagePrefixes) {
 const nodeProject = {
   displayName: 'node',
   testEnvironment: 'node',
+  // A lookup of a global is slow in Jest's sandbox, and the engine calls Math in its inner loops.
+  sandboxInjectedGlobals: ['Math'],
   testMatch: ['<rootDir>/**/*.test.ts'],
   transform: { '\\.m?[jt]sx?$': '@swc/jest' },
   transformIgnorePatterns: ignoreAllExcept(ENGINE_ESM_PACKAGES),
