@@ -12,6 +12,13 @@ import { findPaintedRegions, type PaintedRegion } from './paintedRegions';
 import type { RenderedElement } from './renderElement';
 import { getRgb } from './sampleColors';
 
+/** `area` is the scan area in the coordinates of the code's element. */
+interface Inspection {
+  codeItem: DisplayItem;
+  area: Box;
+  skia: SkiaApi;
+}
+
 /** A symbol with what is painted under and over it, in the coordinates of its element. */
 interface SymbolStack {
   symbol: BarcodeNode;
@@ -33,6 +40,7 @@ const MAX_CACHED_RESULT_COUNT = 32;
 const PAPER_COLOR: Rgb = [255, 255, 255];
 const NO_DIAGNOSTICS: readonly Diagnostic[] = [];
 
+const getCachedRegions = createDependencyCache<DisplayItem, PaintedRegion[]>(MAX_CACHED_RESULT_COUNT);
 const getCachedDiagnostics = createDependencyCache<LabelElement, Diagnostic[]>(MAX_CACHED_RESULT_COUNT);
 
 function isSymbol(node: DisplayNode): node is BarcodeNode {
@@ -92,24 +100,35 @@ function hasHiddenBars({ symbol, regionsAbove }: SymbolStack): boolean {
   );
 }
 
-/** `items` are those that reach the scan area, from back to front, with `codeItem` among them. */
-function inspectSymbol(codeItem: DisplayItem, scanArea: Box, items: DisplayItem[], skia: SkiaApi): Diagnostic[] {
-  const symbol = codeItem.nodes.find(isSymbol);
-  if (!symbol) return [];
-  const area = expandBox(scanArea, -EDGE_TOLERANCE);
-  const findRegions = ({ nodes, transform }: Pick<DisplayItem, 'nodes' | 'transform'>): PaintedRegion[] => {
-    const toCodeCoordinates = multiplyMatrices(invertMatrix(codeItem.transform), transform);
-    return nodes.flatMap((node) => findPaintedRegions(node, toCodeCoordinates, area, skia));
-  };
-  const codeIndex = items.indexOf(codeItem);
-  const background = { ...codeItem, nodes: codeItem.nodes.slice(0, codeItem.nodes.indexOf(symbol)) };
-  const regionsBelow = [...items.slice(0, codeIndex), background].flatMap(findRegions);
-  const stack = { symbol, area, regionsBelow, regionsAbove: items.slice(codeIndex + 1).flatMap(findRegions) };
+function findItemRegions(item: DisplayItem, { codeItem, area, skia }: Inspection): PaintedRegion[] {
+  return getCachedRegions(item, [codeItem.transform, area.x, area.y, area.w, area.h], () => {
+    const transform = multiplyMatrices(invertMatrix(codeItem.transform), item.transform);
+    return item.nodes.flatMap((node) => findPaintedRegions(node, transform, area, skia));
+  });
+}
 
-  const { elementId } = codeItem;
+/** `items` are those that reach the scan area, from back to front, with the code's own among them. */
+function inspectSymbol(items: readonly DisplayItem[], inspection: Inspection): Diagnostic[] {
+  const { codeItem, area } = inspection;
+  const { elementId, nodes } = codeItem;
+  const symbol = nodes.find(isSymbol);
+  if (!symbol) return [];
+
+  const codeIndex = items.indexOf(codeItem);
+  const backgroundNodes = nodes.slice(0, nodes.indexOf(symbol));
+  const itemsBelow = [...items.slice(0, codeIndex), { ...codeItem, nodes: backgroundNodes }];
+  const stack: SymbolStack = {
+    symbol,
+    area,
+    regionsBelow: itemsBelow.flatMap((item) => findItemRegions(item, inspection)),
+    regionsAbove: items.slice(codeIndex + 1).flatMap((item) => findItemRegions(item, inspection)),
+  };
+  // Without a background, the element's shadow is that of the bars, and it falls into the spaces.
+  const hasBarShadow = backgroundNodes.length > 0 && backgroundNodes.every((node) => node.kind === 'image');
   const spaceReflectance = getSpaceReflectance(stack);
+
   const diagnostics: Diagnostic[] = [];
-  if (hasDarkMark(stack, spaceReflectance) || hasHiddenBars(stack)) {
+  if (hasBarShadow || hasDarkMark(stack, spaceReflectance) || hasHiddenBars(stack)) {
     diagnostics.push({ elementId, code: 'quietZoneCovered' });
   }
   if (spaceReflectance - getReflectance(symbol, getRgb(symbol.color)) < MIN_SYMBOL_CONTRAST) {
@@ -120,18 +139,23 @@ function inspectSymbol(codeItem: DisplayItem, scanArea: Box, items: DisplayItem[
 
 /** Checks the quiet zones and the contrast of a barcode or QR code against the process art of the whole label. */
 export function checkScanArea(
-  { element, item, scanArea }: RenderedElement,
+  { element, item: codeItem, scanArea }: RenderedElement,
   labelItems: readonly DisplayItem[],
   skia: SkiaApi,
 ): readonly Diagnostic[] {
-  if (!item || !scanArea || item.spotLayer) return NO_DIAGNOSTICS;
+  if (!codeItem || !scanArea || codeItem.spotLayer) return NO_DIAGNOSTICS;
 
-  const bounds = transformBounds(item.transform, scanArea);
-  const items = labelItems.filter(
-    (other) => other === item || (!other.spotLayer && doBoxesOverlap(other.bounds, bounds)),
-  );
+  const area = expandBox(scanArea, -EDGE_TOLERANCE);
+  const inspection = { codeItem, area, skia };
+  const bounds = transformBounds(codeItem.transform, area);
+  const items = labelItems.filter((item) => {
+    if (item === codeItem) return true;
+    if (item.spotLayer || !doBoxesOverlap(item.bounds, bounds)) return false;
+    // A merged item that only surrounds the code would otherwise invalidate the cached result on every record.
+    return !item.isVariable || findItemRegions(item, inspection).length > 0;
+  });
   // The result does not depend on the encoded data, so the code's own item is represented by its transform.
-  const dependencies: unknown[] = items.map((other) => (other === item ? item.transform : other));
-  dependencies.push(scanArea.x, scanArea.y, scanArea.w, scanArea.h);
-  return getCachedDiagnostics(element, dependencies, () => inspectSymbol(item, scanArea, items, skia));
+  const dependencies: unknown[] = items.map((item) => (item === codeItem ? item.transform : item));
+  dependencies.push(area.x, area.y, area.w, area.h);
+  return getCachedDiagnostics(element, dependencies, () => inspectSymbol(items, inspection));
 }

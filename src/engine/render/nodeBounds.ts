@@ -22,7 +22,11 @@ function getRunBounds(run: GlyphRun): Box | null {
     offset += advance;
   }
   if (left > right) return null;
-  return transformBounds(getRunTransform(run), { x: left, y: top, w: right - left, h: bottom - top });
+  const w = right - left;
+  const h = bottom - top;
+  if (run.rotation !== 0) return transformBounds(getRunTransform(run), { x: left, y: top, w, h });
+  const { x, y, fontSize } = run;
+  return { x: x + left * fontSize, y: y + top * fontSize, w: w * fontSize, h: h * fontSize };
 }
 
 /** Returns the box of the glyph outlines. */

@@ -1,6 +1,6 @@
 import type { Rgb } from '../color/hexColor';
 import type { SkiaApi } from '../export/raster/skiaApi';
-import { clamp, expandBox, type Box, type Point } from '../geometry/box';
+import { clamp, expandBox, getBoxCenter, type Box, type Point } from '../geometry/box';
 import { invertMatrix, multiplyMatrices, transformCorners, transformPoint, type Matrix } from '../geometry/matrix';
 import { transformPath } from '../geometry/path';
 import {
@@ -13,10 +13,10 @@ import {
   type Edge,
   type Polygon,
 } from '../geometry/polygon';
+import { getRunTransform } from '../text/textPath';
 import type { DisplayNode, PathNode, StrokeStyle, TextNode } from './displayList';
 import { getSymbolBox } from './nodeBounds';
 import { getRgb, sampleImage, samplePaint } from './sampleColors';
-import { getRunTransform } from '../text/textPath';
 
 type ColorSampler = (point: Point, backdrop: Rgb) => Rgb;
 
@@ -61,7 +61,8 @@ function findFillRegions(
     .flatMap(getPointsBesideEdge)
     .map((point) => clampPoint(point, area));
   if (edgePoints.length > 0) return [{ containsPoint, getColor, edgePoints }];
-  return containsPoint(area) ? [{ containsPoint: () => true, getColor, edgePoints }] : [];
+  // No edge crosses the area, so it is either wholly inside the fill or wholly outside.
+  return containsPoint(getBoxCenter(area)) ? [{ containsPoint: () => true, getColor, edgePoints }] : [];
 }
 
 function clampPoint({ x, y }: Point, area: Box): Point {

@@ -5,7 +5,7 @@ import { getElementTransform, transformBounds, transformPoint, type Matrix } fro
 import type { Polygon } from '../geometry/polygon';
 import { isInsideSafeArea } from '../geometry/safeArea';
 import { doRulesPass } from '../merge/rules';
-import { getElementFields, getUsedFields } from '../merge/tokens';
+import { getElementFields } from '../merge/tokens';
 import type { Diagnostic } from './diagnostics';
 import type { DisplayItem, DisplayNode } from './displayList';
 import { getBoxQuad } from './elementQuads';
@@ -106,7 +106,8 @@ function memoizeByFieldValues(fields: readonly string[], render: RecordRenderer)
 export function createRecordRenderer(element: LabelElement, { document, options }: RenderContext): RecordRenderer {
   const { die } = document;
   const elementId = element.id;
-  const fields = getUsedFields([element]);
+  const fields = getElementFields(element);
+  const isVariable = fields.length > 0 || element.rules.length > 0;
   const spotLayer = findSpotLayer(element, document);
   const drawnElement = spotLayer ? removeBackgrounds(element) : element;
   const transform = getItemTransform(element, options);
@@ -124,17 +125,14 @@ export function createRecordRenderer(element: LabelElement, { document, options 
   }
 
   const boxDiagnostics = checkSafeArea([getBoxQuad(element)]);
-  return memoizeByFieldValues(fields, (context) => {
-    if (!doRulesPass(element.rules, context.record)) {
-      return { element, item: null, diagnostics: checkRuleFields(element, context), scanArea: undefined };
-    }
+  const renderVisibleElement = memoizeByFieldValues(fields, (context) => {
     const drawing = drawElement(drawnElement, context);
     const nodes = applyEffects(drawing.nodes, context);
     const bounds = transformBounds(transform, getNodeBounds(nodes) ?? EMPTY_BOUNDS);
     const quads = drawing.quads?.map((quad) => quad.map((corner) => transformPoint(transform, corner)));
     return {
       element,
-      item: { elementId, spotLayer, isVariable: fields.length > 0, transform, bounds, nodes, quads },
+      item: { elementId, spotLayer, isVariable, transform, bounds, nodes, quads },
       diagnostics: drawing.diagnostics.concat(
         checkTokens(element, context),
         quads ? checkSafeArea(quads) : boxDiagnostics,
@@ -142,4 +140,10 @@ export function createRecordRenderer(element: LabelElement, { document, options 
       scanArea: drawing.scanArea,
     };
   });
+
+  if (element.rules.length === 0) return renderVisibleElement;
+  return (context) =>
+    doRulesPass(element.rules, context.record)
+      ? renderVisibleElement(context)
+      : { element, item: null, diagnostics: checkRuleFields(element, context), scanArea: undefined };
 }

@@ -17,7 +17,7 @@ export interface ResourceSources {
   formatDate(date: Date): string;
 }
 
-/** By `assetPath`; null for a file that is missing or damaged. */
+/** By `assetPath`; null for a file that is missing, unreadable or damaged. */
 type ImageMap = ReadonlyMap<string, ImageAsset | null>;
 
 /** Everything that `renderLabel` needs to render any record of one document synchronously. */
@@ -30,7 +30,7 @@ export interface RenderResources {
 export interface ResourceLoader {
   /** Returns null while `document` needs a file that was not read yet. */
   getLoadedResources(document: LabelDocument): RenderResources | null;
-  /** Rejects when a file cannot be read. Each call looks again for the images that were missing. */
+  /** Rejects when a font cannot be read. Each call looks again for the images that were missing. */
   loadResources(document: LabelDocument): Promise<RenderResources>;
 }
 
@@ -79,7 +79,7 @@ export function createResourceLoader(sources: ResourceSources): ResourceLoader {
   }
 
   async function readImage(documentId: string, assetPath: string): Promise<ImageAsset | null> {
-    const bytes = await sources.readAsset(documentId, assetPath);
+    const bytes = await sources.readAsset(documentId, assetPath).catch(() => null);
     return bytes && decodeImageAsset(skia, bytes);
   }
 

@@ -26,7 +26,8 @@ const LAYOUT_CONTROL_REPLACEMENTS: Partial<Record<string, string>> = { '\t': ' '
 const INVISIBLE_PATTERN =
   /[\u0000-\u001f\u007f-\u009f\u00ad\u061c\u200b-\u200f\u2028-\u202e\u2060-\u206f\ufeff]|\ufe0e|\ufe0f/g;
 const HYPHEN_PATTERN = /[\u2010\u2011]/g;
-const DECOMPOSED_PATTERN = /.[\u0300-\u036f\u3099\u309a]+/g;
+const ACCENT_PATTERN = /[\u0300-\u036f\u3099\u309a]/;
+const DECOMPOSED_PATTERN = new RegExp(`.${ACCENT_PATTERN.source}+`, 'g');
 const COMBINING_MARK_PATTERN = /^[\u0300-\u036f\u20d0-\u20ff\u3099\u309a]/;
 const VARIATION_SELECTOR_PATTERN = /^(?:[\ufe00-\ufe0f]|\udb40[\udd00-\uddef])/;
 
@@ -34,15 +35,14 @@ export function splitParagraphs(text: string): string[] {
   return text.replace(LAYOUT_CONTROL_PATTERN, (control) => LAYOUT_CONTROL_REPLACEMENTS[control] ?? '\n').split('\n');
 }
 
-/**
- * Removes invisible characters and composes accents. NFC is not applied to the whole of `text`, because it would
- * replace the compatibility ideographs of Japanese names.
- */
+/** NFC on the whole of `text` would also replace the compatibility ideographs of Japanese names. */
+function composeAccents(text: string): string {
+  return ACCENT_PATTERN.test(text) ? text.replace(DECOMPOSED_PATTERN, (cluster) => cluster.normalize('NFC')) : text;
+}
+
+/** Returns the characters that are drawn for `text`. */
 export function normalizeCharacters(text: string): string {
-  return text
-    .replace(INVISIBLE_PATTERN, '')
-    .replace(HYPHEN_PATTERN, '-')
-    .replace(DECOMPOSED_PATTERN, (cluster) => cluster.normalize('NFC'));
+  return composeAccents(text.replace(INVISIBLE_PATTERN, '').replace(HYPHEN_PATTERN, '-'));
 }
 
 export function isCombiningMark(character: string): boolean {
@@ -55,6 +55,8 @@ export function isVariationSelector(character: string): boolean {
 
 /** Returns the distinct characters of `text` that need a glyph, except ASCII, which every font has. */
 export function getNonAsciiCharacters(text: string): string[] {
-  const characters = new Set(normalizeCharacters(text).replace(/[ -~]+/g, ''));
-  return [...characters].filter((character) => !SPACE_WIDTHS.has(character) && !isVariationSelector(character));
+  const distinctCharacters = [...new Set(composeAccents(text).replace(/[ -~]+/g, ''))].join(' ');
+  return [...normalizeCharacters(distinctCharacters)].filter(
+    (character) => !SPACE_WIDTHS.has(character) && !isVariationSelector(character),
+  );
 }

@@ -2,7 +2,7 @@ import type { Font, Glyph, GlyphRun } from 'fontkit/core';
 import { memoizeByValue } from '../boundedCache';
 import type { ShapedGlyph } from '../render/displayList';
 
-type GlyphShaper = (text: string) => readonly ShapedGlyph[];
+export type GlyphShaper = (text: string) => readonly ShapedGlyph[];
 
 const MAX_CACHED_WORD_COUNT = 2000;
 const MAX_CACHED_PAIR_COUNT = 20_000;

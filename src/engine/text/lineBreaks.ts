@@ -11,12 +11,13 @@ interface ChunkBreaks {
 const MAX_CACHED_CHUNK_COUNT = 5000;
 /** Prices and serials miss the cache on every record, and have no break opportunity of their own. */
 const UNBREAKABLE_CHUNK_PATTERN = /^[$£€]?\w(?:[\w.,]|-\d)* *$/;
-const LEADING_CONTEXT = 'a ';
+/** After a closing bracket, UAX #14 applies kinsoku across a space too. */
+const LEADING_CONTEXT = ') ';
 
 const findChunkBreaks = memoizeByValue(MAX_CACHED_CHUNK_COUNT, (chunk: string): ChunkBreaks => {
   if (UNBREAKABLE_CHUNK_PATTERN.test(chunk)) return { words: [chunk], canBreakBefore: true, canBreakAfter: true };
 
-  // A letter on each side reveals the rules that reach across a space, as in the French `« mot »` and `Prix :`.
+  // The context on each side reveals the rules that reach across a space, as in the French `« mot »` and `Prix :`.
   const breaker = new LineBreaker(LEADING_CONTEXT + chunk + (chunk.endsWith(' ') ? 'a' : ''));
   const offsets: number[] = [];
   for (let next = breaker.nextBreak(); next; next = breaker.nextBreak()) {

@@ -4,8 +4,8 @@ import { TTFFont } from 'fontkit/formats/TTFFont';
 import { memoizeByValue } from '../boundedCache';
 import type { Point } from '../geometry/box';
 import { convertQuadraticCurve, type Path, type PathSegment } from '../geometry/path';
-import type { ShapingFace } from './fontLibrary';
-import { createLayoutShaper, createPairShaper } from './glyphShaper';
+import type { ShapingFace, ShapingMode } from './fontLibrary';
+import { createLayoutShaper, createPairShaper, type GlyphShaper } from './glyphShaper';
 
 const MAX_CACHED_PATH_COUNT = 2000;
 const MAX_CACHED_CHARACTER_COUNT = 20_000;
@@ -33,21 +33,24 @@ function createGlyphPath(font: Font, glyphId: number): Path {
   });
 }
 
+function createShaper(font: Font, mode: ShapingMode): GlyphShaper {
+  if (mode === 'vertical') return createLayoutShaper(font, { vert: true, kern: false });
+  const hasLigatures = mode === 'normal';
+  // `locl` is off because Noto Sans uses it to swap its digits in any word that also has a Latin letter.
+  return createPairShaper(font, { locl: false, liga: hasLigatures, clig: hasLigatures });
+}
+
+/** The name and layout tables are slow to decode, so they are read on first use. */
 export function parseFontFace(bytes: Uint8Array): ShapingFace {
   const font = create(bytes);
-  if (font.type !== 'TTF' || font.postscriptName === null) {
-    throw new TypeError(`Expected a TrueType font with a PostScript name, received type ${font.type}`);
-  }
+  if (font.type !== 'TTF') throw new TypeError(`Expected a TrueType font, received type ${font.type}`);
   const { unitsPerEm, bbox } = font;
-  // `locl` is off because Noto Sans uses it to swap its digits in any word that also has a Latin letter.
-  const shapers = {
-    normal: createPairShaper(font, { locl: false }),
-    spaced: createPairShaper(font, { locl: false, liga: false, clig: false }),
-    vertical: createLayoutShaper(font, { vert: true, kern: false }),
-  };
+  const shapers: Partial<Record<ShapingMode, GlyphShaper>> = {};
 
   return {
-    postscriptName: font.postscriptName,
+    get postscriptName() {
+      return font.postscriptName ?? 'Untitled';
+    },
     ascent: font.ascent / unitsPerEm,
     descent: font.descent / unitsPerEm,
     capHeight: font.capHeight / unitsPerEm,
@@ -57,7 +60,7 @@ export function parseFontFace(bytes: Uint8Array): ShapingFace {
     hasCharacter: memoizeByValue(MAX_CACHED_CHARACTER_COUNT, (character: string) =>
       font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0),
     ),
-    shapeText: (text, mode) => shapers[mode](text),
+    shapeText: (text, mode) => (shapers[mode] ??= createShaper(font, mode))(text),
     getGlyphAdvance: (glyphId) => font.getGlyph(glyphId).advanceWidth / unitsPerEm,
     getGlyphPath: memoizeByValue(MAX_CACHED_PATH_COUNT, (glyphId: number) => createGlyphPath(font, glyphId)),
     createSubset(glyphIds) {

@@ -28,6 +28,9 @@ interface Segment {
   isSpace: boolean;
 }
 
+/** Characters that every font has, so that prices and serials skip the per-character lookups. */
+const PLAIN_WORD_PATTERN = /^[!-~£€]+ ?$/;
+
 function selectFace(character: string, faces: readonly ShapingFace[], previousFace: ShapingFace): ShapingFace {
   const staysWithBase =
     previousFace !== faces[0] &&
@@ -38,9 +41,13 @@ function selectFace(character: string, faces: readonly ShapingFace[], previousFa
 }
 
 function splitSegments(text: string, faces: readonly ShapingFace[]): Segment[] {
+  if (PLAIN_WORD_PATTERN.test(text)) {
+    const word = { face: faces[0], text: text.trimEnd(), isSpace: false };
+    return text.endsWith(' ') ? [word, { face: faces[0], text: ' ', isSpace: true }] : [word];
+  }
   const segments: Segment[] = [];
   let segment: Segment | undefined;
-  for (const character of text) {
+  for (const character of normalizeCharacters(text)) {
     const isSpace = SPACE_WIDTHS.has(character);
     const face = isSpace ? faces[0] : selectFace(character, faces, segment?.face ?? faces[0]);
     if (segment?.face === face && !segment.isSpace && !isSpace) {
@@ -92,7 +99,7 @@ function createSequence(face: GlyphSequence['face'], glyphs: readonly ShapedGlyp
 }
 
 export function shapeWord(text: string, { faces, letterSpacing, mode }: ShapingStyle): Word {
-  const segments = splitSegments(normalizeCharacters(text), faces);
+  const segments = splitSegments(text, faces);
   const sequences: GlyphSequence[] = [];
   let glyphs: ShapedGlyph[] = [];
   let advance = 0;

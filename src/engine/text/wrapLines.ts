@@ -47,9 +47,15 @@ export function wrapLines<Item extends InlineItem>(
     lines.push(line);
   }
 
+  /** A line that holds only leading spaces is dropped, not left blank. */
+  function breakLine(): void {
+    if (line.width === 0) lines.pop();
+    startLine();
+  }
+
   function addItem(item: Item): void {
     if (item.width > 0) {
-      if (line.width > 0 && lineAdvance + item.width > maxWidth) startLine();
+      if (lineAdvance + item.width > maxWidth) breakLine();
       line.width = lineAdvance + item.width;
     }
     line.items.push(item);
@@ -63,7 +69,7 @@ export function wrapLines<Item extends InlineItem>(
         addItem(word);
       } else {
         hasSplitWord = true;
-        if (lines[lines.length - 1].width > 0) startLine();
+        breakLine();
         splitWord(word).forEach(addItem);
       }
     }

@@ -1,0 +1,29 @@
+import { buildBitmap, getInkBounds, getPixel } from '../support/bitmaps';
+import { buildDocument } from '../support/documents';
+import { exportTestFile } from '../support/export';
+import { getPdfPageSizes, rasterizePdf } from '../support/pdf';
+
+const exportPdf = (fields) => exportTestFile(buildDocument({ stockId: 'avery-l7160', ...fields }), { format: 'pdf' });
+
+/** Returns the width in pixels of each horizontal stretch of ink. */
+function measureInkWidths(bitmap) {
+  const columns = Array.from({ length: bitmap.width }, (_, x) =>
+    getInkBounds(buildBitmap(1, bitmap.height, (_x, y) => getPixel(bitmap, x, y))) ? '#' : ' ',
+  );
+  return columns
+    .join('')
+    .match(/#+/g)
+    .map((stretch) => stretch.length);
+}
+
+it('draws every glyph of `Tea 茶` in a Latin font', async () => {
+  const element = { type: 'text', content: 'Tea 茶', font: 'lora', size: 720 / 25.4, letterSpacing: 0.2, h: 20 };
+  const bitmap = await rasterizePdf(await exportPdf({ elements: [element] }), { dpi: 254 });
+  expect(measureInkWidths(bitmap).map((pixelCount) => Math.round(pixelCount / 10))).toEqual([6, 4, 5, 9]);
+});
+
+it('keeps the page size of a 40 × 12 mm label whose text overflows', async () => {
+  const element = { type: 'text', x: 2, y: 2, w: 36, h: 8, content: 'Organic wildflower honey with '.repeat(4) };
+  const sizes = await getPdfPageSizes(await exportPdf({ die: { w: 40, h: 12 }, elements: [element] }));
+  expect(sizes).toEqual([{ w: expect.closeTo(40), h: expect.closeTo(12) }]);
+});
