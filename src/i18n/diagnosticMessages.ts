@@ -1,0 +1,68 @@
+import type { TFunction } from 'i18next';
+import type { PayloadProblem } from '../engine/barcode/payloadProblem';
+import type { Size } from '../engine/geometry/box';
+import type { Diagnostic } from '../engine/render/diagnostics';
+
+export interface DiagnosticMessage {
+  title: string;
+  detail: string;
+}
+
+function describePayloadValue(t: TFunction, problem: PayloadProblem): string {
+  switch (problem.code) {
+    case 'wrongLength':
+      return t('diagnostics.payload.wrongLength', { length: problem.expectedLength });
+    case 'tooLong':
+      return t('diagnostics.payload.tooLong', { length: problem.maxLength });
+    case 'wrongCheckDigit':
+      return t('diagnostics.payload.wrongCheckDigit', { digit: problem.expectedDigit });
+    case 'lostDigits':
+      return t('diagnostics.payload.lostDigits', { value: problem.value });
+    case 'lostLeadingZeros':
+      return t('diagnostics.payload.lostLeadingZeros', { value: problem.value, restoredValue: problem.restoredValue });
+    case 'missingLeadingZero':
+      return t('diagnostics.payload.missingLeadingZero', { value: problem.correctedValue });
+    case 'exclusiveAis':
+      return t('diagnostics.payload.exclusiveAis', { otherAi: problem.otherAi });
+    default:
+      return t(`diagnostics.payload.${problem.code}`);
+  }
+}
+
+export function describePayloadProblem(t: TFunction, problem: PayloadProblem): string {
+  const message = describePayloadValue(t, problem);
+  return problem.ai === undefined ? message : t('diagnostics.payload.withAi', { ai: problem.ai, message });
+}
+
+function getDiagnosticTitle(t: TFunction, diagnostic: Diagnostic): string {
+  const payloadCode = diagnostic.code === 'invalidPayload' ? diagnostic.problem.code : null;
+  const isImportLoss = payloadCode === 'lostDigits' || payloadCode === 'lostLeadingZeros';
+  return t(`diagnostics.title.${isImportLoss ? payloadCode : diagnostic.code}`);
+}
+
+function getDiagnosticDetail(t: TFunction, diagnostic: Diagnostic, formatSize: (size: Size) => string): string {
+  switch (diagnostic.code) {
+    case 'invalidPayload':
+      return describePayloadProblem(t, diagnostic.problem);
+    case 'symbolDoesNotFit':
+      return t('diagnostics.detail.symbolDoesNotFit', { size: formatSize(diagnostic.minSize) });
+    case 'emptyField':
+    case 'unknownToken':
+      return t(`diagnostics.detail.${diagnostic.code}`, { field: diagnostic.field });
+    case 'missingGlyph':
+      return t('diagnostics.detail.missingGlyph', { character: diagnostic.character });
+    case 'lowResolution':
+      return t('diagnostics.detail.lowResolution', { dpi: diagnostic.dpi });
+    default:
+      return t(`diagnostics.detail.${diagnostic.code}`);
+  }
+}
+
+/** `formatSize` formats a size in millimetres in the document's unit. */
+export function describeDiagnostic(
+  t: TFunction,
+  diagnostic: Diagnostic,
+  formatSize: (size: Size) => string,
+): DiagnosticMessage {
+  return { title: getDiagnosticTitle(t, diagnostic), detail: getDiagnosticDetail(t, diagnostic, formatSize) };
+}
