@@ -14,11 +14,12 @@ import {
   extractDarkness,
   extractGray,
   extractRgb,
+  fillTransparentPixels,
   isMaskOpaque,
   RGBA_CHANNEL_COUNT,
 } from './pixelChannels';
 
-/** The slowest conversion, to CMYK, takes about 20 ms for this many pixels on Hermes. */
+/** Keeps the slowest task, a conversion to CMYK and its compression, within one time slice on Hermes. */
 const PIXELS_PER_TASK = 4096;
 
 /** How each device colour space stores RGBA pixels. A press prints `DeviceGray` on the K plate alone. */
@@ -62,13 +63,6 @@ function createImageDictionary({ width, height }: PixelSize, colorSpace: ColorSp
   };
 }
 
-function splitPixels({ data }: Bitmap): Uint8Array[] {
-  const chunkLength = PIXELS_PER_TASK * RGBA_CHANNEL_COUNT;
-  return Array.from({ length: Math.ceil(data.length / chunkLength) }, (_, index) =>
-    data.subarray(index * chunkLength, (index + 1) * chunkLength),
-  );
-}
-
 function getPixelFormat(encoding: ImageEncoding): PixelFormat {
   if (encoding.kind === 'pixels') {
     const { colorSpaceName } = encoding;
@@ -105,7 +99,10 @@ export function createImageTasks(file: PdfFile, skia: SkiaApi, request: ImageReq
   const maskCompressor = createCompressor();
   let isOpaque = true;
 
-  function compressPixels(rgba: Uint8Array): void {
+  function compressChunk(chunkIndex: number): void {
+    const start = chunkIndex * PIXELS_PER_TASK * RGBA_CHANNEL_COUNT;
+    const rgba = bitmap.data.subarray(start, start + PIXELS_PER_TASK * RGBA_CHANNEL_COUNT);
+    if (encoding.kind === 'pixels') fillTransparentPixels(bitmap, start, start + rgba.length);
     const mask = extractMask(rgba);
     isOpaque &&= isMaskOpaque(mask);
     maskCompressor.addChunk(mask);
@@ -119,5 +116,6 @@ export function createImageTasks(file: PdfFile, skia: SkiaApi, request: ImageReq
     file.addCompressedStream(colorCompressor.finish(), dictionary, reference);
   }
 
-  return [...splitPixels(bitmap).map((rgba) => () => compressPixels(rgba)), addImage];
+  const chunkCount = Math.ceil((size.w * size.h) / PIXELS_PER_TASK);
+  return [...Array.from({ length: chunkCount }, (_, chunkIndex) => () => compressChunk(chunkIndex)), addImage];
 }

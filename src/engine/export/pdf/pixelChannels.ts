@@ -1,4 +1,5 @@
 import type { Rgb } from '../../color/hexColor';
+import type { Bitmap } from '../raster/bitmap';
 
 export const RGBA_CHANNEL_COUNT = 4;
 const RED_CHANNEL = 0;
@@ -60,4 +61,24 @@ export function findMostOpaqueColor(rgba: Uint8Array): Rgb {
     if (rgba[offset + ALPHA_CHANNEL] > rgba[bestOffset + ALPHA_CHANNEL]) bestOffset = offset;
   }
   return [rgba[bestOffset], rgba[bestOffset + 1], rgba[bestOffset + 2]];
+}
+
+/**
+ * Gives each transparent pixel between the byte offsets `start` and `end` the colour of a neighbour. Viewers
+ * interpolate colour and mask separately, so the black of such pixels would show as a fringe around a cut-out.
+ */
+export function fillTransparentPixels({ width, data }: Bitmap, start: number, end: number): void {
+  const rowLength = width * RGBA_CHANNEL_COUNT;
+  for (let offset = Math.max(start, RGBA_CHANNEL_COUNT); offset < end; offset += RGBA_CHANNEL_COUNT) {
+    const alphaOffset = offset + ALPHA_CHANNEL;
+    if (data[alphaOffset] > 0) continue;
+
+    let source = offset - RGBA_CHANNEL_COUNT;
+    if (data[alphaOffset + RGBA_CHANNEL_COUNT] > 0) source = offset + RGBA_CHANNEL_COUNT;
+    else if (data[alphaOffset + rowLength] > 0) source = offset + rowLength;
+    else if (data[alphaOffset - rowLength] > 0) source = offset - rowLength;
+    data[offset] = data[source];
+    data[offset + 1] = data[source + 1];
+    data[offset + 2] = data[source + 2];
+  }
 }
