@@ -16,10 +16,12 @@ type Encoder = (text: string) => RawSymbol | null;
 const MAX_CACHED_SYMBOL_COUNT = 50;
 const QR_OPTION_SET_COUNT = 8;
 const ITF_WIDE_MODULE_COUNT = 2.5;
+/** The digits in the largest QR. */
+const MAX_MATRIX_LENGTH = 7089;
 const UTF8_ECI = '^ECI000026';
 /** Scoring the eight masks is three quarters of a QR encoding, so merged and long payloads use this one. */
 const FIXED_QR_MASK = 3;
-const MAX_MASK_SCORING_LENGTH = 200;
+const MAX_MASK_SCORING_LENGTH = 100;
 
 function createEncoder(encoderName: string, options = ''): Encoder {
   return memoizeByValue(MAX_CACHED_SYMBOL_COUNT, (text: string) => {
@@ -69,6 +71,7 @@ function getMatrixEncoder(settings: CodeSettings, data: string): Encoder {
 
 /** Encodes `data` for a QR or Data Matrix element. Returns null when the largest symbol cannot hold it. */
 export function encodeMatrix(settings: CodeSettings, data: string): ModuleMatrix | null {
+  if (data.length > MAX_MATRIX_LENGTH) return null;
   // Without an ECI, scanners decode UTF-8 bytes as Latin-1 or Shift JIS.
   const eci = /[\u0080-\uffff]/.test(data) ? UTF8_ECI : '';
   const symbol = getMatrixEncoder(settings, data)(eci + data.replace(/\^/g, '^^'));

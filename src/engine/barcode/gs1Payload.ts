@@ -14,6 +14,9 @@ import {
 
 /** Counts AIs, values and separators. */
 const MAX_DATA_LENGTH = 48;
+/** Leaves room for long token names. A longer payload is refused without being parsed. */
+const MAX_PAYLOAD_LENGTH = 1000;
+const TOO_LONG: PayloadProblem = { code: 'tooLong', maxLength: MAX_DATA_LENGTH };
 const SSCC_AI = '00';
 const GTIN_AIS = ['01', '02'];
 
@@ -61,7 +64,7 @@ function locateProblem(payload: string, field: Gs1Field, problem: PayloadProblem
 
 function resolveFields(payload: string, fields: readonly Gs1Field[], options: PayloadOptions): PayloadResult {
   const data = formatGs1Data(fields);
-  if (data.length > MAX_DATA_LENGTH) return rejectPayload({ code: 'tooLong', maxLength: MAX_DATA_LENGTH });
+  if (data.length > MAX_DATA_LENGTH) return rejectPayload(TOO_LONG);
 
   const failure = options.validateGs1 ? findGs1Problem(fields) : null;
   if (!failure) return { status: 'ok', data, text: formatGs1Text(fields) };
@@ -78,6 +81,7 @@ function resolveFields(payload: string, fields: readonly Gs1Field[], options: Pa
 
 export function resolveGs1Payload(payload: string, record: MergeRecord, options: PayloadOptions): PayloadResult {
   if (payload === '') return rejectPayload({ code: 'empty' });
+  if (payload.length > MAX_PAYLOAD_LENGTH) return rejectPayload(TOO_LONG);
   const syntax = parseGs1Payload(payload);
   if (syntax.status === 'invalid')
     return rejectPayload({ code: 'invalidAiSyntax', characterIndex: syntax.characterIndex });

@@ -8,7 +8,7 @@ import {
   type SymbolContent,
   type SymbolLayout,
 } from './symbolLayout';
-import { getCodeType, SYMBOLOGIES, type CodeElement } from './symbologies';
+import { SYMBOLOGIES, type CodeElement } from './symbologies';
 
 const CAPTION_FONT_SIZE = 2.5;
 

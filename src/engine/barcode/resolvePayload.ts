@@ -1,6 +1,7 @@
 import type { DataSource } from '../document/dataSourceSchema';
 import type { SymbologyId } from '../document/elementSchema';
 import { getColumnValues, type MergeRecord } from '../merge/records';
+import { isRoundedNumber } from '../merge/roundedNumber';
 import { getTokenNames, parseTokens, substituteTokens } from '../merge/tokens';
 import { findInvalidCharacter } from './characterSets';
 import { encodeMatrix } from './encodeSymbol';
@@ -26,7 +27,6 @@ export interface PayloadContext {
 const MAX_LINEAR_LENGTH = 500;
 /** Any text of this length fits a QR and a Data Matrix, so only longer text is encoded to find out. */
 const GUARANTEED_MATRIX_LENGTH = 250;
-const SCIENTIFIC_NOTATION = /^\s*\d([.,]\d+)?E\+\d\d\s*$/i;
 
 function findTextProblem(settings: CodeSettings, value: string): PayloadProblem | null {
   if (value.trim() === '') return { code: 'empty' };
@@ -52,7 +52,7 @@ function findStartStopProblem(value: string): PayloadProblem | null {
 function findLostDigits(payload: string, record: MergeRecord): PayloadProblem | null {
   for (const field of getTokenNames(payload)) {
     const value = record.getValue(field);
-    if (value && SCIENTIFIC_NOTATION.test(value)) return { code: 'lostDigits', value };
+    if (value && isRoundedNumber(value)) return { code: 'lostDigits', value };
   }
   return null;
 }

@@ -107,6 +107,11 @@ describe('appearance', () => {
     expect(getRunTexts(item)).toEqual(['https://ex…']);
   });
 
+  it('warns about Data Matrix text that no font has', async () => {
+    const { diagnostics } = await renderCode('datamatrix', { payload: 'Tea 🍵' });
+    expect(diagnostics).toMatchObject([{ code: 'missingGlyph', character: '🍵' }]);
+  });
+
   it('gives the bars the whole height without text', async () => {
     const { item } = await renderCode('code128', { showText: false });
     expect(item.nodes).toMatchObject([{ kind: 'bars', y: 0, height: 20 }]);

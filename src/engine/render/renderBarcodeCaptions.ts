@@ -1,6 +1,7 @@
 import type { Caption } from '../barcode/symbolLayout';
+import { MISSING_GLYPH_ID } from '../text/fontLibrary';
 import { layoutLine } from '../text/layoutLine';
-import type { Color, GlyphRun, TextNode } from './displayList';
+import type { Color, DisplayNode, GlyphRun, TextNode } from './displayList';
 import type { RenderResources } from './resources';
 
 const MIN_FONT_SIZE = 1.5;
@@ -31,4 +32,11 @@ export function renderCaptions(
 ): TextNode {
   const runs = captions.map((caption) => createRun(caption, maxWidth, resources));
   return { kind: 'text', runs, fill: { kind: 'solid', color }, stroke: null };
+}
+
+/** Returns the first character of the captions in `nodes` that no font has. */
+export function findMissingCharacter(nodes: readonly DisplayNode[]): string | undefined {
+  const runs = nodes.flatMap((node) => (node.kind === 'text' ? node.runs : []));
+  const glyphs = runs.flatMap((run) => run.sequences).flatMap((sequence) => sequence.glyphs);
+  return glyphs.find((glyph) => glyph.id === MISSING_GLYPH_ID)?.text;
 }

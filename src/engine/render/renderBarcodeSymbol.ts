@@ -2,6 +2,7 @@ import { getBarcodeRectangles } from '../barcode/barcodePath';
 import { resolvePayload } from '../barcode/resolvePayload';
 import { LENGTH_TOLERANCE, type SymbolContent, type SymbolLayout } from '../barcode/symbolLayout';
 import { getCodeType, getSampleData, type CodeElement } from '../barcode/symbologies';
+import { memoizeByIdentity } from '../boundedCache';
 import type { Box } from '../geometry/box';
 import { createRectanglePath } from '../geometry/path';
 import { substituteTokens } from '../merge/tokens';
@@ -16,6 +17,11 @@ function createRectanglesNode(rectangles: readonly Box[], color: Color): PathNod
   const path = rectangles.flatMap((rectangle) => createRectanglePath(rectangle));
   return { kind: 'path', path, fillRule: 'nonzero', fill: { kind: 'solid', color }, stroke: null };
 }
+
+/** The same node for every record, which tells the ZPL back end that it need not be rasterised again. */
+const getBackgroundNodes = memoizeByIdentity(({ background, w, h }: CodeElement): readonly DisplayNode[] =>
+  background ? [createRectanglesNode([{ x: 0, y: 0, w, h }], { hex: background, cmyk: null })] : [],
+);
 
 /** Damages a symbol beyond error correction. Its guard bars and finder patterns stay, so it keeps its look. */
 function getUnreadableRectangles(node: BarcodeNode): Box[] {
@@ -38,12 +44,9 @@ function createNodes(
   symbol: { node: DisplayNode; color: Color },
   { resources }: RenderContext,
 ): DisplayNode[] {
-  const { background, w, h } = element;
-  const nodes: DisplayNode[] = [];
-  if (background) nodes.push(createRectanglesNode([{ x: 0, y: 0, w, h }], { hex: background, cmyk: null }));
-  nodes.push(symbol.node);
+  const nodes = getBackgroundNodes(element).concat(symbol.node);
   if (bearerBars.length > 0) nodes.push(createRectanglesNode(bearerBars, symbol.color));
-  if (captions.length > 0) nodes.push(renderCaptions(captions, symbol.color, w, resources));
+  if (captions.length > 0) nodes.push(renderCaptions(captions, symbol.color, element.w, resources));
   return nodes;
 }
 

@@ -43,9 +43,16 @@ function encodeRow(bytes: Uint8Array): string {
   return text + (runNibble === 0 ? FILL_ROW_WITH_ZEROS : encodeRun(runNibble, runLength));
 }
 
+function areRowsEqual(first: Uint8Array, second: Uint8Array): boolean {
+  for (let index = 0, end = first.length; index < end; index++) if (first[index] !== second[index]) return false;
+  return true;
+}
+
 function encodeBand(bitmap: MonoBitmap, band: Box): string {
-  const rows = Array.from({ length: band.h }, (_, row) => encodeRow(getRegionRow(bitmap, band, row)));
-  return rows.map((text, row) => (text === rows[row - 1] ? REPEAT_PREVIOUS_ROW : text)).join('');
+  const rows = Array.from({ length: band.h }, (_, row) => getRegionRow(bitmap, band, row));
+  return rows
+    .map((bytes, row) => (row > 0 && areRowsEqual(bytes, rows[row - 1]) ? REPEAT_PREVIOUS_ROW : encodeRow(bytes)))
+    .join('');
 }
 
 /** Returns the graphics that print the black dots of `bitmap`; none when it is blank. */

@@ -9,7 +9,8 @@ export interface MonoBitmap extends Box {
   data: Uint8Array;
 }
 
-const WHITE_PIXEL = -1;
+const WHITE_PIXEL = 0xffffffff | 0;
+const BLACK_PIXEL = 0xff000000 | 0;
 const BAYER_SIDE = 8;
 // prettier-ignore
 const BAYER_THRESHOLDS = [
@@ -49,7 +50,7 @@ export function ditherPixels({ width, height, data }: Bitmap, top: number): Uint
     for (let index = row * width, end = index + width; index < end; index++) {
       const pixel = pixels[index];
       if (pixel === WHITE_PIXEL) continue;
-      const luma = getLuma(pixel & 0xff, (pixel >> 8) & 0xff, (pixel >> 16) & 0xff);
+      const luma = pixel === BLACK_PIXEL ? 0 : getLuma(pixel & 0xff, (pixel >> 8) & 0xff, (pixel >> 16) & 0xff);
       if (luma < BAYER_THRESHOLDS[thresholdOffset + (index & 7)]) bits[index >> 3] |= 0x80 >> (index & 7);
     }
   }

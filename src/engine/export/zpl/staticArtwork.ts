@@ -1,7 +1,9 @@
 import { uniteBoxes } from '../../geometry/bounds';
 import { doBoxesOverlap, type Box } from '../../geometry/box';
+import { transformBounds } from '../../geometry/matrix';
 import { createDependencyCache } from '../../render/dependencyCache';
 import type { DisplayItem } from '../../render/displayList';
+import { getNodeBounds } from '../../render/nodeBounds';
 import { encodeGraphics, type Graphic } from './graphicCommands';
 import { clearRegion, copyRegion, findDifferingRegion, type MonoBitmap } from './monoBitmap';
 import { getDotRegion, getPageRegion, rasterizeRegion, type ZplPage } from './zplPage';
@@ -14,7 +16,7 @@ interface StaticGraphic {
 
 /** The part of the page that one variable element affects. Both boxes only grow. */
 interface VariableArea {
-  /** The first label's dots in a box around everything that the element has painted so far. */
+  /** The first label's dots in a box around every node of the element that has changed so far. */
   firstDots: MonoBitmap;
   /** A box around every dot of `firstDots` that a label has changed. */
   clearedRegion: Box | null;
@@ -43,17 +45,29 @@ export function createStaticArtwork(page: ZplPage, firstItems: readonly DisplayI
   return { page, firstItems, sharedDots, clearedGraphics: [], variableAreas: new Map() };
 }
 
-/** Returns the union, or null when `region` already contains `addition`. */
+/** Returns the union, or null when `addition` adds nothing to `region`. */
 function growRegion(region: Box | null, addition: Box | null): Box | null {
   const union = addition && uniteBoxes(region, addition);
   return union?.w === region?.w && union?.h === region?.h ? null : union;
 }
 
-/** Covers the items that this label or the first one has and the other lacks. An unchanged item is the same object. */
+/** Returns the bounds of the nodes of each element that `otherItems` lacks. An unchanged node is the same object. */
+function findUnsharedBounds(
+  items: readonly DisplayItem[],
+  otherItems: readonly DisplayItem[],
+): { elementId: string; bounds: Box }[] {
+  return items
+    .filter((item) => !otherItems.includes(item))
+    .flatMap(({ elementId, nodes, transform }) => {
+      const otherNodes = otherItems.find((item) => item.elementId === elementId)?.nodes ?? [];
+      const bounds = getNodeBounds(nodes.filter((node) => !otherNodes.includes(node)));
+      return bounds ? { elementId, bounds: transformBounds(transform, bounds) } : [];
+    });
+}
+
 function growVariableAreas({ page, firstItems, variableAreas }: StaticArtwork, items: readonly DisplayItem[]): void {
-  const addedItems = items.filter((item) => !firstItems.includes(item));
-  const removedItems = firstItems.filter((item) => !items.includes(item));
-  for (const { elementId, bounds } of [...addedItems, ...removedItems]) {
+  const changes = [...findUnsharedBounds(items, firstItems), ...findUnsharedBounds(firstItems, items)];
+  for (const { elementId, bounds } of changes) {
     const { firstDots = null, clearedRegion = null } = variableAreas.get(elementId) ?? {};
     const region = growRegion(firstDots, getDotRegion(page, bounds));
     // A copy from the whole page would not do: at another offset, Skia rounds a few edge dots differently.
