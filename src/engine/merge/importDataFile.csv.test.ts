@@ -31,6 +31,7 @@ describe('ways to save the same table', () => {
     ['a title and a blank line', `Price list\n\n${FRUIT_TEXT}`],
     ['a padded title', `Price list;\n;\n${FRUIT_TEXT}`],
     ['titles that hold commas', `Prices, spring\nCorner shop, Rye\n\n${FRUIT_TEXT}`],
+    ['a title that the delimiter splits', `Prices; spring\n\n${FRUIT_TEXT}`],
     ['metadata rows', `Exported:;2027-03-01\nShop:;Corner\n${FRUIT_TEXT}`],
   ])('reads a file with %s', async (_, content) => {
     expect(await importTable(content)).toEqual(FRUIT_TABLE);
@@ -106,6 +107,14 @@ describe('headers', () => {
 
   it('keeps a first row that holds a barcode as data', async () => {
     expect(await importTable('4006381333931\n2001234567893')).toEqual([['A'], ['4006381333931'], ['2001234567893']]);
+  });
+
+  it('finds a header of sizes below a title and a blank line', async () => {
+    expect((await importContent('Stock list\n\nName,8,10\nShirt,1,2')).headers).toEqual(['Name', '8', '10']);
+  });
+
+  it('skips a row of group names above the header', async () => {
+    expect((await importContent('Product,Stock,\nName,Qty,Bin\nFig,2,7')).headers).toEqual(['Name', 'Qty', 'Bin']);
   });
 
   it('gives no rows for a file with only a header', async () => {

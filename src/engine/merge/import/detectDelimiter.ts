@@ -1,10 +1,10 @@
 import type { Delimiter } from '../importResult';
-import { findHeaderIndex, isAfterBlankRow, SAMPLE_ROW_COUNT } from './headerRow';
+import { isAfterBlankRow, SAMPLE_ROW_COUNT } from './headerRow';
 import { parseCsv, type CsvRow } from './parseCsv';
 
 interface DelimiterScore {
   delimiter: Delimiter;
-  /** Rows that the delimiter splits, from the header down, and their share of all those rows. */
+  /** Rows that the delimiter splits, and their share of the rows from the first of them down. */
   splitRowCount: number;
   splitRowRatio: number;
 }
@@ -13,34 +13,40 @@ interface DelimiterScore {
 const CANDIDATES: readonly Delimiter[] = ['tab', 'semicolon', 'pipe', 'comma'];
 const SAMPLE_LENGTH = 64 * 1024;
 
-/** Recognises `Name` directly above `Smith, John`, which is one column of prose and not a title above a header. */
-function isProseBelowHeader(rows: readonly CsvRow[], rowIndex: number): boolean {
-  return (
-    rowIndex > 0 &&
-    !isAfterBlankRow(rows, rowIndex) &&
-    rows[rowIndex].fields.slice(1).every((field) => field.startsWith(' '))
-  );
+/** Recognises the two halves of `1,50`. */
+function isSplitNumber({ fields }: CsvRow): boolean {
+  return fields.length === 2 && /\d$/.test(fields[0]) && /^\d/.test(fields[1]);
 }
 
-/** Returns null when `delimiter` does not split the table's first row. */
-function scoreDelimiter(sample: string, delimiter: Delimiter, headerRowNumber?: number): DelimiterScore | null {
-  const { rows } = parseCsv(sample, delimiter, SAMPLE_ROW_COUNT);
+/** Recognises the parts of `Lee, Ann`. */
+function isSplitProse({ fields }: CsvRow): boolean {
+  return fields.slice(1).every((field) => field.startsWith(' '));
+}
+
+/** Returns null when `delimiter` does not separate the columns of `sample`. */
+function scoreDelimiter(sample: string, delimiter: Delimiter, firstRowNumber: number): DelimiterScore | null {
+  const allRows = parseCsv(sample, delimiter, SAMPLE_ROW_COUNT).rows;
   // The sample holds nothing but this delimiter.
-  if (rows.length === 0) return { delimiter, splitRowCount: 0, splitRowRatio: 1 };
+  if (allRows.length === 0) return { delimiter, splitRowCount: 0, splitRowRatio: 1 };
 
-  const firstIndex = findHeaderIndex(rows, headerRowNumber) ?? 0;
-  if (rows[firstIndex].fields.length === 1) return null;
-  if (headerRowNumber === undefined && isProseBelowHeader(rows, firstIndex)) return null;
+  const rows = allRows.filter((row) => row.rowNumber >= firstRowNumber);
+  const splitRows = rows.filter((row) => row.fields.length > 1);
+  if (splitRows.length === 0) return null;
 
-  const tableRows = rows.slice(firstIndex);
-  const splitRowCount = tableRows.filter((row) => row.fields.length > 1).length;
-  return { delimiter, splitRowCount, splitRowRatio: splitRowCount / tableRows.length };
+  const firstIndex = rows.indexOf(splitRows[0]);
+  const splitRowRatio = splitRows.length / (rows.length - firstIndex);
+  const score = { delimiter, splitRowCount: splitRows.length, splitRowRatio };
+  if (firstIndex === 0) return score;
+
+  // The unsplit first row is either a title, or the header of a single column whose values hold the character.
+  if (splitRowRatio <= 0.5 || isSplitNumber(splitRows[0])) return null;
+  return isAfterBlankRow(rows, firstIndex) || (splitRows.length > 1 && !isSplitProse(splitRows[0])) ? score : null;
 }
 
 /** papaparse's own detection splits a single column at its decimal commas and is misled by a title row. */
-export function detectDelimiter(text: string, headerRowNumber?: number): Delimiter {
+export function detectDelimiter(text: string, firstRowNumber: number): Delimiter {
   const sample = text.slice(0, SAMPLE_LENGTH);
-  const scores = CANDIDATES.flatMap((delimiter) => scoreDelimiter(sample, delimiter, headerRowNumber) ?? []).sort(
+  const scores = CANDIDATES.flatMap((delimiter) => scoreDelimiter(sample, delimiter, firstRowNumber) ?? []).sort(
     (a, b) =>
       b.splitRowRatio - a.splitRowRatio ||
       b.splitRowCount - a.splitRowCount ||

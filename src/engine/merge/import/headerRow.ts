@@ -32,18 +32,24 @@ export function isAfterBlankRow(rows: readonly NumberedRow[], rowIndex: number):
   return rows[rowIndex].rowNumber > rows[rowIndex - 1].rowNumber + 1;
 }
 
-/** Returns whether `rows[rowIndex]` starts a table that is wider than every row above it. */
+/** Returns whether the rows with a numeric cell are exactly those below `rows[rowIndex]`. */
+function isLastTextRow(rows: readonly NumberedRow[], rowIndex: number): boolean {
+  return rows.every((row, index) => hasNumericCell(row, YEAR_PATTERN) === index > rowIndex);
+}
+
+/** Returns whether `rows[rowIndex]` starts a table that is wider than the title rows above it. */
 function isWiderThanTitle(rows: readonly NumberedRow[], widths: readonly number[], rowIndex: number): boolean {
   const width = widths[rowIndex];
   const titleWidth = Math.max(...widths.slice(0, rowIndex));
   const dataWidths = widths.slice(rowIndex + 1).sort((a, b) => a - b);
   const medianDataWidth = dataWidths[Math.floor((dataWidths.length - 1) / 2)];
+  // A comma splits a title such as `Prices, March` into as many cells as a table of two columns has.
+  if (width === 2 && titleWidth === 2) return isAfterBlankRow(rows, rowIndex) && isLastTextRow(rows, rowIndex);
   if (width <= titleWidth || width < medianDataWidth) return false;
   if (isAfterBlankRow(rows, rowIndex)) return true;
 
   // Without a blank row between them, a short header above longer rows must not be taken for a title.
-  const isOnlyTextRow = rows.slice(rowIndex + 1).every((row) => hasNumericCell(row, YEAR_PATTERN));
-  return medianDataWidth > titleWidth && (titleWidth === 1 || titleWidth * 2 < width || isOnlyTextRow);
+  return medianDataWidth > titleWidth && (titleWidth === 1 || titleWidth * 2 < width || isLastTextRow(rows, rowIndex));
 }
 
 function getWordCount(row: NumberedRow): number {
@@ -56,6 +62,7 @@ function isBelowSingleColumnTitle(rows: readonly NumberedRow[], rowIndex: number
   if (firstIndex > 0) return rowIndex === firstIndex;
   return (
     rowIndex === 1 &&
+    !hasNumericCell(rows[1], YEAR_PATTERN) &&
     isAfterBlankRow(rows, 1) &&
     !isAfterBlankRow(rows, 2) &&
     getWordCount(rows[0]) > getWordCount(rows[1])
@@ -74,7 +81,8 @@ function detectHeaderIndex(rows: readonly NumberedRow[]): number | null {
   const isSingleColumn = widths.every((width) => width === 1);
   // The last row is no candidate, because it would leave no data.
   for (let rowIndex = 1; rowIndex < Math.min(HEADER_CANDIDATE_COUNT, rows.length - 1); rowIndex++) {
-    if (hasNumericCell(rows[rowIndex], YEAR_PATTERN)) continue;
+    const numericNamePattern = isAfterBlankRow(rows, rowIndex) ? SHORT_INTEGER_PATTERN : YEAR_PATTERN;
+    if (hasNumericCell(rows[rowIndex], numericNamePattern)) continue;
     const isBelowTitle = isSingleColumn
       ? isBelowSingleColumnTitle(rows, rowIndex)
       : isWiderThanTitle(rows, widths, rowIndex);

@@ -49,6 +49,8 @@ export function parseCsv(text: string, delimiter: Delimiter, maxRowCount: number
     delimiter: delimiterCharacter,
     // papaparse's own newline detection takes quadratic time on Hermes.
     newline: '\n',
+    // The fast mode splits the whole text into lines before `abort` can stop it.
+    fastMode: false,
     step({ data: fields, errors }, parser) {
       if (errors.length > 0) result.quoteErrorLineNumber ??= input.slice(0, errors[0].index).split('\n').length;
       rowNumber++;

@@ -61,8 +61,6 @@ export function readCsv(bytes: Uint8Array, overrides: ImportOverrides): SourceTa
 
   const text = fileText.replace(SEPARATOR_LINE_PATTERN, '');
   const delimiter =
-    overrides.delimiter ??
-    findDeclaredDelimiter(fileText) ??
-    detectDelimiter(text, overrides.headerRowNumber ?? undefined);
+    overrides.delimiter ?? findDeclaredDelimiter(fileText) ?? detectDelimiter(text, overrides.headerRowNumber ?? 1);
   return { rows: readRows(text, delimiter), settings: { format: 'csv', delimiter, encoding } };
 }

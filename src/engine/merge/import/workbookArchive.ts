@@ -10,8 +10,7 @@ export interface WorkbookArchive {
   maxRowCount: number;
 }
 
-/** The main entry of an Excel or OpenDocument workbook. */
-const WORKBOOK_ENTRY_PATTERN = /^\/?(xl[\\/]workbook\w*\.(xml|bin)|content\.xml)$/i;
+const WORKBOOK_ENTRY_PATTERN = /^\/?xl[\\/]workbook\w*\.(xml|bin)$/i;
 /** Entries that no cell value depends on. */
 const UNUSED_ENTRY_PATTERN = /^xl\/(media|theme|embeddings|pivotCache)\//;
 const WORKSHEET_DIRECTORY = 'xl/worksheets/';
