@@ -145,5 +145,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: applyOpacity(colors.text, 0.2),
   },
   content: { gap: SPACING.gap, paddingHorizontal: SPACING.screen },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 }));
