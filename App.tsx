@@ -26,7 +26,7 @@ export function App({ services }: { services: Services }): ReactElement | null {
   useEffect(() => {
     void createStore(runtime).then(setStore);
   }, [runtime]);
-  useEffect(() => store?.dispatch(subscribeToDevice()), [store]);
+  useEffect(() => (store ? subscribeToDevice(store, runtime.services) : undefined), [store, runtime]);
 
   if (!store || !(areFontsLoaded || fontError)) return null;
   return (

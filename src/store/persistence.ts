@@ -3,10 +3,11 @@ import { storedEntitlementSchema } from './entitlementSlice';
 import { storedSettingsSchema } from './settingsSlice';
 import { reportStorageError } from './storageErrors';
 import type { RootState, StartListening } from './store';
+import { storedSyncSettingsSchema } from './sync/syncSettingsSlice';
 
-const PERSISTED_SLICES = ['settings', 'entitlement'] as const;
+const PERSISTED_SLICES = ['settings', 'entitlement', 'syncSettings'] as const;
 type PersistedSliceName = (typeof PERSISTED_SLICES)[number];
-export type PersistedState = Pick<RootState, PersistedSliceName>;
+type PersistedState = Pick<RootState, PersistedSliceName>;
 
 /** Returns null for a missing or unreadable entry, which the slice's schema replaces with its defaults. */
 async function readSlice(keyValueStore: KeyValueStore, sliceName: PersistedSliceName): Promise<unknown> {
@@ -18,8 +19,14 @@ async function readSlice(keyValueStore: KeyValueStore, sliceName: PersistedSlice
 }
 
 export async function loadPersistedState(keyValueStore: KeyValueStore): Promise<PersistedState> {
-  const [settings, entitlement] = await Promise.all(PERSISTED_SLICES.map((name) => readSlice(keyValueStore, name)));
-  return { settings: storedSettingsSchema.parse(settings), entitlement: storedEntitlementSchema.parse(entitlement) };
+  const [settings, entitlement, syncSettings] = await Promise.all(
+    PERSISTED_SLICES.map((name) => readSlice(keyValueStore, name)),
+  );
+  return {
+    settings: storedSettingsSchema.parse(settings),
+    entitlement: storedEntitlementSchema.parse(entitlement),
+    syncSettings: storedSyncSettingsSchema.parse(syncSettings),
+  };
 }
 
 export function startPersistence(startListening: StartListening): void {

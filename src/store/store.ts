@@ -8,7 +8,6 @@ import {
   type TypedStartListening,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import { startAutosave } from './editor/autosave';
 import { editorSlice } from './editor/editorSlice';
 import { historyReducer } from './editor/history';
 import { saveSlice } from './editor/saveSlice';
@@ -19,6 +18,8 @@ import { networkSlice } from './networkSlice';
 import { loadPersistedState, startPersistence } from './persistence';
 import type { AppRuntime } from './runtime';
 import { settingsSlice } from './settingsSlice';
+import { syncSettingsSlice } from './sync/syncSettingsSlice';
+import { syncSlice } from './sync/syncSlice';
 
 const rootReducer = combineReducers({
   editor: editorSlice.reducer,
@@ -29,11 +30,13 @@ const rootReducer = combineReducers({
   network: networkSlice.reducer,
   save: saveSlice.reducer,
   settings: settingsSlice.reducer,
+  sync: syncSlice.reducer,
+  syncSettings: syncSettingsSlice.reducer,
 });
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, AppRuntime, UnknownAction>;
-export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+export type AppStore = Store<RootState> & { dispatch: AppDispatch; startListening: StartListening };
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, AppRuntime, UnknownAction>;
 export type StartListening = TypedStartListening<RootState, AppDispatch, AppRuntime>;
 
@@ -41,9 +44,8 @@ export type StartListening = TypedStartListening<RootState, AppDispatch, AppRunt
 export async function createStore(runtime: AppRuntime): Promise<AppStore> {
   const listeners = createListenerMiddleware<RootState, AppDispatch, AppRuntime>({ extra: runtime });
   startPersistence(listeners.startListening);
-  startAutosave(listeners.startListening);
 
-  return configureStore({
+  const store = configureStore({
     reducer: rootReducer,
     preloadedState: await loadPersistedState(runtime.services.keyValueStore),
     middleware: (getDefaultMiddleware) =>
@@ -54,4 +56,5 @@ export async function createStore(runtime: AppRuntime): Promise<AppStore> {
         serializableCheck: false,
       }).prepend(listeners.middleware),
   });
+  return { ...store, startListening: listeners.startListening };
 }

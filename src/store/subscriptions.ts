@@ -1,23 +1,31 @@
 import { AppState } from 'react-native';
-import { saveOpenDocument } from './editor/autosave';
+import type { Services } from '../services/services';
+import { saveOpenDocument, startAutosave } from './editor/autosave';
 import { entitlementChanged } from './entitlementSlice';
-import { libraryLoaded } from './library/librarySlice';
+import { loadLibrary } from './library/loading';
 import { connectivityChanged } from './networkSlice';
-import type { AppThunk } from './store';
+import type { AppStore } from './store';
+import { startSyncScheduler, syncRequested } from './sync/syncScheduler';
 
-/** Connects the store to the device's events. Returns the function that disconnects it. */
-export function subscribeToDevice(): AppThunk<() => void> {
-  return (dispatch, _getState, { services, repository }) => {
-    void repository.listSummaries().then((summaries) => dispatch(libraryLoaded(summaries)));
-    const unsubscribeFromBilling = services.billing.subscribe((entitlement) =>
-      dispatch(entitlementChanged(entitlement)),
-    );
-    const unsubscribeFromNetwork = services.network.subscribe((isOnline) => dispatch(connectivityChanged(isOnline)));
-    const appStateSubscription = AppState.addEventListener('change', () => void dispatch(saveOpenDocument()));
-    return () => {
-      unsubscribeFromBilling();
-      unsubscribeFromNetwork();
-      appStateSubscription.remove();
-    };
+/** Loads the library and connects the store to the device's events and timers. Returns the function that disconnects it. */
+export function subscribeToDevice({ dispatch, startListening }: AppStore, services: Services): () => void {
+  const appStateSubscription = AppState.addEventListener('change', (appState) => {
+    // iOS can end an app from the app switcher, where it is only inactive.
+    void dispatch(saveOpenDocument());
+    if (appState !== 'inactive') dispatch(syncRequested());
+  });
+  const unsubscribers = [
+    () => appStateSubscription.remove(),
+    services.billing.subscribe((entitlement) => dispatch(entitlementChanged(entitlement))),
+    services.network.subscribe((isOnline) => dispatch(connectivityChanged(isOnline))),
+    startAutosave(startListening),
+    startSyncScheduler(startListening),
+  ];
+  void dispatch(loadLibrary());
+  dispatch(syncRequested());
+
+  return () => {
+    unsubscribers.forEach((unsubscribe) => unsubscribe());
+    void dispatch(saveOpenDocument());
   };
 }

@@ -1,6 +1,7 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { SerialRange } from '../../engine/document/dataSourceSchema';
-import { documentEdited, documentOpened, editRedone, editUndone } from './history';
+import { mergeSerialRanges } from '../../engine/merge/serialRanges';
+import { documentEdited, documentMoved, documentOpened, documentReplaced, editRedone, editUndone } from './history';
 
 /** The state of the open document that undo does not change. */
 interface EditorState {
@@ -35,6 +36,9 @@ export const editorSlice = createSlice({
       ...initialState,
       outputSerials: payload.document.outputSerials,
     }));
+    builder.addMatcher(isAnyOf(documentReplaced, documentMoved), (state, { payload }) => {
+      state.outputSerials = mergeSerialRanges(state.outputSerials, payload.document.outputSerials);
+    });
   },
 });
 

@@ -6,7 +6,16 @@ const MAX_UNDO_STEP_COUNT = 100;
 
 type DocumentHistory = StateWithHistory<LabelDocument | null>;
 
-export const documentOpened = createAction<{ document: LabelDocument; revision: number }>('history/documentOpened');
+export interface StoredDocument {
+  document: LabelDocument;
+  revision: number;
+}
+
+export const documentOpened = createAction<StoredDocument>('history/documentOpened');
+/** Sync stored a newer version of the open document. Its undo steps go, because they would revert that version. */
+export const documentReplaced = createAction<StoredDocument>('history/documentReplaced');
+/** The open document lost a sync conflict and continues, with its edits and undo steps, as this conflict copy. */
+export const documentMoved = createAction<StoredDocument>('history/documentMoved');
 export const documentEdited = createAction<{ document: LabelDocument; interactionId?: number }>(
   'history/documentEdited',
 );
@@ -25,9 +34,15 @@ const reduceUndoableDocument = undoable(reduceDocument, {
   groupBy: (action) => (documentEdited.match(action) ? action.payload.interactionId : null),
 });
 
+function applyIdentity(history: DocumentHistory, { id, name }: LabelDocument): DocumentHistory {
+  const updateStep = (step: LabelDocument | null): LabelDocument | null => step && { ...step, id, name };
+  return newHistory(history.past.map(updateStep), updateStep(history.present), history.future.map(updateStep));
+}
+
 /** The open document and its undo steps. Consecutive edits with the same `interactionId` are one step. */
 export function historyReducer(history: DocumentHistory | undefined, action: UnknownAction): DocumentHistory {
-  return documentOpened.match(action)
-    ? newHistory([], action.payload.document, [])
-    : reduceUndoableDocument(history, action);
+  if (documentOpened.match(action) || documentReplaced.match(action))
+    return newHistory([], action.payload.document, []);
+  if (history && documentMoved.match(action)) return applyIdentity(history, action.payload.document);
+  return reduceUndoableDocument(history, action);
 }
