@@ -21,7 +21,15 @@ it('does not group the digits of an editable number', () => {
 });
 
 it('shows a recent time relative to now', () => {
-  expect(german.formatElapsedTime(new Date(2027, 2, 20, 11, 55), now)).toBe('vor 5 Minuten');
+  expect(german.formatElapsedTime(new Date(2027, 2, 20, 11, 55), now)).toBe('vor 5 Min.');
+});
+
+it.each([
+  ['3 hr ago', new Date(2027, 2, 20, 9)],
+  ['Yesterday', new Date(2027, 2, 19, 23)],
+  ['Tuesday', new Date(2027, 2, 16)],
+])('shows a time of the last week as "%s"', (expectedText, date) => {
+  expect(english.formatElapsedTime(date, now)).toBe(expectedText);
 });
 
 it('shows a time from a clock that runs ahead as just now', () => {

@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInHours } from 'date-fns/differenceInHours';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
 import { fr } from 'date-fns/locale/fr';
@@ -9,8 +10,8 @@ import { zhCN } from 'date-fns/locale/zh-CN';
 import { zhTW } from 'date-fns/locale/zh-TW';
 import type { Die, Unit } from '../engine/document/schema';
 import { convertToUnit } from '../engine/geometry/units';
+import { createI18n } from './createI18n';
 import type { Language } from './languages';
-import { TRANSLATIONS } from './translations';
 
 export interface Formatters {
   /** Has no digit grouping, so the result can be edited and parsed again. */
@@ -19,12 +20,11 @@ export interface Formatters {
   formatLength(millimeters: number, unit: Unit): string;
   /** `63.5 × 38.1 mm` or `Ø 60 mm` */
   formatSize(size: Pick<Die, 'w' | 'h'> & Partial<Pick<Die, 'shape'>>, unit: Unit): string;
-  /** `5 minutes ago` within a week, and the date after that. */
+  /** `5 min ago`, `2 hr ago`, `Yesterday`, the weekday within a week, and the date after that. */
   formatElapsedTime(date: Date, now: Date): string;
 }
 
 const DATE_LOCALES = { en: enGB, 'zh-Hans': zhCN, 'zh-Hant': zhTW, ja, fr, de };
-const MILLISECONDS_PER_MINUTE = 60_000;
 const MAX_RELATIVE_DAY_COUNT = 6;
 
 const deviceDateFormat = new Intl.DateTimeFormat();
@@ -37,6 +37,7 @@ export function formatDeviceDate(date: Date): string {
 export function createFormatters(language: Language): Formatters {
   const formatNumber = new Intl.NumberFormat(language, { maximumFractionDigits: 2, useGrouping: false }).format;
   const locale = DATE_LOCALES[language];
+  const t = createI18n().getFixedT(language);
 
   function formatLength(millimeters: number, unit: Unit): string {
     return `${formatNumber(convertToUnit(millimeters, unit))} ${unit}`;
@@ -50,9 +51,14 @@ export function createFormatters(language: Language): Formatters {
       return `${formatNumber(convertToUnit(w, unit))} × ${formatLength(h, unit)}`;
     },
     formatElapsedTime(date, now) {
-      if (now.getTime() - date.getTime() < MILLISECONDS_PER_MINUTE) return TRANSLATIONS[language].common.justNow;
-      if (differenceInCalendarDays(now, date) > MAX_RELATIVE_DAY_COUNT) return format(date, 'PP', { locale });
-      return formatDistanceStrict(date, now, { addSuffix: true, locale });
+      const minutes = differenceInMinutes(now, date);
+      const hours = differenceInHours(now, date);
+      const dayCount = differenceInCalendarDays(now, date);
+      if (minutes < 1) return t('common.justNow');
+      if (hours < 1) return t('common.minutesAgo', { minutes });
+      if (dayCount === 0) return t('common.hoursAgo', { hours });
+      if (dayCount === 1) return t('common.yesterday');
+      return format(date, dayCount > MAX_RELATIVE_DAY_COUNT ? 'PP' : 'EEEE', { locale });
     },
   };
 }

@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { OverlayProvider } from '../components/OverlayProvider';
 import { Snackbar } from '../components/Snackbar';
 import { useTheme } from '../theme/ThemeProvider';
+import { DocumentRouter } from './DocumentRouter';
 import type { StackRoutes } from './routes';
 import { SCREEN_LOADERS } from './screenLoaders';
 import { TabNavigator } from './TabNavigator';
@@ -37,6 +38,7 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer theme={navigationTheme}>
       <OverlayProvider>
         <Stack.Navigator
+          layout={({ state, children }) => <DocumentRouter routes={state.routes}>{children}</DocumentRouter>}
           screenOptions={{
             headerShown: false,
             // Screens under the top one do not render again on each edit.
