@@ -17,6 +17,11 @@ function findUsedColumns(rows: readonly SourceRow[]): number[] {
   return isColumnUsed.flatMap((isUsed, columnIndex) => (isUsed ? [columnIndex] : []));
 }
 
+function selectCells(cells: string[], columnIndexes: readonly number[]): string[] {
+  const isWholeRow = columnIndexes.length === cells.length && columnIndexes[cells.length - 1] === cells.length - 1;
+  return isWholeRow ? cells : columnIndexes.map((columnIndex) => cells[columnIndex] ?? '');
+}
+
 function collectNotices(dataRows: readonly SourceRow[], columnIndexes: readonly number[]): ImportNotice[] {
   return dataRows.flatMap((row, rowIndex) =>
     row.notices.map(({ code, columnIndex }) => ({
@@ -47,7 +52,7 @@ export function createImportedData(
   return {
     fileName,
     headers: createHeaders(headerRow?.cells ?? [], columnIndexes),
-    rows: dataRows.map(({ cells }) => columnIndexes.map((columnIndex) => cells[columnIndex] ?? '')),
+    rows: dataRows.map((row) => selectCells(row.cells, columnIndexes)),
     hiddenRows: dataRows.flatMap((row, rowIndex) => (row.isHidden ? [rowIndex] : [])),
     notices: collectNotices(dataRows, columnIndexes),
     settings: { ...table.settings, headerRowNumber: headerRow?.rowNumber ?? null },
