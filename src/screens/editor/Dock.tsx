@@ -2,32 +2,47 @@ import type { ReactElement, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SheetHandle } from '../../components/Sheet';
 import { Surface } from '../../components/Surface';
-import { BORDER_WIDTHS, RADII, SPACING } from '../../theme/metrics';
+import { BORDER_WIDTHS, RADII, SHADOWS, SPACING } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/ThemeProvider';
-
-export type DockPanel = 'insert' | 'inspector' | 'layers';
+import type { EditorPanel } from './useEditorPanel';
 
 interface DockProps {
-  panel: DockPanel;
-  isBesideCanvas: boolean;
+  isAboveKeyboard: boolean;
   children: ReactNode;
 }
 
-export function Dock({ panel, isBesideCanvas, children }: DockProps): ReactElement {
+function useBottomPadding(isAboveKeyboard: boolean): { paddingBottom: number } {
+  const { bottom } = useSafeAreaInsets();
+  return { paddingBottom: isAboveKeyboard ? 0 : Math.max(bottom, SPACING.tiny) };
+}
+
+export function BottomDock({ panel, isAboveKeyboard, children }: DockProps & { panel: EditorPanel }): ReactElement {
   const styles = useStyles();
-  const paddingBottom = useSafeAreaInsets().bottom;
   return (
-    <Surface style={[isBesideCanvas ? styles.side : [styles.bottom, styles[panel]], { paddingBottom }]}>
-      {!isBesideCanvas && panel !== 'insert' && <SheetHandle />}
+    <Surface
+      style={[styles.bottom, styles[panel], isAboveKeyboard && styles.aboveKeyboard, useBottomPadding(isAboveKeyboard)]}
+    >
+      {panel !== 'insert' && <SheetHandle />}
       {children}
     </Surface>
   );
 }
 
+export function SideDock({ isAboveKeyboard, children }: DockProps): ReactElement {
+  return <Surface style={[useStyles().side, useBottomPadding(isAboveKeyboard)]}>{children}</Surface>;
+}
+
 const useStyles = createStyleHook(({ colors }) => ({
-  side: { width: 360, paddingTop: SPACING.medium, borderLeftWidth: BORDER_WIDTHS.regular, borderColor: colors.border },
-  bottom: { borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
+  bottom: { borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet, boxShadow: SHADOWS.floating },
   insert: { paddingTop: SPACING.gap },
-  inspector: { maxHeight: '50%' },
+  inspector: { maxHeight: '48%' },
   layers: { maxHeight: '68%' },
+  aboveKeyboard: { maxHeight: '56%' },
+  side: {
+    width: 360,
+    paddingTop: SPACING.medium,
+    borderTopWidth: BORDER_WIDTHS.regular,
+    borderLeftWidth: BORDER_WIDTHS.regular,
+    borderColor: colors.border,
+  },
 }));

@@ -1,52 +1,73 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { LabelView } from '../../components/LabelView';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { LoadingState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { Column } from '../../components/Stack';
 import { getSeverity } from '../../engine/render/diagnostics';
-import { useBackHandler } from '../../hooks/useBackHandler';
 import { useCurrentRecord } from '../../hooks/useRecords';
 import { useRenderedLabel } from '../../hooks/useRenderedLabel';
-import { elementSelected } from '../../store/editor/editorSlice';
 import { selectDocument, selectSelectedElement } from '../../store/editor/selectors';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { Dock } from './Dock';
+import { useAppSelector } from '../../store/hooks';
+import { TABLET_MIN_WIDTH } from '../../theme/metrics';
+import { Canvas } from './canvas/Canvas';
+import { BottomDock, SideDock } from './Dock';
 import { EditorHeader } from './EditorHeader';
+import { Inspector } from './inspector/Inspector';
 import { NavigationRow } from './NavigationRow';
 import { SaveFailureNotice } from './SaveFailureNotice';
+import { useEditorPanel } from './useEditorPanel';
+
+/** With less height above the keyboard, the header gives its space to the label. */
+const MIN_HEIGHT_WITH_HEADER = 460;
 
 export function EditorScreen(): ReactElement {
-  const navigation = useNavigation();
-  const dispatch = useAppDispatch();
   const { record } = useCurrentRecord();
   const label = useRenderedLabel(useAppSelector(selectDocument), record);
   const element = useAppSelector(selectSelectedElement);
-  const [isLayersOpen, setIsLayersOpen] = useState(false);
+  const { panel, textFocusRequestCount, toggleLayers, editText } = useEditorPanel();
   const errorCount = label?.diagnostics.filter((diagnostic) => getSeverity(diagnostic) === 'error').length ?? 0;
-  const panel = isLayersOpen ? 'layers' : element ? 'inspector' : 'insert';
 
-  useBackHandler(true, () => {
-    if (!navigation.isFocused() || panel === 'insert') return false;
-    if (isLayersOpen) setIsLayersOpen(false);
-    else dispatch(elementSelected(null));
-    return true;
-  });
+  const { width, height } = useWindowDimensions();
+  const isTablet = width >= TABLET_MIN_WIDTH;
+  // The layout changes once, not with each frame of the keyboard's animation, because every change redraws the canvas.
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const isTyping = keyboardHeight > 0 && panel === 'inspector';
+
+  const insertBar = null;
+  const panelContent =
+    label &&
+    {
+      insert: insertBar,
+      inspector: element && <Inspector element={element} label={label} textFocusRequestCount={textFocusRequestCount} />,
+      layers: null,
+    }[panel];
 
   return (
     <Screen>
-      <EditorHeader errorCount={errorCount} />
-      <NavigationRow isLayersOpen={isLayersOpen} onToggleLayers={() => setIsLayersOpen(!isLayersOpen)} />
-      <SaveFailureNotice />
-      <View style={styles.canvas}>
-        {label && <LabelView displayList={label.displayList} maxSize={{ w: 300, h: 160 }} />}
+      <View style={isTyping && height - keyboardHeight < MIN_HEIGHT_WITH_HEADER && styles.hidden}>
+        <EditorHeader errorCount={errorCount} />
+        {(isTablet || !isTyping) && <NavigationRow isLayersOpen={panel === 'layers'} onToggleLayers={toggleLayers} />}
+        <SaveFailureNotice />
       </View>
-      {label && (
-        <Dock panel={panel} isBesideCanvas={false}>
-          {null}
-        </Dock>
+      {label ? (
+        <View style={[styles.body, isTyping && { marginBottom: keyboardHeight }]}>
+          <Column grow gap="none">
+            <Canvas label={label} isCompact={isTyping || (panel === 'layers' && !isTablet)} onEditText={editText} />
+            <BottomDock panel={isTablet ? 'insert' : panel} isAboveKeyboard={isTyping}>
+              {isTablet ? insertBar : panelContent}
+            </BottomDock>
+          </Column>
+          {isTablet && panel !== 'insert' && <SideDock isAboveKeyboard={isTyping}>{panelContent}</SideDock>}
+        </View>
+      ) : (
+        <LoadingState />
       )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ canvas: { flex: 1, alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  body: { flex: 1, flexDirection: 'row' },
+  hidden: { display: 'none' },
+});

@@ -1,0 +1,130 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { RecordStepper } from '../../../components/RecordStepper';
+import { Row } from '../../../components/Stack';
+import { createScene, getFrameBounds } from '../../../engine/canvas/scene';
+import { convertToScreenPoint } from '../../../engine/canvas/viewport';
+import type { Die } from '../../../engine/document/schema';
+import type { Box, Size } from '../../../engine/geometry/box';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { useCurrentRecord } from '../../../hooks/useRecords';
+import type { RenderedLabel } from '../../../hooks/useRenderedLabel';
+import { selectSelectedElement } from '../../../store/editor/selectors';
+import { useAppSelector } from '../../../store/hooks';
+import { BORDER_WIDTHS, RADII, SPACING, TOUCH_TARGET_SIZE } from '../../../theme/metrics';
+import { createStyleHook } from '../../../theme/ThemeProvider';
+import { AnchoredView } from './AnchoredView';
+import { CanvasStage } from './CanvasStage';
+import type { CanvasView } from './CanvasSvg';
+import { ACTION_BAR_HEIGHT, ElementActionBar } from './ElementActionBar';
+import { FloatingPill } from './FloatingPill';
+import { Legend } from './Legend';
+import { RULER_THICKNESS, Rulers } from './Rulers';
+import { useViewport } from './useViewport';
+import { ZoomPicker } from './ZoomPicker';
+
+/** The canvas continues behind the dock's rounded corners. */
+const DOCK_OVERLAP = RADII.sheet;
+/** A shorter canvas has no room for controls above the label. */
+const MIN_TOP_ROW_HEIGHT = 300;
+const MIN_CONTENT_SIDE = 24;
+
+interface CanvasProps {
+  label: RenderedLabel;
+  /** Shows the whole label without handles or controls, in the space above the keyboard or the layer list. */
+  isCompact: boolean;
+  onEditText: (elementId: string) => void;
+}
+
+function getContentArea({ w, h }: Size, hasTopRow: boolean, hasBottomRow: boolean): Box {
+  const top = SPACING.gap + (hasTopRow ? TOUCH_TARGET_SIZE : 0);
+  const bottom = DOCK_OVERLAP + SPACING.gap + (hasBottomRow ? ACTION_BAR_HEIGHT + SPACING.small : 0);
+  return { x: SPACING.gap, y: top, w: w - 2 * SPACING.gap, h: Math.max(h - top - bottom, MIN_CONTENT_SIDE) };
+}
+
+function EmptyLabelHint({ view, die }: { view: CanvasView; die: Die }): ReactElement {
+  const { t } = useTranslation();
+  const { x, y } = convertToScreenPoint(view.viewport, { x: die.w / 2, y: die.h + die.bleed });
+  return (
+    <AnchoredView center={{ x, y: y + TOUCH_TARGET_SIZE }} limits={view.contentArea}>
+      <FloatingPill style={useStyles().hint}>
+        <AppText variant="caption" color="textSecondary" align="center">
+          {t('editor.canvas.empty')}
+        </AppText>
+      </FloatingPill>
+    </AnchoredView>
+  );
+}
+
+export function Canvas({ label, isCompact, onEditText }: CanvasProps): ReactElement {
+  const styles = useStyles();
+  const { die, unit, elements } = label.document;
+  const element = useAppSelector(selectSelectedElement);
+  const hasRecordStepper = useCurrentRecord().records.count > 1;
+  const scene = useMemo(() => createScene(elements, label.displayList.items), [elements, label.displayList]);
+  const selectedFrame = scene.find((sceneElement) => sceneElement.element.id === element?.id)?.frame;
+
+  const { width, height } = useWindowDimensions();
+  const [{ w, h }, handleLayout] = useLayoutSize({ w: width - RULER_THICKNESS, h: height * 0.65 });
+  const size = useMemo(() => ({ w: Math.ceil(w), h: Math.ceil(h) }), [w, h]);
+  const hasTopRow = !isCompact && h >= MIN_TOP_ROW_HEIGHT && (hasRecordStepper || element !== undefined);
+  const contentArea = useMemo(() => getContentArea(size, hasTopRow, !isCompact), [size, hasTopRow, isCompact]);
+  const { viewport, preset, selectPreset, panBy, zoomBy } = useViewport({
+    die,
+    area: contentArea,
+    selectionBounds: selectedFrame && getFrameBounds(selectedFrame),
+    isRefitRequired: isCompact,
+  });
+  const view = useMemo(() => ({ viewport, size, contentArea }), [viewport, size, contentArea]);
+  const zoomPicker = <ZoomPicker value={preset} onChange={selectPreset} />;
+
+  return (
+    <View style={styles.canvas}>
+      <Rulers view={view} die={die} unit={unit} />
+      <View onLayout={handleLayout} style={styles.stage}>
+        <CanvasStage
+          view={view}
+          label={label}
+          scene={scene}
+          hasHandles={!isCompact}
+          onPan={panBy}
+          onZoom={zoomBy}
+          onEditText={onEditText}
+        />
+        {elements.length === 0 && !isCompact && <EmptyLabelHint view={view} die={die} />}
+        {hasTopRow && (
+          <Row gap="tiny" style={[styles.controls, styles.topRow]}>
+            <View style={styles.stepper}>
+              <RecordStepper />
+            </View>
+            {element && zoomPicker}
+          </Row>
+        )}
+        {!isCompact && (
+          <Row gap="tiny" style={[styles.controls, styles.bottomRow]}>
+            {element ? <ElementActionBar element={element} /> : <Legend />}
+            {!element && zoomPicker}
+          </Row>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  canvas: {
+    flex: 1,
+    marginBottom: -DOCK_OVERLAP,
+    borderTopWidth: BORDER_WIDTHS.regular,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  stage: { flex: 1, marginTop: RULER_THICKNESS, marginLeft: RULER_THICKNESS, backgroundColor: colors.canvasBackground },
+  controls: { position: 'absolute', left: SPACING.small, right: SPACING.small, pointerEvents: 'box-none' },
+  topRow: { top: SPACING.tiny, minHeight: TOUCH_TARGET_SIZE },
+  bottomRow: { bottom: DOCK_OVERLAP + SPACING.small, minHeight: ACTION_BAR_HEIGHT, justifyContent: 'center' },
+  stepper: { flexShrink: 1 },
+  hint: { paddingHorizontal: SPACING.medium },
+}));

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Row } from '../../../components/Stack';
+import { ACCENTS } from '../../../theme/colors';
+import { SPACING } from '../../../theme/metrics';
+import { useTheme } from '../../../theme/ThemeProvider';
+import { FloatingPill } from './FloatingPill';
+
+function LegendEntry({ text, color, isDashed }: { text: string; color: string; isDashed?: boolean }): ReactElement {
+  const dash = <View style={[styles.dash, { backgroundColor: color }]} />;
+  return (
+    <Row gap="tiny">
+      <View style={styles.line}>
+        {dash}
+        {isDashed && dash}
+      </View>
+      <AppText variant="monoSmall" color="textSecondary">
+        {text}
+      </AppText>
+    </Row>
+  );
+}
+
+export function Legend(): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <FloatingPill aria-hidden style={styles.legend}>
+      <LegendEntry text={t('editor.legend.die')} color={colors.text} />
+      <LegendEntry text={t('editor.legend.bleed')} color={ACCENTS.primary} />
+      <LegendEntry text={t('editor.legend.safe')} color={ACCENTS.selection} isDashed />
+    </FloatingPill>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: {
+    flexShrink: 1,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'center',
+    columnGap: SPACING.small,
+    paddingHorizontal: SPACING.gap,
+  },
+  line: { width: 12, flexDirection: 'row', gap: 2 },
+  dash: { flex: 1, height: 2 },
+});

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useBackHandler } from '../../hooks/useBackHandler';
+import { elementSelected } from '../../store/editor/editorSlice';
+import { selectSelectedElement } from '../../store/editor/selectors';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+
+export type EditorPanel = 'insert' | 'inspector' | 'layers';
+
+interface EditorPanelState {
+  panel: EditorPanel;
+  /** Rises with each double tap on the inspected text, and returns to 0 when the inspector shows anything else. */
+  textFocusRequestCount: number;
+  toggleLayers(): void;
+  editText(elementId: string): void;
+}
+
+/** Decides which panel is docked. Android's back button closes the panel, then clears the selection. */
+export function useEditorPanel(): EditorPanelState {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const [isLayersOpen, setIsLayersOpen] = useState(false);
+  const [focusRequest, setFocusRequest] = useState<{ elementId: string; count: number }>();
+  const selectedElementId = useAppSelector((state) => selectSelectedElement(state)?.id);
+  const selectionPanel = selectedElementId === undefined ? 'insert' : 'inspector';
+  const panel = isLayersOpen ? 'layers' : selectionPanel;
+  const textFocusRequestCount = focusRequest?.count ?? 0;
+
+  if (focusRequest && (isLayersOpen || focusRequest.elementId !== selectedElementId)) setFocusRequest(undefined);
+
+  // A covered screen is frozen and cannot unsubscribe, so focus is checked at the time of the press.
+  useBackHandler(true, () => {
+    if (!navigation.isFocused() || panel === 'insert') return false;
+    if (isLayersOpen) setIsLayersOpen(false);
+    else dispatch(elementSelected(null));
+    return true;
+  });
+
+  return {
+    panel,
+    textFocusRequestCount,
+    toggleLayers: () => setIsLayersOpen(!isLayersOpen),
+    editText(elementId) {
+      dispatch(elementSelected(elementId));
+      setIsLayersOpen(false);
+      setFocusRequest({ elementId, count: textFocusRequestCount + 1 });
+    },
+  };
+}
