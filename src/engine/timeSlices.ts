@@ -12,7 +12,7 @@ export function isAbortError(error: unknown): boolean {
 }
 
 /** React Native's `AbortSignal` has neither `throwIfAborted` nor `reason`. */
-function throwIfAborted(signal: AbortSignal | undefined): void {
+export function throwIfAborted(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw Object.assign(new Error('The operation was aborted.'), { name: ABORT_ERROR_NAME });
 }
 

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { buildBitmap, encodePng } from '../../../test/support/bitmaps';
 import { buildDocument } from '../../../test/support/documents';
 import { getRunTexts, renderDocument, renderElement } from '../../../test/support/render';
@@ -187,4 +188,30 @@ describe('spot layers', () => {
       nodes: [{ fill: { color: { hex: '#000000' } } }],
     });
   });
+});
+
+it('renders any content in any box with finite bounds', async () => {
+  const lengthArbitrary = fc.constantFrom(0, 0.01, 3, 40, 1000);
+  const textArbitrary = fc.string({ unit: fc.constantFrom(...'aW1 \n\t茶。🍓\u0301\u200b\ufe00', '\ud800', '{{a}}') });
+  const elementArbitrary = fc.record({
+    type: fc.constantFrom('text', 'table', 'shape', 'image', 'barcode', 'qr'),
+    w: lengthArbitrary,
+    h: lengthArbitrary,
+    rotation: fc.integer({ min: -360, max: 360 }),
+    stroke: fc.option(fc.record({ color: fc.constant('#000000'), width: lengthArbitrary })),
+    content: textArbitrary,
+    rows: fc.array(fc.array(textArbitrary, { maxLength: 2 }), { maxLength: 2 }),
+    size: fc.constantFrom(0.1, 12, 500),
+    letterSpacing: fc.constantFrom(-1, 0, 2),
+    arcRadius: fc.constantFrom(null, 0, 0.01, -0.01, 20, -1e6),
+    vertical: fc.boolean(),
+    shape: fc.constantFrom('rect', 'ellipse', 'line', 'polygon', 'star', 'path'),
+  });
+  await fc.assert(
+    fc.asyncProperty(fc.array(elementArbitrary), async (elements) => {
+      const items = await getItems(buildDocument({ elements }));
+      expect(items.filter((item) => !Object.values(item.bounds).every(Number.isFinite))).toEqual([]);
+    }),
+    { seed: 1, numRuns: 300 },
+  );
 });

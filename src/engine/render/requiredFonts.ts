@@ -3,7 +3,7 @@ import { CJK_FONT_IDS, type CjkFontId, type LabelElement, type TableElement } fr
 import type { LabelDocument } from '../document/schema';
 import { resolveField } from '../merge/fields';
 import { getColumnValues } from '../merge/records';
-import { getElementFields, parseTokens } from '../merge/tokens';
+import { getElementFields, getMergeableTexts, parseTokens } from '../merge/tokens';
 import { getNonAsciiCharacters } from '../text/characters';
 import type { FontFileId } from '../text/fontFamilies';
 import { getFallbackFiles, type FontLibrary } from '../text/fontLibrary';
@@ -43,12 +43,6 @@ const getFontChainCache = memoizeByIdentity((element: LabelElement) =>
 /** Returns the fallback chain of each text style of `element`. */
 export function getFontChains(element: LabelElement, cjkFont: CjkFontId): FontFileId[][] {
   return getFontChainCache(element)(cjkFont);
-}
-
-function getMergeableTexts(element: LabelElement): string[] {
-  if (element.type === 'table') return element.rows.flat();
-  if (element.type === 'barcode') return [element.payload];
-  return element.type === 'text' ? [element.content] : [];
 }
 
 const getLiteralCharacters = memoizeByIdentity((element: LabelElement) => {

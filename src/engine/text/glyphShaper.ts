@@ -11,9 +11,8 @@ const NUMBER_PATTERN = /^[\d.,]+$/;
 const NUMBER_OR_WORD_PATTERN = /\d[\d.,]*|\D+/g;
 /** Kana, ideographs and full-width forms. They are set solid, without kerning. */
 const FULL_WIDTH_PATTERN = /^[\u2e80-\u3029\u3030-\u3098\u309b-\u9fff\uf900-\ufaff\uff01-\uffef]+$/;
-/** fontkit applies the rules of one script to a whole word, so the pairs of these words are not representative. */
-const MIXED_SCRIPT_PATTERN =
-  /[a-z\u00c0-\u024f].*[\u0370-\u052f\u2e80-\uffff]|[\u0370-\u052f\u2e80-\uffff].*[a-z\u00c0-\u024f]/i;
+const LATIN_LETTER_PATTERN = /[A-Za-z\u00c0-\u024f]/;
+const OTHER_SCRIPT_PATTERN = /[\u0370-\u052f\u2e80-\uffff]/;
 
 function convertGlyph(font: Font, glyph: Glyph, advance: number, rise = 0): ShapedGlyph {
   const scale = 1 / font.unitsPerEm;
@@ -86,7 +85,8 @@ export function createPairShaper(font: Font, features: Record<string, boolean>):
 
   return (text) => {
     if (FULL_WIDTH_PATTERN.test(text)) return Array.from(text, (character) => getNominalGlyph(character.charCodeAt(0)));
-    if (MIXED_SCRIPT_PATTERN.test(text)) return layoutText(text);
+    // fontkit applies the rules of one script to a whole word, so the pairs of a mixed word are not representative.
+    if (OTHER_SCRIPT_PATTERN.test(text) && LATIN_LETTER_PATTERN.test(text)) return layoutText(text);
     if (!hasContextualAlternates) return composeFromPairs(text);
     // An alternate letter depends on more than its neighbour, so only the numbers can be composed.
     const parts = text.match(NUMBER_OR_WORD_PATTERN) ?? [];

@@ -53,6 +53,13 @@ it.each([
   expect(node.runs[1].rotation).toBe(expectedRotation);
 });
 
+it.each([
+  ['noto-sans-sc', 0],
+  ['lora', 90],
+])('turns a quotation mark in %s by %d°', async (font, expectedRotation) => {
+  expect((await renderVertical('“茶”', { font })).node.runs[0].rotation).toBe(expectedRotation);
+});
+
 it('fits a two-digit number into one em square', async () => {
   const [number, ideograph] = (await renderVertical('12月')).node.runs;
   expect(number.sequences[0].advance * number.fontSize).toBeCloseTo(10);

@@ -30,9 +30,13 @@ const LATIN_WORD = '[\\wÀ-ÖØ-öø-ɏ]+(?:[.,:/-][\\wÀ-ÖØ-öø-ɏ]+)*';
 const CELL_PATTERN = new RegExp(`${UPRIGHT_CHARACTER}|${LATIN_WORD}|[^]`, 'g');
 const UPRIGHT_PATTERN = new RegExp(`^${UPRIGHT_CHARACTER}`);
 const SHORT_NUMBER_PATTERN = /^\d{1,2}$/;
+const IDEOGRAPH_PATTERN = /^[\u3400-\u9fff]/;
+const QUOTATION_MARK_PATTERN = /^[‘’“”]$/;
 
 function createUprightCell(text: string, { faces, letterSpacing }: Typesetter): Cell {
-  const { sequences, width } = shapeWord(text, { faces, letterSpacing: 0, mode: 'vertical' });
+  // An ideograph has no vertical form, and the normal mode shapes it without a fontkit layout.
+  const mode = IDEOGRAPH_PATTERN.test(text) ? 'normal' : 'vertical';
+  const { sequences, width } = shapeWord(text, { faces, letterSpacing: 0, mode });
   const run = { x: -width / 2, y: VERTICAL_ORIGIN, rotation: 0, fontSize: 1, sequences };
   return { run, advance: 1 + letterSpacing, width: 1 };
 }
@@ -55,8 +59,16 @@ function createRotatedCell({ sequences, advance, width }: HorizontalItem, { face
   return { run: { x: -faces[0].capHeight / 2, y: 0, rotation: 90, fontSize: 1, sequences }, advance, width };
 }
 
+/** Chinese fonts turn quotation marks into corner brackets. In other fonts they rotate with the Latin text. */
+function isVerticalQuotationMark(text: string, { faces: [face] }: Typesetter): boolean {
+  return (
+    QUOTATION_MARK_PATTERN.test(text) && face.shapeText(text, 'vertical')[0].id !== face.shapeText(text, 'normal')[0].id
+  );
+}
+
 function createCell(text: string, typesetter: Typesetter): Cell {
-  if (UPRIGHT_PATTERN.test(text)) return createUprightCell(text, typesetter);
+  if (UPRIGHT_PATTERN.test(text) || isVerticalQuotationMark(text, typesetter))
+    return createUprightCell(text, typesetter);
   if (SHORT_NUMBER_PATTERN.test(text)) return createNumberCell(text, typesetter);
   return createRotatedCell(typesetter.getWord(text), typesetter);
 }

@@ -40,7 +40,7 @@ function createShaper(font: Font, mode: ShapingMode): GlyphShaper {
   return createPairShaper(font, { locl: false, liga: hasLigatures, clig: hasLigatures });
 }
 
-/** The name and layout tables are slow to decode, so they are read on first use. */
+/** The `name`, `post` and layout tables are slow to decode, so they are read on first use. */
 export function parseFontFace(bytes: Uint8Array): ShapingFace {
   const font = create(bytes);
   if (font.type !== 'TTF') throw new TypeError(`Expected a TrueType font, received type ${font.type}`);
@@ -51,10 +51,12 @@ export function parseFontFace(bytes: Uint8Array): ShapingFace {
     get postscriptName() {
       return font.postscriptName ?? 'Untitled';
     },
+    get italicAngle() {
+      return font.italicAngle;
+    },
     ascent: font.ascent / unitsPerEm,
     descent: font.descent / unitsPerEm,
     capHeight: font.capHeight / unitsPerEm,
-    italicAngle: font.italicAngle,
     boundingBox: [bbox.minX / unitsPerEm, bbox.minY / unitsPerEm, bbox.maxX / unitsPerEm, bbox.maxY / unitsPerEm],
     spaceGlyphId: font.glyphsForString(' ')[0].id,
     hasCharacter: memoizeByValue(MAX_CACHED_CHARACTER_COUNT, (character: string) =>
