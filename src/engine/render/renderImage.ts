@@ -6,7 +6,7 @@ import type { DisplayNode, PathNode } from './displayList';
 import type { ElementDrawing, RenderContext } from './elementRenderer';
 import { createSolidPaint, createStrokeStyle } from './paints';
 
-const MIN_IMAGE_DPI = 150;
+export const MIN_IMAGE_DPI = 150;
 const PLACEHOLDER_FILL = createSolidPaint('#eeeeee');
 const PLACEHOLDER_STROKE = createStrokeStyle({ color: '#a8a8a8', cmyk: null, width: 0.2, dash: 'solid' }, 'round');
 
