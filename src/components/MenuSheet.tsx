@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
 import { Sheet, type SheetProps } from './Sheet';
@@ -15,12 +15,15 @@ export interface MenuAction {
 
 interface MenuSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose' | 'title'> {
   actions: readonly MenuAction[];
+  /** Shown above the actions. */
+  children?: ReactNode;
 }
 
 /** A sheet of actions. Each one closes the sheet before it runs. */
-export function MenuSheet({ actions, ...sheetProps }: MenuSheetProps): ReactElement {
+export function MenuSheet({ actions, children, ...sheetProps }: MenuSheetProps): ReactElement {
   return (
     <Sheet {...sheetProps}>
+      {children}
       <Column gap="none">
         {actions.map(({ isDestructive, onPress, ...rowProps }) => (
           <ListRow

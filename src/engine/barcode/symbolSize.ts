@@ -10,6 +10,7 @@ import {
   isLinearSymbology,
   SYMBOLOGIES,
   type CodeElement,
+  type CodeSettings,
   type LinearSymbologyId,
 } from './symbologies';
 
@@ -27,15 +28,19 @@ const NOMINAL_BOX_HEIGHTS: Record<LinearSymbologyId, number> = {
   codabar: 14,
 };
 
-/** Returns the width in modules with the quiet zones. An invalid payload has the width of its placeholder. */
-function countSymbolModules(element: CodeElement, context: PayloadContext): number {
-  const codeType = getCodeType(element);
-  const result = resolvePayload(element, context);
-  const data = result.status === 'ok' ? result.data : getSampleData(codeType);
+/** Returns the width in modules of the symbol that encodes the valid `data`, with its quiet zones. */
+export function countDataModules(settings: CodeSettings, data: string): number {
+  const codeType = getCodeType(settings);
   const widths = isLinearSymbology(codeType)
     ? encodeBars(codeType, data)
-    : [encodeValidMatrix(element, data).columnCount];
+    : [encodeValidMatrix(settings, data).columnCount];
   return countModules(SYMBOLOGIES[codeType], widths);
+}
+
+/** An invalid payload has the width of its placeholder. */
+function countSymbolModules(element: CodeElement, context: PayloadContext): number {
+  const result = resolvePayload(element, context);
+  return countDataModules(element, result.status === 'ok' ? result.data : getSampleData(getCodeType(element)));
 }
 
 /** Returns the box that the element's symbol needs at its symbology's `nominalModuleWidth`. */

@@ -23,7 +23,7 @@ const MATRIX_DECIMAL_COUNT = 6;
 const MAX_CACHED_PREFIX_COUNT = 4;
 
 const getPathData = memoizeByIdentity(formatPathData);
-const getDataUri = memoizeByIdentity(
+export const getDataUri = memoizeByIdentity(
   (image: ImageAsset) => `data:image/${image.format};base64,${toBase64(image.bytes)}`,
 );
 

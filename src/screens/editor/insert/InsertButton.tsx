@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Icon, type IconName } from '../../../components/Icon';
+import { ProLock, useLockHint } from '../../../components/ProLock';
+import { useControlBackground } from '../../../components/Surface';
+import { Touchable } from '../../../components/Touchable';
+import type { ElementType } from '../../../engine/document/elementSchema';
+import { BORDER_WIDTHS, RADII, SPACING } from '../../../theme/metrics';
+import { createStyleHook, useTheme } from '../../../theme/ThemeProvider';
+
+interface InsertButtonProps {
+  type: ElementType;
+  onPress: () => void;
+  isBusy?: boolean;
+  isLocked?: boolean;
+}
+
+const ICONS: Record<ElementType, IconName> = {
+  text: 'text-outline',
+  shape: 'shapes-outline',
+  image: 'image-outline',
+  barcode: 'barcode-outline',
+  qr: 'qr-code-outline',
+  table: 'table-large',
+};
+
+export function InsertButton({ type, onPress, isBusy, isLocked }: InsertButtonProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const title = t(`layers.insert.${type}`);
+  return (
+    <Touchable
+      role="button"
+      aria-label={title}
+      aria-busy={isBusy}
+      accessibilityHint={useLockHint(isLocked) ?? t('layers.insert.title')}
+      onPress={isBusy ? undefined : onPress}
+      style={styles.button}
+    >
+      <View style={[styles.tile, useControlBackground()]}>
+        {isBusy ? <ActivityIndicator color={colors.selection} /> : <Icon name={ICONS[type]} size="large" />}
+        {isLocked && <ProLock style={styles.lock} />}
+      </View>
+      <AppText variant="tile" align="center" numberOfLines={1} adjustsFontSizeToFit>
+        {title}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  // A long title widens its button at the cost of the gaps.
+  button: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 6 },
+  tile: {
+    width: 50,
+    height: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.card,
+    borderWidth: BORDER_WIDTHS.regular,
+    borderColor: colors.border,
+  },
+  lock: { position: 'absolute', top: -SPACING.tiny, right: -SPACING.tiny },
+}));

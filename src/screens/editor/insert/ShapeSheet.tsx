@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FieldRow } from '../../../components/FieldRow';
+import { Icon, type IconName } from '../../../components/Icon';
+import { ListRow } from '../../../components/ListRow';
+import { OptionTile } from '../../../components/OptionTile';
+import { Sheet, type SheetProps } from '../../../components/Sheet';
+import { Column } from '../../../components/Stack';
+import { BASIC_SHAPES, type BasicShape } from '../../../engine/insertion/newGraphics';
+
+export type ShapeChoice = BasicShape | 'background' | 'symbol';
+
+interface ShapeSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
+  onSelect: (choice: ShapeChoice) => void;
+}
+
+const SHAPE_ICONS: Record<BasicShape, IconName> = {
+  rect: 'square',
+  ellipse: 'ellipse',
+  line: 'minus',
+  polygon: 'hexagon',
+  star: 'star',
+};
+
+/** Closes before it calls `onSelect`. */
+export function ShapeSheet({ isOpen, onClose, onSelect }: ShapeSheetProps): ReactElement {
+  const { t } = useTranslation();
+
+  function selectChoice(choice: ShapeChoice): void {
+    if (!isOpen) return;
+    onClose();
+    onSelect(choice);
+  }
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('layers.insert.shapeTitle')}>
+      <FieldRow>
+        {BASIC_SHAPES.map((shape) => (
+          <OptionTile key={shape} title={t(`common.elementTypes.${shape}`)} onPress={() => selectChoice(shape)}>
+            <Icon name={SHAPE_ICONS[shape]} size="large" />
+          </OptionTile>
+        ))}
+      </FieldRow>
+      <Column gap="none">
+        <ListRow
+          title={t('layers.symbols.title')}
+          subtitle={t('layers.insert.symbolsDetail')}
+          icon="leaf-outline"
+          isFlush
+          onPress={() => selectChoice('symbol')}
+        />
+        <ListRow
+          title={t('layerNames.background')}
+          subtitle={t('layers.insert.backgroundDetail')}
+          icon="color-fill-outline"
+          isFlush
+          onPress={() => selectChoice('background')}
+        />
+      </Column>
+    </Sheet>
+  );
+}
