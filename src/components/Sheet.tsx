@@ -21,6 +21,8 @@ import { Surface } from './Surface';
 export interface SheetProps {
   isOpen: boolean;
   onClose: () => void;
+  /** Called when the opening animation has finished. */
+  onOpened?: () => void;
   title?: string;
   /** Fills the screen whatever the content, so that a filtered list does not resize the sheet. */
   isFullHeight?: boolean;
@@ -51,6 +53,7 @@ export function SheetHeader({ title, onClose }: { title: string; onClose: () => 
 export function Sheet({
   isOpen,
   onClose,
+  onOpened,
   title,
   isFullHeight,
   isDismissible = true,
@@ -110,6 +113,7 @@ export function Sheet({
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
+      onChange={(snapIndex) => snapIndex >= 0 && onOpened?.()}
       onDismiss={handleDismiss}
       style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
     >

@@ -1,5 +1,5 @@
 import { Portal, PortalProvider } from '@gorhom/portal';
-import { useImperativeHandle, useState } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 import { ScrollView, TextInput } from 'react-native';
 
 // The library opens a sheet only after native layout events, and its own mock shows closed sheets too.
@@ -9,8 +9,12 @@ export const BottomSheetScrollView = ScrollView;
 export const BottomSheetTextInput = TextInput;
 export const useBottomSheetInternal = () => null;
 
-export function BottomSheetModal({ ref, children }) {
+export function BottomSheetModal({ ref, onChange, children }) {
   const [isPresented, setIsPresented] = useState(false);
   useImperativeHandle(ref, () => ({ present: () => setIsPresented(true), dismiss: () => setIsPresented(false) }));
+  const reportOpened = useEffectEvent(() => onChange?.(0));
+  useEffect(() => {
+    if (isPresented) reportOpened();
+  }, [isPresented]);
   return isPresented ? <Portal>{children}</Portal> : null;
 }

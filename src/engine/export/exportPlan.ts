@@ -57,7 +57,7 @@ export interface ExportPlan {
   fileName: string;
 }
 
-type PlanResult = { status: 'ok'; plan: ExportPlan } | { status: 'refused'; refusal: ExportRefusal };
+export type PlanResult = { status: 'ok'; plan: ExportPlan } | { status: 'refused'; refusal: ExportRefusal };
 
 const removeSpotLayers = memoizeByIdentity((document: LabelDocument): LabelDocument => {
   if (document.spotLayers.length === 0) return document;
@@ -93,7 +93,7 @@ function getDotPitch({ format, dpi, zplDpi }: ExportOptions): number | undefined
   return format === 'png' || format === 'jpeg' ? MILLIMETERS_PER_INCH / dpi : undefined;
 }
 
-function getOutputStock({ document, stock }: ExportJob, { plainPaper }: ExportOptions): Stock {
+export function getOutputStock({ document, stock }: ExportJob, { plainPaper }: ExportOptions): Stock {
   return stock.kind === 'roll' && plainPaper
     ? { ...createSheetStock(document.die, plainPaper), cutLines: true }
     : stock;

@@ -1,4 +1,3 @@
-import { toBase64 } from '@exodus/bytes/base64.js';
 import { createBarcodePath } from '../../barcode/barcodePath';
 import { memoizeByIdentity, memoizeByValue } from '../../boundedCache';
 import type { Matrix } from '../../geometry/matrix';
@@ -12,6 +11,7 @@ import type {
   PathNode,
   TextNode,
 } from '../../render/displayList';
+import { formatDataUri } from '../raster/dataUri';
 import { getItemOpacity } from '../raster/itemOpacity';
 import type { SvgNode } from './svgNode';
 import { createGradientSvg, createStrokeAttributes } from './svgPaints';
@@ -23,9 +23,7 @@ const MATRIX_DECIMAL_COUNT = 6;
 const MAX_CACHED_PREFIX_COUNT = 4;
 
 const getPathData = memoizeByIdentity(formatPathData);
-export const getDataUri = memoizeByIdentity(
-  (image: ImageAsset) => `data:image/${image.format};base64,${toBase64(image.bytes)}`,
-);
+export const getDataUri = memoizeByIdentity(formatDataUri);
 
 function formatTransform(matrix: Matrix): string {
   return `matrix(${matrix.map((value) => Number(value.toFixed(MATRIX_DECIMAL_COUNT))).join(' ')})`;
