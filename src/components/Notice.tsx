@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { getAccentTint, type Accent } from '../theme/colors';
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../theme/metrics';
 import { AppText } from './AppText';
@@ -16,17 +16,18 @@ export const TONES = {
 
 export type Tone = keyof typeof TONES;
 
-interface NoticeProps {
+export interface NoticeProps {
   tone: Tone;
   message: string;
   action?: { title: string; onPress: () => void };
+  style?: StyleProp<ViewStyle>;
 }
 
 /** An inline message that stays until its cause is gone. */
-export function Notice({ tone, message, action }: NoticeProps): ReactElement {
+export function Notice({ tone, message, action, style }: NoticeProps): ReactElement {
   const { accent, icon } = TONES[tone];
   return (
-    <Row gap="small" aria-live="polite" style={[styles.notice, { backgroundColor: getAccentTint(accent) }]}>
+    <Row gap="small" aria-live="polite" style={[styles.notice, { backgroundColor: getAccentTint(accent) }, style]}>
       <Icon name={icon} color={accent} />
       <AppText variant="caption" style={styles.message}>
         {message}

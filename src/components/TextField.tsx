@@ -1,6 +1,6 @@
 import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { useState, type ReactElement, type ReactNode, type RefCallback } from 'react';
+import { TextInput, View, type StyleProp, type TextInputProps, type TextStyle, type ViewStyle } from 'react-native';
 import { useInteraction, type ChangeHandler } from '../hooks/useInteraction';
 import { BORDER_WIDTHS, RADII, SPACING, TOUCH_TARGET_SIZE } from '../theme/metrics';
 import { createStyleHook, useTheme } from '../theme/ThemeProvider';
@@ -12,6 +12,8 @@ import { useControlBackground } from './Surface';
 
 /** A longer pause in typing starts a new undo step. */
 const TYPING_PAUSE_MS = 1500;
+
+export const INPUT_PADDING = 12;
 
 export interface TextFieldProps extends Omit<TextInputProps, 'onChange' | 'onChangeText' | 'style'> {
   label: string;
@@ -28,10 +30,24 @@ export interface TextFieldProps extends Omit<TextInputProps, 'onChange' | 'onCha
   leading?: ReactNode;
   trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
+  inputStyle?: StyleProp<TextStyle>;
+  inputRef?: RefCallback<TextInput | undefined>;
 }
 
 export function TextField(props: TextFieldProps): ReactElement {
-  const { label, onChange, isLabelHidden, isMonospace, error, leading, trailing, style, ...inputProps } = props;
+  const {
+    label,
+    onChange,
+    isLabelHidden,
+    isMonospace,
+    error,
+    leading,
+    trailing,
+    style,
+    inputStyle,
+    inputRef,
+    ...inputProps
+  } = props;
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const background = useControlBackground();
@@ -50,6 +66,7 @@ export function TextField(props: TextFieldProps): ReactElement {
       <View style={[styles.frame, background, isFocused && styles.focused, error !== undefined && styles.invalid]}>
         {leading}
         <Input
+          ref={inputRef}
           aria-label={label}
           accessibilityHint={error}
           keyboardAppearance={scheme}
@@ -67,7 +84,7 @@ export function TextField(props: TextFieldProps): ReactElement {
             interaction.end();
             inputProps.onBlur?.(event);
           }}
-          style={[styles.input, isMonospace && styles.monospace]}
+          style={[styles.input, isMonospace && styles.monospace, inputStyle]}
         />
         {trailing}
       </View>
@@ -98,9 +115,9 @@ const useStyles = createStyleHook(({ colors, typography }) => ({
     minWidth: 0,
     minHeight: TOUCH_TARGET_SIZE,
     maxHeight: 3 * TOUCH_TARGET_SIZE,
-    paddingHorizontal: 12,
-    paddingTop: 12,
-    paddingBottom: 12,
+    paddingHorizontal: INPUT_PADDING,
+    paddingTop: INPUT_PADDING,
+    paddingBottom: INPUT_PADDING,
     color: colors.text,
     fontSize: typography.body.fontSize,
   },

@@ -1,7 +1,7 @@
 import { memoizeByIdentity } from '../boundedCache';
 import type { DataSource, Serial } from '../document/dataSourceSchema';
 
-const SERIAL_FIELD = 'serial';
+export const SERIAL_FIELD = 'serial';
 const DATE_FIELD = 'date';
 const DATE_FIELD_PATTERN = /^date(?: *([+-]) *(\d{1,5}))?$/;
 
@@ -34,8 +34,13 @@ export function resolveField(dataSource: DataSource | null, field: string): Fiel
   return getColumnSources(dataSource).get(field) ?? parseDateField(field);
 }
 
-/** Returns the fields that a field picker offers: the headers, then the serial and the date. */
-export function getAvailableFields(dataSource: DataSource | null): string[] {
-  const builtInFields = dataSource?.serial ? [SERIAL_FIELD, DATE_FIELD] : [DATE_FIELD];
-  return [...new Set([...(dataSource?.headers ?? []), ...builtInFields])];
+/** Returns the fields whose values differ between records: the headers, then the serial. */
+export function listDataFields(dataSource: DataSource | null): string[] {
+  return [...new Set([...(dataSource?.headers ?? []), ...(dataSource?.serial ? [SERIAL_FIELD] : [])])];
+}
+
+/** Returns the field of the output date plus `dayOffset`. It is `date+0` where a column has taken the name `date`. */
+export function formatDateField(dataSource: DataSource | null, dayOffset: number): string {
+  if (dayOffset === 0 && resolveField(dataSource, DATE_FIELD)?.kind === 'date') return DATE_FIELD;
+  return `${DATE_FIELD}${dayOffset < 0 ? '-' : '+'}${Math.abs(dayOffset)}`;
 }

@@ -1,0 +1,123 @@
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import type { LabelElement } from '../../../engine/document/elementSchema';
+import type { ColorTarget } from '../../../engine/editing/elementColors';
+import type { RenderContext } from '../../../engine/render/elementRenderer';
+import { useCurrentRecord } from '../../../hooks/useRecords';
+import type { RenderedLabel } from '../../../hooks/useRenderedLabel';
+import { selectDocument } from '../../../store/editor/selectors';
+import { selectIsPro } from '../../../store/entitlementSlice';
+import { useAppSelector } from '../../../store/hooks';
+import { TABLET_MIN_WIDTH } from '../../../theme/metrics';
+import { createStyleHook } from '../../../theme/ThemeProvider';
+import { ColorEditor } from './color/ColorEditor';
+import { ContentPanel } from './ContentPanel';
+import { PanelScrollView } from './controls/PanelScrollView';
+import { ElementNotices } from './ElementNotices';
+import { InspectorTabs, type InspectorTab } from './InspectorTabs';
+import { PositionPanel } from './PositionPanel';
+import { RulesPanel } from './rules/RulesPanel';
+import { StylePanel } from './style/StylePanel';
+
+/** The same for every tab and element, so that the canvas above does not refit between them. */
+const DOCKED_HEIGHT = 278;
+
+interface InspectorProps {
+  element: LabelElement;
+  label: RenderedLabel;
+  /** Each new value above 0 focuses the element's text field. */
+  textFocusRequestCount: number;
+}
+
+interface ElementInspectorProps extends InspectorProps {
+  tab: InspectorTab;
+  onTabChange: (tab: InspectorTab) => void;
+}
+
+function useRenderContext({ resources }: RenderedLabel): RenderContext {
+  const document = useAppSelector(selectDocument);
+  const validateGs1 = useAppSelector(selectIsPro);
+  const { record } = useCurrentRecord();
+  return useMemo(
+    () => ({ document, record, resources, options: { validateGs1 } }),
+    [document, record, resources, validateGs1],
+  );
+}
+
+function ElementInspector({
+  element,
+  label,
+  textFocusRequestCount,
+  tab,
+  onTabChange,
+}: ElementInspectorProps): ReactElement {
+  const styles = useStyles();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const [colorTarget, setColorTarget] = useState<ColorTarget | null>(null);
+  const inputRef = useRef<TextInput | undefined>(null);
+  const panelProps = { element, context: useRenderContext(label) };
+  const item = label.displayList.items.find(({ elementId }) => elementId === element.id);
+  const diagnostics = label.diagnostics.filter(({ elementId }) => elementId === element.id);
+  if (colorTarget && tab !== 'style') setColorTarget(null);
+
+  useEffect(() => {
+    if (textFocusRequestCount > 0) inputRef.current?.focus();
+  }, [textFocusRequestCount]);
+
+  function registerInput(input: TextInput | null | undefined): void {
+    inputRef.current = input;
+  }
+
+  return (
+    <>
+      <View aria-hidden={colorTarget !== null} style={styles.fill}>
+        <InspectorTabs
+          elementType={element.type}
+          value={tab}
+          onChange={onTabChange}
+          isKeyboardVisible={isKeyboardVisible}
+        />
+        <PanelScrollView key={tab}>
+          {tab === 'content' && <ContentPanel {...panelProps} inputRef={registerInput} diagnostics={diagnostics} />}
+          {tab === 'style' && <StylePanel {...panelProps} onEditColor={setColorTarget} />}
+          {tab === 'position' && <PositionPanel {...panelProps} item={item} />}
+          {tab === 'rules' && <RulesPanel {...panelProps} />}
+        </PanelScrollView>
+        {!isKeyboardVisible && <ElementNotices {...panelProps} diagnostics={diagnostics} item={item} />}
+      </View>
+      {colorTarget && (
+        <View style={styles.colorEditor}>
+          <ColorEditor {...panelProps} target={colorTarget} onClose={() => setColorTarget(null)} />
+        </View>
+      )}
+    </>
+  );
+}
+
+/** Edits the selected element. Only the tab carries over to the next one. */
+export function Inspector(props: InspectorProps): ReactElement {
+  const { element, textFocusRequestCount } = props;
+  const styles = useStyles();
+  const isDocked = useWindowDimensions().width < TABLET_MIN_WIDTH;
+  const [tab, setTab] = useState<InspectorTab>('content');
+
+  const focusRequestKey = `${element.id} ${textFocusRequestCount}`;
+  const [handledRequestKey, setHandledRequestKey] = useState(focusRequestKey);
+  if (focusRequestKey !== handledRequestKey) {
+    setHandledRequestKey(focusRequestKey);
+    if (textFocusRequestCount > 0) setTab('content');
+  }
+
+  return (
+    <View style={isDocked ? styles.docked : styles.fill}>
+      <ElementInspector key={element.id} {...props} tab={tab} onTabChange={setTab} />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  docked: { height: DOCKED_HEIGHT, flexShrink: 1 },
+  fill: { flex: 1 },
+  colorEditor: { ...StyleSheet.absoluteFill, backgroundColor: colors.surface },
+}));

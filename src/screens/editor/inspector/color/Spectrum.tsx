@@ -1,0 +1,48 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import ColorPicker, { HueSlider, Panel1 } from 'reanimated-color-picker';
+import { useInteraction, type ChangeHandler } from '../../../../hooks/useInteraction';
+import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../../../../theme/metrics';
+
+const HEIGHT = 156;
+const THUMB_SIZE = 28;
+
+/** Hidden from screen readers, because the library's announcements are untranslated. They have the hex field. */
+export function Spectrum({ hex, onChange }: { hex: string; onChange: ChangeHandler<string> }): ReactElement {
+  const interaction = useInteraction();
+  // The picker animates to each new `value`, and during a drag the store lags behind the finger.
+  const [hexBeforeDrag, setHexBeforeDrag] = useState<string | null>(null);
+
+  function handleChange(color: { hex: string }): void {
+    setHexBeforeDrag((previousHex) => previousHex ?? hex);
+    onChange(color.hex, interaction.getId());
+  }
+
+  function handleComplete(): void {
+    setHexBeforeDrag(null);
+    interaction.end();
+  }
+
+  return (
+    <View aria-hidden>
+      <ColorPicker
+        value={hexBeforeDrag ?? hex}
+        onChangeJS={handleChange}
+        onCompleteJS={handleComplete}
+        boundedThumb
+        thumbSize={THUMB_SIZE}
+        sliderThickness={TOUCH_TARGET_SIZE}
+        style={styles.picker}
+      >
+        <Panel1 style={styles.panel} />
+        <HueSlider vertical style={styles.hue} />
+      </ColorPicker>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { flexDirection: 'row', gap: SPACING.small },
+  panel: { flex: 1, height: HEIGHT, borderRadius: RADII.input },
+  hue: { height: HEIGHT, borderRadius: RADII.input },
+});

@@ -1,0 +1,17 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Row } from '../../../../components/Stack';
+import { SPACING } from '../../../../theme/metrics';
+
+/** The row that stays above a `PanelScrollView`. */
+export function PanelHeader({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Row gap="tiny" style={styles.header}>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: 'flex-start', paddingHorizontal: SPACING.screen, paddingBottom: SPACING.tiny },
+});
