@@ -1,9 +1,14 @@
+import { createDie } from '../engine/document/createDocument';
 import { createRollStock, createSheetStock, PAPER_SIZES, type PaperId } from '../engine/document/customStock';
-import type { DieShape, LabelDocument, Stock } from '../engine/document/schema';
+import type { Die, DieShape, LabelDocument, Stock } from '../engine/document/schema';
 import type { Size } from '../engine/geometry/box';
 
 export interface BuiltInStock extends Stock {
   dieShape: DieShape;
+  /** The maker's code for the same stock in North America. */
+  alternateCode?: string;
+  /** Marks an address roll, which feeds in portrait but is designed in landscape. */
+  isRotatedByDefault?: boolean;
 }
 
 type AxisPair = [horizontal: number, vertical: number];
@@ -129,16 +134,21 @@ export const STOCKS: readonly BuiltInStock[] = [
     pitch: [67, 67],
     cornerRadius: 0,
   }),
-  defineRoll('DYMO', '99010', { w: 28, h: 89 }, 1),
-  defineRoll('DYMO', '11354', { w: 57, h: 32 }, 2),
-  defineRoll('Brother', 'DK-11201', { w: 29, h: 90 }, 1.5),
-  defineRoll('Brother', 'DK-11202', { w: 62, h: 100 }, 1.5),
+  { ...defineRoll('DYMO', '99010', { w: 28, h: 89 }, 1), alternateCode: '30252', isRotatedByDefault: true },
+  { ...defineRoll('DYMO', '11354', { w: 57, h: 32 }, 2), alternateCode: '30334' },
+  { ...defineRoll('Brother', 'DK-11201', { w: 29, h: 90 }, 1.5), alternateCode: 'DK-1201', isRotatedByDefault: true },
+  { ...defineRoll('Brother', 'DK-11202', { w: 62, h: 100 }, 1.5), alternateCode: 'DK-1202', isRotatedByDefault: true },
   defineRoll('Zebra', '4x6', { w: 101.6, h: 152.4 }, 3.175),
   defineRoll('Zebra', '2.25x1.25', { w: 57.15, h: 31.75 }, 1.5875),
 ];
 
 export function findBuiltInStock(stockId: string): BuiltInStock | undefined {
   return STOCKS.find((stock) => stock.id === stockId);
+}
+
+/** Returns the die that the maker cuts. `isRotated` swaps its width and height. */
+export function createStockDie({ dieShape, labelW, labelH, cornerRadius }: BuiltInStock, isRotated = false): Die {
+  return createDie(dieShape, isRotated ? { w: labelH, h: labelW } : { w: labelW, h: labelH }, cornerRadius);
 }
 
 /** A document that names neither a built-in nor a custom stock gets the automatic grid on A4. */

@@ -4,6 +4,10 @@ import { CUSTOM_STOCK_ID, type Stock } from './schema';
 export const PAPER_SIZES = { a4: { w: 210, h: 297 }, letter: { w: 215.9, h: 279.4 } } as const;
 export type PaperId = keyof typeof PAPER_SIZES;
 
+const PAPER_IDS = ['a4', 'letter'] as const;
+export const MEDIA_IDS = [...PAPER_IDS, 'roll'] as const;
+export type MediaId = (typeof MEDIA_IDS)[number];
+
 /** Clears the unprintable edge of common office printers. */
 const MIN_PAGE_MARGIN = 6.5;
 /** Holds the default bleed of two neighbouring labels. */
@@ -14,9 +18,10 @@ export function getRegionalPaper(regionCode: string | null): PaperId {
   return regionCode !== null && LETTER_REGIONS.includes(regionCode) ? 'letter' : 'a4';
 }
 
-export function findStockPaper(stock: Stock): PaperId | undefined {
-  const paperIds: PaperId[] = ['a4', 'letter'];
-  return paperIds.find((id) => PAPER_SIZES[id].w === stock.pageW && PAPER_SIZES[id].h === stock.pageH);
+/** Returns undefined for a sheet that is neither A4 nor Letter. */
+export function findStockMedia(stock: Stock): MediaId | undefined {
+  if (stock.kind === 'roll') return 'roll';
+  return PAPER_IDS.find((id) => PAPER_SIZES[id].w === stock.pageW && PAPER_SIZES[id].h === stock.pageH);
 }
 
 export function createRollStock({ w, h }: Size): Stock {
@@ -58,19 +63,12 @@ export function findCellSize({ w, h }: Size, paper: PaperId): Size | undefined {
   ].find((size) => doesSizeFit(size, PAPER_SIZES[paper]));
 }
 
-/** Centres as many labels as fit on `paper`. A label larger than `paper` gets a page of its own size. */
-export function createSheetStock(label: Size, paper: PaperId): Stock {
-  const cell = findCellSize(label, paper);
-  if (!cell) return { ...createRollStock(label), kind: 'sheet' };
-
-  const page = PAPER_SIZES[paper];
-  const horizontal = layOutAxis(page.w, cell.w);
-  const vertical = layOutAxis(page.h, cell.h);
+/** Centres as many labels as fit on the page of `stock`. */
+export function applyAutomaticGrid(stock: Stock): Stock {
+  const horizontal = layOutAxis(stock.pageW, stock.labelW);
+  const vertical = layOutAxis(stock.pageH, stock.labelH);
   return {
-    ...createRollStock(cell),
-    kind: 'sheet',
-    pageW: page.w,
-    pageH: page.h,
+    ...stock,
     cols: horizontal.count,
     rows: vertical.count,
     marginLeft: horizontal.margin,
@@ -78,4 +76,11 @@ export function createSheetStock(label: Size, paper: PaperId): Stock {
     pitchX: horizontal.pitch,
     pitchY: vertical.pitch,
   };
+}
+
+/** Returns the automatic grid on `paper`. A label larger than `paper` gets a page of its own size. */
+export function createSheetStock(label: Size, paper: PaperId): Stock {
+  const cell = findCellSize(label, paper);
+  const page = cell ? PAPER_SIZES[paper] : label;
+  return applyAutomaticGrid({ ...createRollStock(cell ?? label), kind: 'sheet', pageW: page.w, pageH: page.h });
 }

@@ -9,10 +9,18 @@ interface EditorState {
   recordIndex: number;
   /** Used positions at the start of the first sheet. */
   skipCount: number;
+  /** Identical labels per record. */
+  copyCount: number;
   outputSerials: SerialRange[];
 }
 
-const initialState: EditorState = { selectedElementId: null, recordIndex: 0, skipCount: 0, outputSerials: [] };
+const initialState: EditorState = {
+  selectedElementId: null,
+  recordIndex: 0,
+  skipCount: 0,
+  copyCount: 1,
+  outputSerials: [],
+};
 
 export const editorSlice = createSlice({
   name: 'editor',
@@ -26,6 +34,9 @@ export const editorSlice = createSlice({
     },
     skipCountChanged(state, action: PayloadAction<number>) {
       state.skipCount = action.payload;
+    },
+    copyCountChanged(state, action: PayloadAction<number>) {
+      state.copyCount = action.payload;
     },
     outputSerialsChanged(state, action: PayloadAction<SerialRange[]>) {
       state.outputSerials = action.payload;
@@ -42,7 +53,8 @@ export const editorSlice = createSlice({
   },
 });
 
-export const { elementSelected, recordSelected, skipCountChanged, outputSerialsChanged } = editorSlice.actions;
+export const { elementSelected, recordSelected, skipCountChanged, copyCountChanged, outputSerialsChanged } =
+  editorSlice.actions;
 
 /** Matches every action after which the open document needs saving. */
 export const isDocumentChange = isAnyOf(documentEdited, editUndone, editRedone, outputSerialsChanged);
