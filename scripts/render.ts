@@ -42,7 +42,7 @@ function checkSkipCount(options: ExportOptions, stock: Stock): void {
   const { skipCount } = resolveExportOptions(options);
   const cellCount = getCellCount(stock);
   if (skipCount >= cellCount) {
-    throw new Error(`--skip-count must be less than the stock's ${cellCount} per page, received ${skipCount}`);
+    throw new Error(`--skip-count must be less than the stock's labels per page, ${cellCount}, received ${skipCount}`);
   }
 }
 

@@ -182,4 +182,11 @@ describe('runs', () => {
     await expect(run).rejects.toMatchObject({ name: 'AbortError' });
     expect(request.onProgress).toHaveBeenCalledTimes(1);
   });
+
+  it('give no file after an abort that follows the last label', async () => {
+    const controller = new AbortController();
+    const request = { signal: controller.signal, onProgress: () => queueMicrotask(() => controller.abort()) };
+    const run = exportTestDocument(buildDocument(), { format: 'png' }, request);
+    await expect(run).rejects.toMatchObject({ name: 'AbortError' });
+  });
 });

@@ -4,7 +4,7 @@ import { getSeverity } from '../render/diagnostics';
 import type { DisplayList } from '../render/displayList';
 import { renderLabel } from '../render/renderLabel';
 import type { RenderResources } from '../render/resources';
-import { runInSlices } from '../timeSlices';
+import { runInSlices, throwIfAborted } from '../timeSlices';
 import { FORMAT_DEFINITIONS, getRequiredFeatures } from './exportOptions';
 import { planExport, type ExportJob, type ExportPlan, type ExportRefusal } from './exportPlan';
 import { createFormatWriter } from './formatWriters';
@@ -74,6 +74,8 @@ export async function exportDocument(request: ExportRequest): Promise<ExportResu
   const diagnostics = await writeLabels(writer, plan, request);
   if (diagnostics.some((group) => group.severity === 'error')) return { status: 'blocked', diagnostics };
 
+  const bytes = await writer.finish();
+  throwIfAborted(request.signal);
   const { mimeType } = FORMAT_DEFINITIONS[plan.options.format];
-  return { status: 'ok', file: { name: plan.fileName, mimeType, bytes: await writer.finish() }, plan, diagnostics };
+  return { status: 'ok', file: { name: plan.fileName, mimeType, bytes }, plan, diagnostics };
 }

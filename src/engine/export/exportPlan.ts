@@ -12,8 +12,8 @@ import type { RenderOptions } from '../render/elementRenderer';
 import {
   doesOutputSpotLayers,
   FORMAT_DEFINITIONS,
-  hasExportOption,
   resolveExportOptions,
+  type ExportFormat,
   type ExportOptions,
 } from './exportOptions';
 import { sanitizeFileName } from './fileName';
@@ -22,6 +22,8 @@ import { getRasterSize } from './raster/rasterSize';
 import { getZplDotPitch } from './zpl/dotPitch';
 
 const PIXELS_PER_MEGAPIXEL = 1_000_000;
+/** The formats that put the design in a cell of the stock. */
+const STOCK_FORMATS: readonly ExportFormat[] = ['print', 'batch-pdf', 'zpl'];
 
 export interface ExportJob {
   document: LabelDocument;
@@ -132,7 +134,7 @@ function createPlan(job: ExportJob, options: ExportOptions): ExportPlan {
     recordIndexes,
     labelCount,
     ...getPages(document, stock, options, labelCount),
-    isCropped: hasExportOption(options, 'copyCount') && !doesDesignFitCell(document.die, stock),
+    isCropped: STOCK_FORMATS.includes(options.format) && !doesDesignFitCell(document.die, stock),
     fileName: `${sanitizeFileName(document.name)}.${FORMAT_DEFINITIONS[options.format].extension}`,
   };
 }

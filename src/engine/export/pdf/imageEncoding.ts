@@ -2,12 +2,12 @@ import type { PDFRef } from 'pdf-lib/cjs';
 import { convertPixelsToCmyk } from '../../color/cmyk';
 import type { Size } from '../../geometry/box';
 import type { Color, ImageAsset } from '../../render/displayList';
-import type { Bitmap, PixelSize } from '../raster/bitmap';
+import type { PixelSize } from '../raster/bitmap';
 import { drawImage, readImagePixels } from '../raster/images';
 import type { SkiaApi } from '../raster/skiaApi';
 import { drawToImage } from '../raster/surface';
 import type { ColorSpace } from './colorSpaces';
-import { compressBytes, createCompressor } from './compression';
+import { createCompressor } from './compression';
 import type { PdfDictionary, PdfFile } from './pdfFile';
 import {
   extractAlpha,
