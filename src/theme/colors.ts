@@ -17,6 +17,11 @@ export const PAPER_COLORS = {
   blankCell: '#efebf2',
   outline: '#cfc8d8',
   caption: '#655d70',
+  /** The backing paper of a roll. */
+  liner: '#ddd6e6',
+  diagramLabel: '#a99bc9',
+  /** Darker than the selection accent, so that it shows on white paper as well as on dark artwork. */
+  safeLine: '#14c49c',
 } as const;
 
 /** An accent's name maps to its text colour, which is readable on `background` and `surface`. */

@@ -37,7 +37,8 @@ function listDirections(element: LabelElement, { w, h }: Size): Point[] {
   if (hasFixedAspect) return CORNERS;
   if (h < MIN_FULL_SIDE) return [TOP_LEFT, RIGHT];
   if (w < MIN_FULL_SIDE) return [TOP_LEFT, BOTTOM];
-  return [...CORNERS, LEFT, RIGHT, TOP, BOTTOM];
+  const isArtwork = element.type === 'shape' || element.type === 'image';
+  return [...CORNERS, LEFT, RIGHT, BOTTOM, ...(isArtwork ? [TOP] : [])];
 }
 
 function getBodyExtent({ w, h }: Size): Point {

@@ -13,7 +13,9 @@ import { TABLET_MIN_WIDTH } from '../../theme/metrics';
 import { Canvas } from './canvas/Canvas';
 import { BottomDock, SideDock } from './Dock';
 import { EditorHeader } from './EditorHeader';
+import { InsertBar } from './insert/InsertBar';
 import { Inspector } from './inspector/Inspector';
+import { LayersPanel } from './layers/LayersPanel';
 import { NavigationRow } from './NavigationRow';
 import { SaveFailureNotice } from './SaveFailureNotice';
 import { useEditorPanel } from './useEditorPanel';
@@ -34,13 +36,12 @@ export function EditorScreen(): ReactElement {
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const isTyping = keyboardHeight > 0 && panel === 'inspector';
 
-  const insertBar = null;
   const panelContent =
     label &&
     {
-      insert: insertBar,
+      insert: <InsertBar />,
       inspector: element && <Inspector element={element} label={label} textFocusRequestCount={textFocusRequestCount} />,
-      layers: null,
+      layers: <LayersPanel label={label} onClose={toggleLayers} />,
     }[panel];
 
   return (
@@ -55,7 +56,7 @@ export function EditorScreen(): ReactElement {
           <Column grow gap="none">
             <Canvas label={label} isCompact={isTyping || (panel === 'layers' && !isTablet)} onEditText={editText} />
             <BottomDock panel={isTablet ? 'insert' : panel} isAboveKeyboard={isTyping}>
-              {isTablet ? insertBar : panelContent}
+              {isTablet ? <InsertBar /> : panelContent}
             </BottomDock>
           </Column>
           {isTablet && panel !== 'insert' && <SideDock isAboveKeyboard={isTyping}>{panelContent}</SideDock>}

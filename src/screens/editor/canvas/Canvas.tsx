@@ -94,14 +94,10 @@ export function Canvas({ label, isCompact, onEditText }: CanvasProps): ReactElem
           onEditText={onEditText}
         />
         {elements.length === 0 && !isCompact && <EmptyLabelHint view={view} die={die} />}
-        {hasTopRow && (
-          <Row gap="tiny" style={[styles.controls, styles.topRow]}>
-            <View style={styles.stepper}>
-              <RecordStepper />
-            </View>
-            {element && zoomPicker}
-          </Row>
-        )}
+        <Row gap="tiny" style={[styles.controls, styles.topRow]}>
+          <View style={styles.stepper}>{hasTopRow && <RecordStepper />}</View>
+          {(element || isCompact) && (hasTopRow || !preset) && zoomPicker}
+        </Row>
         {!isCompact && (
           <Row gap="tiny" style={[styles.controls, styles.bottomRow]}>
             {element ? <ElementActionBar element={element} /> : <Legend />}

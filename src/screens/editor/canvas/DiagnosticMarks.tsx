@@ -8,7 +8,7 @@ import { TONES } from '../../../components/Notice';
 import { Row } from '../../../components/Stack';
 import { getFrameBounds, type SceneElement } from '../../../engine/canvas/scene';
 import { convertToScreenBox } from '../../../engine/canvas/viewport';
-import { doBoxesOverlap, getBoxCenter, type Box } from '../../../engine/geometry/box';
+import { doBoxesOverlap, getBoxCenter, type Box, type Point } from '../../../engine/geometry/box';
 import { formatToken } from '../../../engine/merge/tokens';
 import type { Diagnostic, Severity } from '../../../engine/render/diagnostics';
 import { ACCENTS } from '../../../theme/colors';
@@ -45,7 +45,13 @@ function getErrorText(t: TFunction, diagnostics: readonly Diagnostic[], elementI
     }
     if (code === 'unknownToken') tokens.push(formatToken(diagnostic.field));
   }
-  return tokens.length > 0 ? t('editor.mark.unknownToken', { tokens: tokens.join(' ') }) : undefined;
+  return tokens.length > 0 ? tokens.join(' ') : undefined;
+}
+
+/** The chip sits above text, which stays readable, and in the middle of anything else. */
+function getErrorChipCenter(bounds: Box, hasText: boolean): Point {
+  const center = getBoxCenter(bounds);
+  return hasText ? { x: center.x, y: bounds.y - CHIP_HEIGHT / 2 } : center;
 }
 
 function MarkChip({ severity, text }: { severity: Severity; text: string }): ReactElement {
@@ -81,8 +87,9 @@ export const DiagnosticMarks = memo(function DiagnosticMarks(props: DiagnosticMa
   const { t } = useTranslation();
   const marks = scene
     .filter(({ element }) => element.id !== draggedElementId)
-    .map(({ element: { id }, frame }) => ({
+    .map(({ element: { id, type }, item, frame }) => ({
       id,
+      hasText: type === 'text' && item !== undefined && item.nodes.length > 0,
       frame: convertToScreenBox(view.viewport, frame),
       errorText: getErrorText(t, diagnostics, id),
       isOutside: isOutsideSafeArea(diagnostics, id),
@@ -93,11 +100,11 @@ export const DiagnosticMarks = memo(function DiagnosticMarks(props: DiagnosticMa
 
   return (
     <>
-      {marks.map(({ id, frame, errorText, isOutside }) => (
+      {marks.map(({ id, frame, hasText, errorText, isOutside }) => (
         <Fragment key={id}>
           {id !== selectedElementId && <FrameOutline frame={frame} accent={isOutside ? 'warning' : 'error'} />}
           {errorText !== undefined && doBoxesOverlap(getFrameBounds(frame), view.contentArea) && (
-            <AnchoredView center={getBoxCenter(frame)} limits={view.contentArea}>
+            <AnchoredView center={getErrorChipCenter(getFrameBounds(frame), hasText)} limits={view.contentArea}>
               <MarkChip severity="error" text={errorText} />
             </AnchoredView>
           )}

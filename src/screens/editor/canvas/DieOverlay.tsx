@@ -7,7 +7,7 @@ import type { Die, Unit } from '../../../engine/document/schema';
 import { expandBox, type Box } from '../../../engine/geometry/box';
 import { createDiePath } from '../../../engine/geometry/die';
 import { createRectanglePath, formatPathData } from '../../../engine/geometry/path';
-import { ACCENTS } from '../../../theme/colors';
+import { ACCENTS, PAPER_COLORS } from '../../../theme/colors';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { CanvasSvg, type CanvasView } from './CanvasSvg';
 
@@ -67,7 +67,7 @@ export const DieOverlay = memo(function DieOverlay({ view, die, unit }: DieOverl
       </G>
       <G fill="none" strokeWidth={1 / scale}>
         <Path d={bleedLine} stroke={ACCENTS.primary} />
-        <Path d={safeLine} stroke={ACCENTS.selection} strokeDasharray={[4 / scale, 3 / scale]} />
+        <Path d={safeLine} stroke={PAPER_COLORS.safeLine} strokeDasharray={[4 / scale, 3 / scale]} />
         <Path d={dieLine} stroke={colors.text} strokeWidth={1.5 / scale} />
       </G>
     </CanvasSvg>

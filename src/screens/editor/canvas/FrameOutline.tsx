@@ -57,11 +57,10 @@ export function FrameHandle({ frame, handle }: { frame: RotatedBox; handle: Hand
 const styles = StyleSheet.create({
   handle: {
     borderRadius: RADII.round,
-    backgroundColor: PAPER_COLORS.sheet,
     boxShadow: `0 0 0 0.75px ${HANDLE_EDGE_COLOR}`,
   },
-  corner: { borderWidth: OUTLINE_WIDTH, borderColor: ACCENTS.selection },
-  edge: { borderWidth: StyleSheet.hairlineWidth, borderColor: HANDLE_EDGE_COLOR },
+  corner: { borderWidth: OUTLINE_WIDTH, borderColor: ACCENTS.selection, backgroundColor: PAPER_COLORS.sheet },
+  edge: { backgroundColor: PAPER_COLORS.sheet },
   rotation: { alignItems: 'center', justifyContent: 'center', backgroundColor: ACCENTS.selection },
   stem: { backgroundColor: ACCENTS.selection },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Row } from '../../../components/Stack';
-import { ACCENTS } from '../../../theme/colors';
+import { ACCENTS, PAPER_COLORS } from '../../../theme/colors';
 import { SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { FloatingPill } from './FloatingPill';
@@ -30,7 +30,7 @@ export function Legend(): ReactElement {
     <FloatingPill aria-hidden style={styles.legend}>
       <LegendEntry text={t('editor.legend.die')} color={colors.text} />
       <LegendEntry text={t('editor.legend.bleed')} color={ACCENTS.primary} />
-      <LegendEntry text={t('editor.legend.safe')} color={ACCENTS.selection} isDashed />
+      <LegendEntry text={t('editor.legend.safe')} color={PAPER_COLORS.safeLine} isDashed />
     </FloatingPill>
   );
 }
