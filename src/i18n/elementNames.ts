@@ -4,7 +4,8 @@ import type { LabelElement } from '../engine/document/elementSchema';
 
 const MAX_EXCERPT_LENGTH = 40;
 
-function getExcerpt(text: string): string {
+/** Returns the start of `text` on one line. */
+export function getExcerpt(text: string): string {
   const characters = Array.from(text.trim().replace(/\s+/g, ' '));
   return characters.slice(0, MAX_EXCERPT_LENGTH).join('') + (characters.length > MAX_EXCERPT_LENGTH ? '…' : '');
 }

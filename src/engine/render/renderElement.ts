@@ -1,3 +1,4 @@
+import type { CodeElement } from '../barcode/symbologies';
 import type { LabelElement } from '../document/elementSchema';
 import type { LabelDocument, SpotLayer } from '../document/schema';
 import type { Box } from '../geometry/box';
@@ -33,7 +34,7 @@ export type RecordRenderer = (context: RenderContext) => RenderedElement;
 
 const EMPTY_BOUNDS: Box = { x: 0, y: 0, w: 0, h: 0 };
 
-export function isCodeElement(element: LabelElement): boolean {
+export function isCodeElement(element: LabelElement): element is CodeElement {
   return element.type === 'barcode' || element.type === 'qr';
 }
 

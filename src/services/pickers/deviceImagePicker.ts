@@ -1,52 +1,67 @@
-import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { LIMITS } from '../../engine/limits';
-import type { ImageAsset } from '../../engine/render/displayList';
+import { getErrorCode } from '../errorCode';
+import { consumeTemporaryFile } from './consumeTemporaryFile';
+import { pickDocument } from './pickDocument';
 import type { ImagePicker } from './pickers';
 
+/** A temporary copy of the user's image. */
 interface PickedImage {
   uri: string;
   mimeType?: string;
 }
 
 /** Camera formats. Any other format can have transparency, and is stored as PNG. */
-const PHOTO_MIME_TYPE = /^image\/(jpe?g|hei[cf])/;
+const PHOTO_MIME_TYPE = /^image\/(jpe?g|hei[cf]|x-adobe-dng)/;
+const JPEG_QUALITY = 0.92;
+/** The errors that expo-image-picker raises after the user has picked, such as ERR_FAILED_TO_READ_IMAGE. */
+const UNREADABLE_IMAGE_CODE = /^ERR_(FAILED_|INVALID_MEDIA_TYPE)/;
 
-async function pickFromFiles(): Promise<PickedImage | undefined> {
-  const { assets } = await getDocumentAsync({ type: 'image/*' });
-  return assets?.[0];
+function pickFromFiles(): Promise<PickedImage | undefined> {
+  return pickDocument('image/*');
 }
 
+/** The system's photo picker needs no permission, but a device policy can deny it. The file picker then opens. */
 async function pickFromPhotos(): Promise<PickedImage | undefined> {
-  const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images' });
-  return assets?.[0];
+  try {
+    const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images' });
+    return assets?.[0];
+  } catch (error) {
+    if (UNREADABLE_IMAGE_CODE.test(getErrorCode(error) ?? '')) throw error;
+    return pickFromFiles();
+  }
 }
 
-/** Re-encoding converts HEIC and applies the EXIF rotation. */
-async function reencodeImage({ uri, mimeType = '' }: PickedImage): Promise<ImageAsset> {
+/** Writes a temporary file. Re-encoding converts HEIC and applies the EXIF rotation. */
+async function reencodeImage(uri: string, format: SaveFormat): Promise<ImageResult> {
   const context = ImageManipulator.manipulate(uri);
-  let image = await context.renderAsync();
-  if (Math.max(image.width, image.height) > LIMITS.imageSidePixels) {
-    const longerSide = image.width >= image.height ? 'width' : 'height';
-    image = await context.resize({ [longerSide]: LIMITS.imageSidePixels }).renderAsync();
+  // A 48-megapixel photo decodes to 190 MB, which must not wait for garbage collection.
+  const nativeObjects: { release(): void }[] = [context];
+  try {
+    let image = await context.renderAsync();
+    nativeObjects.push(image);
+    const scale = LIMITS.imageSidePixels / Math.max(image.width, image.height);
+    if (scale < 1) {
+      // Given one side, Android would truncate the other, possibly to 0.
+      const [width, height] = [image.width, image.height].map((side) => Math.max(1, Math.round(side * scale)));
+      image = await context.resize({ width, height }).renderAsync();
+      nativeObjects.push(image);
+    }
+    return await image.saveAsync({ format, compress: JPEG_QUALITY });
+  } finally {
+    nativeObjects.forEach((nativeObject) => nativeObject.release());
   }
-
-  const format = PHOTO_MIME_TYPE.test(mimeType) ? SaveFormat.JPEG : SaveFormat.PNG;
-  const { uri: encodedUri, width, height } = await image.saveAsync({ format, compress: 0.92 });
-  const encodedFile = new File(encodedUri);
-  const bytes = await encodedFile.bytes();
-  encodedFile.delete();
-  return { format, bytes, width, height };
 }
 
 export function createDeviceImagePicker(): ImagePicker {
   return {
     async pickImage(source) {
-      // The photo picker rejects when photo access is denied or restricted.
-      const image = await (source === 'photos' ? pickFromPhotos().catch(pickFromFiles) : pickFromFiles());
-      return image ? reencodeImage(image) : null;
+      const image = await (source === 'photos' ? pickFromPhotos() : pickFromFiles());
+      if (!image) return null;
+      const format = PHOTO_MIME_TYPE.test(image.mimeType ?? '') ? SaveFormat.JPEG : SaveFormat.PNG;
+      const { uri, width, height } = await consumeTemporaryFile(image.uri, () => reencodeImage(image.uri, format));
+      return { format, width, height, bytes: await consumeTemporaryFile(uri, (file) => file.bytes()) };
     },
   };
 }

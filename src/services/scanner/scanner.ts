@@ -1,18 +1,15 @@
 import type { ComponentType } from 'react';
+import type { ScanResult } from '../../engine/barcode/compareScan';
 
 /** `denied` means that only the system settings can grant access. */
 export type CameraPermission = 'undetermined' | 'granted' | 'denied';
 
-export interface ScannedCode {
-  type: string;
-  data: string;
-  raw?: string;
-}
-
 export interface CameraProps {
   isTorchOn: boolean;
   /** Called for every frame that holds a code. */
-  onScan: (code: ScannedCode) => void;
+  onScan: (result: ScanResult) => void;
+  /** Called when the camera cannot start, or stops. */
+  onError: () => void;
 }
 
 export interface Scanner {
