@@ -5,7 +5,7 @@ import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../theme/metrics';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
-import { Row } from './Stack';
+import { Column, Row } from './Stack';
 
 export const TONES = {
   info: { accent: 'selection', icon: 'information-circle' },
@@ -18,20 +18,26 @@ export type Tone = keyof typeof TONES;
 
 export interface NoticeProps {
   tone: Tone;
+  title?: string;
   message: string;
   action?: { title: string; onPress: () => void };
   style?: StyleProp<ViewStyle>;
 }
 
 /** An inline message that stays until its cause is gone. */
-export function Notice({ tone, message, action, style }: NoticeProps): ReactElement {
+export function Notice({ tone, title, message, action, style }: NoticeProps): ReactElement {
   const { accent, icon } = TONES[tone];
   return (
     <Row gap="small" aria-live="polite" style={[styles.notice, { backgroundColor: getAccentTint(accent) }, style]}>
       <Icon name={icon} color={accent} />
-      <AppText variant="caption" style={styles.message}>
-        {message}
-      </AppText>
+      <Column gap="none" style={styles.message}>
+        {title ? (
+          <AppText variant="button" numberOfLines={2}>
+            {title}
+          </AppText>
+        ) : null}
+        <AppText variant="caption">{message}</AppText>
+      </Column>
       {action && <Button variant="inverse" isCompact {...action} style={styles.action} />}
     </Row>
   );
