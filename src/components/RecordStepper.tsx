@@ -9,7 +9,12 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 
-export function RecordStepButton({ direction }: { direction: 'previous' | 'next' }): ReactElement {
+interface RecordStepButtonProps {
+  direction: 'previous' | 'next';
+  variant?: 'surface' | 'raised';
+}
+
+export function RecordStepButton({ direction, variant = 'raised' }: RecordStepButtonProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { records, record } = useCurrentRecord();
@@ -17,7 +22,7 @@ export function RecordStepButton({ direction }: { direction: 'previous' | 'next'
   return (
     <IconButton
       icon={direction === 'next' ? 'chevron-forward' : 'chevron-back'}
-      variant="raised"
+      variant={variant}
       label={t(`common.record.${direction}`)}
       isDisabled={targetIndex < 0 || targetIndex >= records.count}
       onPress={() => dispatch(recordSelected(targetIndex))}

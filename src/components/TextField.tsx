@@ -25,6 +25,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'onChange' | 'onCha
   onChange: ChangeHandler<string>;
   /** Leaves the label to screen readers, where the context already names the field. */
   isLabelHidden?: boolean;
+  /** Puts the label in the frame, for a row of short fields. */
+  isLabelInside?: boolean;
   isMonospace?: boolean;
   error?: string;
   leading?: ReactNode;
@@ -39,6 +41,7 @@ export function TextField(props: TextFieldProps): ReactElement {
     label,
     onChange,
     isLabelHidden,
+    isLabelInside,
     isMonospace,
     error,
     leading,
@@ -55,15 +58,24 @@ export function TextField(props: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   // A sheet moves above the keyboard only for its own input component.
   const Input = useBottomSheetInternal(true) ? BottomSheetTextInput : TextInput;
+  const labelText = (
+    <AppText
+      aria-hidden
+      variant={isLabelInside ? 'footnote' : 'caption'}
+      color="textSecondary"
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      style={isLabelInside && styles.insideLabel}
+    >
+      {label}
+    </AppText>
+  );
 
   return (
     <Column gap="tiny" style={style}>
-      {!isLabelHidden && (
-        <AppText aria-hidden variant="caption" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
-          {label}
-        </AppText>
-      )}
+      {!isLabelHidden && !isLabelInside && labelText}
       <View style={[styles.frame, background, isFocused && styles.focused, error !== undefined && styles.invalid]}>
+        {isLabelInside && labelText}
         {leading}
         <Input
           ref={inputRef}
@@ -84,7 +96,7 @@ export function TextField(props: TextFieldProps): ReactElement {
             interaction.end();
             inputProps.onBlur?.(event);
           }}
-          style={[styles.input, isMonospace && styles.monospace, inputStyle]}
+          style={[styles.input, isMonospace && styles.monospace, isLabelInside && styles.inputUnderLabel, inputStyle]}
         />
         {trailing}
       </View>
@@ -122,5 +134,7 @@ const useStyles = createStyleHook(({ colors, typography }) => ({
     fontSize: typography.body.fontSize,
   },
   monospace: { fontFamily: typography.code.fontFamily, paddingRight: SPACING.tiny },
+  insideLabel: { position: 'absolute', top: 7, left: INPUT_PADDING, right: SPACING.tiny, pointerEvents: 'none' },
+  inputUnderLabel: { paddingTop: 22, paddingBottom: 6 },
   errorText: { flex: 1 },
 }));

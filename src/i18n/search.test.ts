@@ -1,4 +1,4 @@
-import { doesTextMatchQuery } from './search';
+import { doesTextMatchQuery, findMatchingRows } from './search';
 
 it.each([
   ['Cherry jam', ''],
@@ -12,4 +12,17 @@ it.each([
 
 it('requires every word of the query', () => {
   expect(doesTextMatchQuery('Cherry jam', 'cherry pie')).toBe(false);
+});
+
+it.each([
+  ['', [0, 1, 2]],
+  ['jam', [0, 2]],
+  ['JAM 4,5', [2]],
+])('finds the rows whose cells together match "%s"', (query, expectedIndexes) => {
+  const rows = [
+    ['Fig jam', '3.20'],
+    ['Tea', '4.50'],
+    ['Plum jam', '4.50'],
+  ];
+  expect(findMatchingRows(rows, query)).toEqual(expectedIndexes);
 });
