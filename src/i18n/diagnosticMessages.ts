@@ -1,7 +1,11 @@
 import type { TFunction } from 'i18next';
 import type { PayloadProblem } from '../engine/barcode/payloadProblem';
+import type { ExportRefusal } from '../engine/export/exportPlan';
 import type { Size } from '../engine/geometry/box';
+import { LIMITS } from '../engine/limits';
+import type { QuantityProblem } from '../engine/merge/quantities';
 import type { Diagnostic } from '../engine/render/diagnostics';
+import { countProblems, type Problem } from '../engine/render/problems';
 
 export interface DiagnosticMessage {
   title: string;
@@ -65,4 +69,37 @@ export function describeDiagnostic(
   formatSize: (size: Size) => string,
 ): DiagnosticMessage {
   return { title: getDiagnosticTitle(t, diagnostic), detail: getDiagnosticDetail(t, diagnostic, formatSize) };
+}
+
+export function describeQuantityProblem(t: TFunction, { code, rowIndex, value }: QuantityProblem): string {
+  const row = rowIndex + 1;
+  if (code === 'quantityOverLimit') return t('diagnostics.quantity.overLimit', { row, max: LIMITS.runLabelCount });
+  return value.trim() === ''
+    ? t('diagnostics.quantity.empty', { row })
+    : t('diagnostics.quantity.invalid', { row, value });
+}
+
+export function describeRefusal(t: TFunction, refusal: ExportRefusal): string {
+  switch (refusal.code) {
+    case 'noLabels':
+      return t('output.refusal.noLabels');
+    case 'invalidRange':
+      return t('output.refusal.invalidRange', { max: refusal.recordCount });
+    case 'invalidQuantities':
+      return describeQuantityProblem(t, refusal.problems[0]);
+    case 'tooManyLabels':
+      return t('output.refusal.tooManyLabels', { max: refusal.maxCount });
+    case 'tooManyPixels':
+      return t('output.refusal.tooManyPixels', { max: refusal.maxMegapixels });
+  }
+}
+
+/** `1 error, 3 warnings` */
+export function summarizeProblems(t: TFunction, problems: readonly Problem[], quantityProblemCount = 0): string {
+  const errorCount = countProblems(problems, 'error') + quantityProblemCount;
+  const warningCount = countProblems(problems, 'warning');
+  const errors = t('diagnostics.summary.errors', { count: errorCount });
+  const warnings = t('diagnostics.summary.warnings', { count: warningCount });
+  if (errorCount === 0) return warningCount === 0 ? t('diagnostics.summary.none') : warnings;
+  return warningCount === 0 ? errors : t('diagnostics.summary.both', { errors, warnings });
 }

@@ -1,0 +1,60 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen, ScreenBody } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { planExport } from '../../engine/export/exportPlan';
+import { useRecordCheck } from '../../hooks/useRecordCheck';
+import { ExportFooter } from './ExportFooter';
+import { FileOptions } from './FileOptions';
+import { FormatPicker } from './FormatPicker';
+import { OutputNotices } from './OutputNotices';
+import { OutputOverlays } from './OutputOverlays';
+import { OutputSummary } from './OutputSummary';
+import { RecordOptions } from './RecordOptions';
+import { StationList } from './StationList';
+import { StockOptions } from './StockOptions';
+import { useExportJob } from './useExportJob';
+import { useFirstLabel } from './useFirstLabel';
+import { useOutputFlow } from './useOutputFlow';
+import { ZplPreview } from './ZplPreview';
+
+export function ExportScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [job, changeOptions] = useExportJob();
+  const flow = useOutputFlow(job);
+  const planResult = useMemo(() => planExport(job), [job]);
+  const plan = planResult.status === 'ok' ? planResult.plan : null;
+  const label = useFirstLabel(job, plan);
+  const check = useRecordCheck(
+    {
+      document: plan?.document ?? job.document,
+      records: job.records,
+      recordIndexes: plan?.recordIndexes ?? [],
+      options: plan?.renderOptions ?? {},
+    },
+    flow.step.name !== 'idle',
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('output.title')} exit="close" />
+      <ScreenBody
+        footer={<ExportFooter options={job.options} planResult={planResult} problems={check.problems} flow={flow} />}
+      >
+        <FormatPicker job={job} onChange={changeOptions} />
+        <FileOptions job={job} onChange={changeOptions} />
+        <RecordOptions job={job} onChange={changeOptions} />
+        <StockOptions job={job} onChange={changeOptions} />
+        {job.options.format === 'separations' && <StationList document={job.document} />}
+        {plan && (
+          <>
+            <OutputSummary plan={plan} displayList={label?.displayList ?? null} check={check} />
+            {label && plan.options.format === 'zpl' && <ZplPreview plan={plan} {...label} />}
+            <OutputNotices plan={plan} spotLayers={job.document.spotLayers} />
+          </>
+        )}
+      </ScreenBody>
+      <OutputOverlays job={job} flow={flow} />
+    </Screen>
+  );
+}

@@ -1,0 +1,93 @@
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Sheet } from '../../components/Sheet';
+import { Column, Row } from '../../components/Stack';
+import type { ExportPlan } from '../../engine/export/exportPlan';
+import { getPageCount } from '../../engine/export/imposition';
+import type { DisplayList } from '../../engine/render/displayList';
+import type { SliceOptions } from '../../engine/timeSlices';
+import { SPACING } from '../../theme/metrics';
+import { getOutputVerb, isSheetOutput, joinFacts, listSettings } from './outputDescriptions';
+import { ProgressPicture } from './ProgressPicture';
+
+interface ProgressSheetProps {
+  isOpen: boolean;
+  plan: ExportPlan;
+  displayList: DisplayList | null;
+  /** Called once the sheet is visible, because an encoder can block the JavaScript thread. Closing aborts it. */
+  runExport: (plan: ExportPlan, sliceOptions: SliceOptions) => Promise<void>;
+  onCancel: () => void;
+}
+
+function RunProgress({ plan, completedCount }: { plan: ExportPlan; completedCount: number }): ReactElement {
+  const { t } = useTranslation();
+  const { labelCount, pageCount, stock, options } = plan;
+  const labelNumber = Math.min(completedCount + 1, labelCount);
+  const position = t('output.progress.label', { number: labelNumber, total: labelCount });
+  const fraction = completedCount / labelCount;
+  return (
+    <Column gap="small" style={styles.block}>
+      <Row style={styles.captions}>
+        <AppText variant="row">{position}</AppText>
+        <AppText variant="mono" color="selection">
+          {t('output.progress.percentage', { percentage: Math.floor(fraction * 100) })}
+        </AppText>
+      </Row>
+      <ProgressBar label={position} fraction={fraction} />
+      <Row style={styles.captions}>
+        {isSheetOutput(plan) && (
+          <AppText variant="monoSmall" color="textSecondary">
+            {t('output.progress.sheet', {
+              number: getPageCount(stock, options.skipCount, labelNumber),
+              total: pageCount,
+            })}
+          </AppText>
+        )}
+        <AppText variant="monoSmall" color="textSecondary" numberOfLines={1} style={styles.settings}>
+          {joinFacts(listSettings(t, plan))}
+        </AppText>
+      </Row>
+    </Column>
+  );
+}
+
+/** Shows one export. Give each export its own `key`. */
+export function ProgressSheet({ isOpen, plan, displayList, runExport, onCancel }: ProgressSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const [hasOpened, setHasOpened] = useState(false);
+  const [completedCount, setCompletedCount] = useState(0);
+  const startExport = useEffectEvent((signal: AbortSignal) =>
+    runExport(plan, { signal, onProgress: setCompletedCount }),
+  );
+
+  useEffect(() => {
+    if (!isOpen || !hasOpened) return;
+    const controller = new AbortController();
+    void startExport(controller.signal);
+    return () => controller.abort();
+  }, [isOpen, hasOpened]);
+
+  return (
+    <Sheet isOpen={isOpen} isDismissible={false} onOpened={() => setHasOpened(true)} onClose={onCancel}>
+      <ProgressPicture plan={plan} displayList={displayList} />
+      <Column gap="tiny" aria-live="polite" style={styles.block}>
+        <AppText role="heading" variant="title">
+          {t(`output.progress.titles.${plan.options.format}`)}
+        </AppText>
+        <AppText color="textSecondary">{t(`output.progress.messages.${getOutputVerb(plan.options)}`)}</AppText>
+      </Column>
+      <RunProgress plan={plan} completedCount={completedCount} />
+      <Button variant="secondary" title={t('common.cancel')} onPress={onCancel} style={styles.block} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { marginTop: SPACING.small },
+  captions: { justifyContent: 'space-between' },
+  settings: { flexShrink: 1 },
+});

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FieldRow } from '../../components/FieldRow';
+import { NumberField } from '../../components/NumberField';
+import { RecordStepper } from '../../components/RecordStepper';
+import { Section } from '../../components/Section';
+import { SegmentedPicker } from '../../components/SegmentedPicker';
+import { hasExportOption, resolveExportOptions, type RecordScope } from '../../engine/export/exportOptions';
+import { useProGate } from '../../hooks/useProGate';
+import type { OptionSectionProps } from './useExportJob';
+
+const SCOPE_KINDS = ['current', 'all', 'range'] as const;
+
+function ScopePicker({ job, onChange }: OptionSectionProps): ReactElement {
+  const { t } = useTranslation();
+  const { isLocked, runIfUnlocked } = useProGate();
+  const selectedKind = job.options.recordScope.kind;
+
+  function selectScope(kind: RecordScope['kind']): void {
+    if (kind === selectedKind) return;
+    const recordScope = kind === 'range' ? { kind, firstIndex: 0, lastIndex: job.records.count - 1 } : { kind };
+    runIfUnlocked(kind === 'current' ? 'singleLabel' : 'batch', () => onChange({ recordScope }));
+  }
+
+  return (
+    <SegmentedPicker
+      label={t('output.records.title')}
+      options={SCOPE_KINDS.map((kind) => ({
+        value: kind,
+        label: t(`output.records.${kind}`),
+        isLocked: kind !== 'current' && isLocked('batch'),
+      }))}
+      value={selectedKind}
+      onChange={selectScope}
+    />
+  );
+}
+
+/** Which records to output. It is absent when there is only one. */
+export function RecordOptions({ job, onChange }: OptionSectionProps): ReactElement | null {
+  const { t } = useTranslation();
+  if (job.records.count < 2) return null;
+
+  const { recordScope } = resolveExportOptions(job.options);
+  return (
+    <Section title={t('output.records.title')}>
+      {hasExportOption(job.options, 'recordScope') && <ScopePicker job={job} onChange={onChange} />}
+      {recordScope.kind === 'current' && <RecordStepper />}
+      {recordScope.kind === 'range' && (
+        <FieldRow>
+          {(['firstIndex', 'lastIndex'] as const).map((bound) => (
+            <NumberField
+              key={bound}
+              label={t(`output.records.${bound}`)}
+              value={recordScope[bound] + 1}
+              min={1}
+              max={job.records.count}
+              isInteger
+              onChange={(recordNumber) => onChange({ recordScope: { ...recordScope, [bound]: recordNumber - 1 } })}
+            />
+          ))}
+        </FieldRow>
+      )}
+    </Section>
+  );
+}
