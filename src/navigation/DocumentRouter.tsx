@@ -6,17 +6,13 @@ import { documentShown } from '../store/editor/saveSlice';
 import { closeDocument, openDocument } from '../store/editor/session';
 import { useAppDispatch, useRuntime } from '../store/hooks';
 import { addLabelFile } from '../store/library/labelFiles';
-import type { StackRoutes } from './routes';
 
 interface DocumentRouterProps {
   routes: readonly { name: string }[];
   children: ReactNode;
 }
 
-/** Every other route that shows the open document lies above one of these. */
-const DOCUMENT_ROUTES: readonly string[] = ['Editor', 'ScanCheck'] satisfies (keyof StackRoutes)[];
-
-/** Keeps the document open for as long as a route shows it, and opens incoming label files in the Editor. */
+/** Keeps the document open for as long as the Editor is in the stack, and opens incoming label files there. */
 export function DocumentRouter({ routes, children }: DocumentRouterProps): ReactNode {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -24,7 +20,7 @@ export function DocumentRouter({ routes, children }: DocumentRouterProps): React
   const { incomingFiles } = useRuntime().services;
 
   useEffect(() => {
-    if (routes.some(({ name }) => DOCUMENT_ROUTES.includes(name))) dispatch(documentShown());
+    if (routes.some(({ name }) => name === 'Editor')) dispatch(documentShown());
     else void dispatch(closeDocument());
   }, [routes, dispatch]);
 

@@ -7,13 +7,13 @@ import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
 import { Touchable } from '../../components/Touchable';
 import { useFormatters } from '../../hooks/useLocale';
+import { getDocumentName } from '../../i18n/documentName';
 import type { DocumentSummary, ReadableSummary, UnreadableSummary } from '../../services/documents/documentSummary';
 import { selectSaveFailure, selectUnsavedDocument } from '../../store/editor/saveSlice';
 import { useAppSelector } from '../../store/hooks';
 import { selectSyncState } from '../../store/sync/selectors';
 import { BORDER_WIDTHS, RADII, SPACING } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/ThemeProvider';
-import { getDocumentName } from './documentName';
 import { describeStatus, StatusBadge } from './StatusBadge';
 
 interface CardProps<Summary extends DocumentSummary = DocumentSummary> {
@@ -33,7 +33,7 @@ interface CardFrameProps extends CardProps {
 
 const PICTURE_HEIGHT = 142;
 const PICTURE_INSET = 5;
-const UNREADABLE_ICONS = { damaged: 'file-alert-outline', newerVersion: 'arrow-up-circle-outline' } as const;
+const UNREADABLE_ICONS = { damaged: 'alert-circle-outline', newerVersion: 'arrow-up-circle-outline' } as const;
 
 /** The menu button is a sibling of the card's button, because screen readers skip a control inside another. */
 function CardFrame({ summary, picture, description, onOpen, onShowMenu, children }: CardFrameProps): ReactElement {

@@ -1,17 +1,17 @@
 import { useIsFocused, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useBottomClearance } from '../../components/Screen';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useTaskRunner } from '../../hooks/useTaskRunner';
+import { useThumbnailUpdates } from '../../hooks/useThumbnailUpdates';
 import type { DocumentSummary } from '../../services/documents/documentSummary';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { refreshLibrary } from '../../store/library/documentActions';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { DocumentCard } from './DocumentCard';
-import { useThumbnailUpdates } from './useThumbnailUpdates';
 
 interface DocumentGridProps {
   summaries: readonly DocumentSummary[];
@@ -23,7 +23,6 @@ interface DocumentGridProps {
 const CARD_GAP = 12;
 const MIN_COLUMN_COUNT = 2;
 const MIN_COLUMN_WIDTH = 180;
-const VIEWABILITY = { minimumViewTime: 0 };
 /** FlashList would otherwise scroll past a label that moves to the top. */
 const SCROLL_ANCHORING = { disabled: true };
 
@@ -38,10 +37,7 @@ export function DocumentGrid({ summaries, emptyState, onOpen, onShowMenu }: Docu
 
   const listRef = useRef<FlashListRef<DocumentSummary>>(null);
   useScrollToTop(listRef);
-
-  // FlashList reports a change of the visible indexes, but not of the items at them.
-  const [visibleIndexes, setVisibleIndexes] = useState<number[]>([]);
-  useThumbnailUpdates(visibleIndexes.flatMap((index) => summaries[index]?.id ?? []));
+  const viewabilityProps = useThumbnailUpdates(summaries);
 
   const { isRunning: isReloading, runTask } = useTaskRunner();
   const isSyncRefreshing = useAppSelector((state) => state.sync.isRefreshing);
@@ -60,10 +56,7 @@ export function DocumentGrid({ summaries, emptyState, onOpen, onShowMenu }: Docu
         </View>
       )}
       ListEmptyComponent={<View style={styles.cell}>{emptyState}</View>}
-      viewabilityConfig={VIEWABILITY}
-      onViewableItemsChanged={({ viewableItems }) =>
-        setVisibleIndexes(viewableItems.flatMap(({ index }) => index ?? []))
-      }
+      {...viewabilityProps}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       refreshControl={
         <RefreshControl

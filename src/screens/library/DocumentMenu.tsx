@@ -4,6 +4,7 @@ import { Dialog } from '../../components/Dialog';
 import { MenuSheet, type MenuAction } from '../../components/MenuSheet';
 import { RenameDialog } from '../../components/RenameDialog';
 import { useTaskRunner } from '../../hooks/useTaskRunner';
+import { getDocumentName } from '../../i18n/documentName';
 import type { DocumentSummary } from '../../services/documents/documentSummary';
 import { selectUnsavedDocument } from '../../store/editor/saveSlice';
 import { discardUnsavedEdits } from '../../store/editor/session';
@@ -16,7 +17,6 @@ import {
 } from '../../store/library/documentActions';
 import { shareLabelFile } from '../../store/library/labelFiles';
 import { selectSyncState } from '../../store/sync/selectors';
-import { getDocumentName } from './documentName';
 
 interface DialogProps {
   summary: DocumentSummary;

@@ -24,7 +24,7 @@ export function LibraryNotice(): ReactElement | null {
       <Notice
         tone="error"
         message={t(`library.unsaved.${saveFailure}`, { name })}
-        action={{ title: t('common.tryAgain'), onPress: () => dispatch(ensureEditsSaved()) }}
+        action={{ title: t('common.save'), onPress: () => dispatch(ensureEditsSaved()) }}
       />
     );
   }
