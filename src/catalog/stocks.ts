@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '../engine/boundedCache';
 import { createDie } from '../engine/document/createDocument';
 import { createRollStock, createSheetStock, PAPER_SIZES, type PaperId } from '../engine/document/customStock';
 import type { Die, DieShape, LabelDocument, Stock } from '../engine/document/schema';
@@ -149,6 +150,17 @@ export function findBuiltInStock(stockId: string): BuiltInStock | undefined {
 /** Returns the die that the maker cuts. `isRotated` swaps its width and height. */
 export function createStockDie({ dieShape, labelW, labelH, cornerRadius }: BuiltInStock, isRotated = false): Die {
   return createDie(dieShape, isRotated ? { w: labelH, h: labelW } : { w: labelW, h: labelH }, cornerRadius);
+}
+
+/** Returns the die with which a new label on `stock` starts. */
+export const getDefaultDie = memoizeByIdentity((stock: BuiltInStock) =>
+  createStockDie(stock, stock.isRotatedByDefault),
+);
+
+/** Returns the shape of a blank label of the document's stock. A custom stock is cut to the document's own die. */
+export function getBlankLabelDie({ stockId, die }: LabelDocument): Die {
+  const stock = findBuiltInStock(stockId);
+  return stock ? createStockDie(stock) : die;
 }
 
 /** A document that names neither a built-in nor a custom stock gets the automatic grid on A4. */

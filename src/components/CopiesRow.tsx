@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../engine/limits';
+import { usePrintJob } from '../hooks/usePrintJob';
 import { useProGate } from '../hooks/useProGate';
 import { copyCountChanged } from '../store/editor/editorSlice';
-import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { useAppDispatch } from '../store/hooks';
 import { ListRow } from './ListRow';
 import { Stepper } from './Stepper';
 
@@ -13,7 +14,7 @@ export function CopiesRow(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const copyCount = useAppSelector((state) => state.editor.copyCount);
+  const { copyCount } = usePrintJob().options;
   const title = t('output.copies');
 
   if (useProGate().isLocked('sheets')) {

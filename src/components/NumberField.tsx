@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, type KeyboardTypeOptions } from 'react-native';
 import type { Unit } from '../engine/document/schema';
@@ -9,7 +9,7 @@ import { SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
 import { TextField, type TextFieldProps } from './TextField';
 
-interface RangeFieldProps extends Pick<TextFieldProps, 'label' | 'isLabelHidden' | 'autoFocus' | 'style'> {
+interface RangeFieldProps extends Pick<TextFieldProps, 'label' | 'isLabelHidden' | 'autoFocus' | 'leading' | 'style'> {
   value: number;
   /** Called with each valid value as it is typed, and never for an untouched field. */
   onChange: ChangeHandler<number>;
@@ -69,15 +69,22 @@ export function NumberField(props: NumberFieldProps): ReactElement {
     const isValid = typedValue !== null && findError(typedValue) === undefined;
     const nextValue = isValid ? typedValue : initialValue;
     setDraft({ text, initialValue });
-    onValidityChange?.(isValid);
     if (nextValue !== value) onChange(nextValue, interaction.getId());
   }
 
   function endEditing(): void {
     setDraft(null);
     interaction.end();
-    onValidityChange?.(true);
   }
+
+  const isDraftInvalid = draft !== null && findError(parseText(draft.text)) !== undefined;
+  const reportValidity = useEffectEvent((isValid: boolean) => onValidityChange?.(isValid));
+  // The cleanup also covers a focused field that unmounts, which gets no blur event.
+  useEffect(() => {
+    if (!isDraftInvalid) return;
+    reportValidity(false);
+    return () => reportValidity(true);
+  }, [isDraftInvalid]);
 
   const isIncomplete = draft === null || /^\s*[-.,]?\s*$/.test(draft.text);
   return (

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BORDER_WIDTHS, MAX_CONTENT_WIDTH, SPACING } from '../theme/metrics';
@@ -21,6 +21,11 @@ export function Screen({ children }: { children: ReactNode }): ReactElement {
 export function useBottomClearance(): number {
   const insets = useSafeAreaInsets();
   return (useContext(BottomTabBarHeightContext) ?? insets.bottom) + SPACING.medium;
+}
+
+/** Returns the width of the content of a `ScreenBody`, in points. */
+export function useContentWidth(): number {
+  return Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * SPACING.screen;
 }
 
 /** The scrolling body of a screen, above an optional pinned `footer`. */

@@ -1,5 +1,14 @@
 export const SPACING = { tiny: 4, small: 8, gap: 10, medium: 14, screen: 20, large: 28 } as const;
-export const RADII = { small: 8, input: 14, card: 16, dialog: 20, sheet: 24, tabBar: 28, round: 999 } as const;
+export const RADII = {
+  paper: 4,
+  small: 8,
+  input: 14,
+  card: 16,
+  dialog: 20,
+  sheet: 24,
+  tabBar: 28,
+  round: 999,
+} as const;
 export const BORDER_WIDTHS = { regular: 1, selected: 1.5 } as const;
 export const ICON_SIZES = { tiny: 12, small: 16, medium: 20, large: 26, huge: 40 } as const;
 export const SHADOWS = {

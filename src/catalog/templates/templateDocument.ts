@@ -1,10 +1,10 @@
 import { memoizeByIdentity } from '../../engine/boundedCache';
-import { createDie, createDocument } from '../../engine/document/createDocument';
+import { createDocument } from '../../engine/document/createDocument';
 import { createSheetStock, type PaperId } from '../../engine/document/customStock';
 import { dataSourceSchema } from '../../engine/document/dataSourceSchema';
 import { elementSchema, type CjkFontId } from '../../engine/document/elementSchema';
 import { dieSchema, type Die, type LabelDocument, type Unit } from '../../engine/document/schema';
-import { findBuiltInStock, type BuiltInStock } from '../stocks';
+import { createStockDie, findBuiltInStock, type BuiltInStock } from '../stocks';
 import type { LayerName, Template } from './template';
 
 interface TemplateDocumentOptions {
@@ -28,10 +28,7 @@ function getBuiltInStock(stockId: string): BuiltInStock {
 
 /** Computes none of the template's elements. */
 export function getTemplateDie({ media }: Template): Die {
-  if (!('stockId' in media)) return dieSchema.parse(media);
-
-  const { dieShape, labelW, labelH, cornerRadius } = getBuiltInStock(media.stockId);
-  return createDie(dieShape, media.isRotated ? { w: labelH, h: labelW } : { w: labelW, h: labelH }, cornerRadius);
+  return 'stockId' in media ? createStockDie(getBuiltInStock(media.stockId), media.isRotated) : dieSchema.parse(media);
 }
 
 const getTemplateElements = memoizeByIdentity((template: Template) =>

@@ -1,6 +1,8 @@
-import type { Stock } from '../document/schema';
+import type { Die, Stock } from '../document/schema';
 import { clamp, type Box, type Point, type Size } from '../geometry/box';
+import { createDiePath } from '../geometry/die';
 import { getElementTransform, type Matrix } from '../geometry/matrix';
+import { transformPath, type Path } from '../geometry/path';
 
 /** Millimetres. Covers a design whose size is the stock's, rounded. */
 const FIT_TOLERANCE = 0.5;
@@ -69,6 +71,11 @@ export function getCellTransform(die: Size, stock: Stock): Matrix {
     h: die.h,
     rotation: isDesignRotated(die, stock) ? 90 : 0,
   });
+}
+
+/** Returns the edge of `die` in cell coordinates. */
+export function createCellPath(die: Die, stock: Stock): Path {
+  return transformPath(getCellTransform(die, stock), createDiePath(die));
 }
 
 /** Returns the area that a label may paint, in cell coordinates: the cell and its `bleed`, up to half the gutter. */

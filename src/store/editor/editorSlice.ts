@@ -9,8 +9,8 @@ interface EditorState {
   recordIndex: number;
   /** Used positions at the start of the first sheet. */
   skipCount: number;
-  /** Identical labels per record. */
-  copyCount: number;
+  /** Identical labels per record. `fill` follows the number of free cells on the first sheet. */
+  copyCount: number | 'fill';
   outputSerials: SerialRange[];
 }
 
@@ -35,7 +35,7 @@ export const editorSlice = createSlice({
     skipCountChanged(state, action: PayloadAction<number>) {
       state.skipCount = action.payload;
     },
-    copyCountChanged(state, action: PayloadAction<number>) {
+    copyCountChanged(state, action: PayloadAction<EditorState['copyCount']>) {
       state.copyCount = action.payload;
     },
     outputSerialsChanged(state, action: PayloadAction<SerialRange[]>) {

@@ -11,15 +11,18 @@ import { refreshRequested } from '../sync/syncSlice';
 import { documentDeleted, selectSummaries, summaryUpdated } from './librarySlice';
 import { loadLatestDocument, loadLibrary } from './loading';
 
-/** Returns the first of "`name` copy", "`name` copy 2", … that no document has. */
-export function createCopyName(name: string): AppThunk<string> {
-  return (_dispatch, getState, { i18n }) => {
+/** Returns the first of "`baseName`", "`baseName` 2", … that no document has. */
+export function createDistinctName(baseName: string): AppThunk<string> {
+  return (_dispatch, getState) => {
     const usedNames = new Set(selectSummaries(getState())?.map((summary) => summary.name));
-    const firstName = i18n.t('library.copyName', { name });
-    let copyName: string = firstName;
-    for (let copyNumber = 2; usedNames.has(copyName); copyNumber++) copyName = `${firstName} ${copyNumber}`;
-    return copyName;
+    let name = baseName;
+    for (let suffixNumber = 2; usedNames.has(name); suffixNumber++) name = `${baseName} ${suffixNumber}`;
+    return name;
   };
+}
+
+export function createCopyName(name: string): AppThunk<string> {
+  return (dispatch, _getState, { i18n }) => dispatch(createDistinctName(i18n.t('library.copyName', { name })));
 }
 
 /** Syncs after `change`, or reports its failure. */

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { findBuiltInStock } from '../../catalog/stocks';
+import { AppText } from '../../components/AppText';
+import { RowGroup } from '../../components/Card';
+import { Chip } from '../../components/Chip';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { Screen, ScreenBody } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import type { Stock } from '../../engine/document/schema';
+import { planExport } from '../../engine/export/exportPlan';
+import { getCellCount, isDesignRotated } from '../../engine/export/imposition';
+import { usePrintJob } from '../../hooks/usePrintJob';
+import { describeRefusal } from '../../i18n/diagnosticMessages';
+import { getMediaName, getStockName } from '../../i18n/stockNames';
+import { skipCountChanged } from '../../store/editor/editorSlice';
+import { useAppDispatch } from '../../store/hooks';
+import { GridSheet } from './GridSheet';
+import { LayoutFooter } from './LayoutFooter';
+import { PageStage } from './PageStage';
+import { CopyControls, SkipControl } from './RunControls';
+import { RollMetrics, SheetMetrics } from './StockMetrics';
+import { useRunPages } from './useRunPages';
+
+function StockButton({ stock, isBuiltIn }: { stock: Stock; isBuiltIn: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const grid = stock.kind === 'sheet' ? ` · ${stock.cols} × ${stock.rows}` : '';
+  const name = isBuiltIn ? getStockName(t, stock) : getMediaName(t, stock) + grid;
+  return (
+    <Chip label={t('layout.stockButton', { stock: name })} onPress={() => navigation.navigate('LabelSettings')}>
+      <AppText variant="mono">{name}</AppText>
+      <Icon name="chevron-down" size="small" />
+    </Chip>
+  );
+}
+
+function GridControl(): ReactElement {
+  const { t } = useTranslation();
+  const [isEditing, setIsEditing] = useState(false);
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          icon="grid-outline"
+          title={t('layout.grid.title')}
+          subtitle={t('layout.grid.hint')}
+          onPress={() => setIsEditing(true)}
+        />
+      </RowGroup>
+      <GridSheet isOpen={isEditing} onClose={() => setIsEditing(false)} />
+    </>
+  );
+}
+
+export function LayoutScreen(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const job = usePrintJob();
+  const planResult = useMemo(() => planExport(job), [job]);
+  const plan = planResult.status === 'ok' ? planResult.plan : null;
+  const pages = useRunPages(job, plan);
+  const { document, stock } = job;
+  const isBuiltIn = findBuiltInStock(document.stockId) !== undefined;
+  const isSheet = stock.kind === 'sheet';
+
+  function changeSkipCount(skipCount: number): void {
+    dispatch(skipCountChanged(skipCount));
+    pages.showPage(0);
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('editor.layout')} exit="back">
+        <StockButton stock={stock} isBuiltIn={isBuiltIn} />
+      </ScreenHeader>
+      <ScreenBody footer={<LayoutFooter plan={plan} />}>
+        {planResult.status === 'refused' && <Notice tone="error" message={describeRefusal(t, planResult.refusal)} />}
+        {plan?.isCropped && <Notice tone="warning" message={t('output.notices.cropped')} />}
+        <PageStage pages={pages} onSelectCell={changeSkipCount} />
+        {getCellCount(stock) > 1 && <SkipControl job={job} onChange={changeSkipCount} />}
+        {isDesignRotated(document.die, stock) && <Notice tone="info" message={t('layout.rotated')} />}
+        {isSheet && <SheetMetrics stock={stock} unit={document.unit} />}
+        {isSheet && !isBuiltIn && <GridControl />}
+        <CopyControls job={job} />
+        {!isSheet && <RollMetrics stock={stock} unit={document.unit} />}
+      </ScreenBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RowGroup } from '../../components/Card';
+import { CopiesRow } from '../../components/CopiesRow';
+import { ListRow, ToggleRow } from '../../components/ListRow';
+import { Stepper } from '../../components/Stepper';
+import type { ExportJob } from '../../engine/export/exportPlan';
+import { getCellCount } from '../../engine/export/imposition';
+import { findFillCopyCount } from '../../engine/export/sheetFill';
+import { useProGate } from '../../hooks/useProGate';
+import { copyCountChanged } from '../../store/editor/editorSlice';
+import { useAppDispatch } from '../../store/hooks';
+
+export function SkipControl({
+  job,
+  onChange,
+}: {
+  job: ExportJob;
+  onChange: (skipCount: number) => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <RowGroup>
+      <ListRow title={t('layout.skip.title')} subtitle={t('layout.skip.hint')}>
+        <Stepper
+          label={t('layout.skip.title')}
+          value={job.options.skipCount}
+          min={0}
+          max={getCellCount(job.stock) - 1}
+          isInteger
+          onChange={onChange}
+        />
+      </ListRow>
+    </RowGroup>
+  );
+}
+
+export function CopyControls({ job }: { job: ExportJob }): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { isLocked, runIfUnlocked } = useProGate();
+  const fillCopyCount = findFillCopyCount(job);
+  return (
+    <RowGroup>
+      {fillCopyCount !== null && (
+        <ToggleRow
+          title={t('output.fillSheet')}
+          subtitle={t('output.labelCount', { count: fillCopyCount })}
+          isLocked={isLocked('sheets')}
+          value={job.options.copyCount === fillCopyCount}
+          onChange={(isOn) => runIfUnlocked('sheets', () => dispatch(copyCountChanged(isOn ? 'fill' : 1)))}
+        />
+      )}
+      <CopiesRow />
+    </RowGroup>
+  );
+}
