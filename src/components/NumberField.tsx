@@ -9,7 +9,10 @@ import { SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
 import { TextField, type TextFieldProps } from './TextField';
 
-interface RangeFieldProps extends Pick<TextFieldProps, 'label' | 'isLabelHidden' | 'autoFocus' | 'leading' | 'style'> {
+interface RangeFieldProps extends Pick<
+  TextFieldProps,
+  'label' | 'isLabelHidden' | 'isLabelInside' | 'autoFocus' | 'leading' | 'style'
+> {
   value: number;
   /** Called with each valid value as it is typed, and never for an untouched field. */
   onChange: ChangeHandler<number>;

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ACCENTS } from '../theme/colors';
 import { RADII, SPACING } from '../theme/metrics';
@@ -6,13 +7,14 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 
-/** Marks a screen that Pro has unlocked. The product's name is the same in every language. */
+/** Marks a screen that Pro has unlocked. */
 export function ProBadge(): ReactElement {
+  const { t } = useTranslation();
   return (
     <Row gap="tiny" style={styles.badge}>
       <Icon name="star" size="tiny" color="onAccent" />
       <AppText variant="mono" color="onAccent">
-        Pro
+        {t('common.pro')}
       </AppText>
     </Row>
   );
