@@ -8,6 +8,7 @@ import { selectElementAt } from '../support/canvasDriver';
 import { openLabel } from '../support/openLabel';
 
 const JAM_SEAL = createEnglishTemplateDocument(jamSeal);
+const JAM_MAKER = { x: 30, y: 5 };
 const JAM_TITLE = { x: 30, y: 33.4 };
 
 const SODA_BOXES = {
@@ -68,11 +69,11 @@ export const scenarios: Record<string, Scenario> = {
   async text(app) {
     const { t } = app;
     await openLabel(app, JAM_SEAL);
-    await selectElementAt(app, JAM_TITLE);
-    await app.capture('content');
+    await selectElementAt(app, JAM_MAKER);
     await app.press(`${t('inspector.arc.followEdge')}: ${t('inspector.arc.edges.top')}`);
     await app.capture('arc');
-    await app.press(t('editor.undo'));
+    await selectElementAt(app, JAM_TITLE);
+    await app.capture('content');
     await app.getControl(t('inspector.text.autoShrink')).scrollIntoViewIfNeeded();
     await app.capture('spacing');
     await app.press(t('inspector.tabs.position'));

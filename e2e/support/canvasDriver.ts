@@ -6,6 +6,8 @@ const MOVE_STEP_COUNT = 6;
 /** Converts millimetres from the label's top-left corner to page pixels. */
 export async function getPagePoint({ page }: AppDriver, point: Point): Promise<Point> {
   const layer = page.getByTestId('canvas-layer').first();
+  // This waits until the canvas has stopped resizing.
+  await layer.scrollIntoViewIfNeeded();
   const [x, y, w] = ((await layer.getAttribute('viewBox')) ?? '').split(' ').map(Number);
   const box = await layer.boundingBox();
   if (!box) throw new Error('The canvas is not visible');

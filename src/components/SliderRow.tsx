@@ -30,7 +30,8 @@ export function SliderRow({ label, value, valueText, onChange, min, max, step }:
       <Slider
         accessibilityLabel={label}
         aria-valuetext={valueText}
-        value={value}
+        // The library treats 0 as a missing value, which is wrong in a range that starts below it.
+        value={value || Number.EPSILON}
         minimumValue={min}
         maximumValue={max}
         step={step}
@@ -50,7 +51,7 @@ export function SliderRow({ label, value, valueText, onChange, min, max, step }:
 }
 
 const styles = StyleSheet.create({
-  label: { maxWidth: '35%' },
+  label: { minWidth: 60, maxWidth: '35%' },
   slider: { flex: 1, height: TOUCH_TARGET_SIZE },
   value: { minWidth: 60 },
 });

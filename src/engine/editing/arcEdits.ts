@@ -12,8 +12,8 @@ export const MAX_CURVATURE = 100;
 const MIN_CURVATURE = 5;
 /** The radius at `MAX_CURVATURE`, as a fraction of the die's longer side. */
 const MIN_RADIUS_RATIO = 1 / 6;
-/** Ems that accents and descenders reach from the middle of the capitals. */
-const GLYPH_EXTENT = 0.7;
+/** Ems between the glyphs and the safe line. It covers the corners of the glyph boxes, which are tangent to the arc. */
+const EDGE_CLEARANCE = 0.15;
 
 function getUnitCurvatureRadius(die: Die): number {
   return Math.max(die.w, die.h) * MIN_RADIUS_RATIO * MAX_CURVATURE;
@@ -46,8 +46,8 @@ export function growArcBox(element: TextElement, context: LayoutContext): TextEl
 /** Sets the text on a circle that is concentric with a round die, just inside its safe line. */
 export function followDieEdge(element: TextElement, edge: 'top' | 'bottom', context: LayoutContext): TextElement {
   const { die } = context.document;
-  const { fontSize, linePitch, paragraphCount } = measureText(element, context);
-  const textExtent = ((paragraphCount - 1) * linePitch) / 2 + GLYPH_EXTENT * fontSize;
+  const { fontSize, linePitch, paragraphCount, glyphExtent } = measureText(element, context);
+  const textExtent = ((paragraphCount - 1) * linePitch) / 2 + glyphExtent + EDGE_CLEARANCE * fontSize;
   const radius = Math.max(die.w / 2 - die.safeInset - textExtent, die.w * MIN_RADIUS_RATIO);
   const arcRadius = edge === 'top' ? radius : -radius;
   const size = { w: 2 * radius, h: paragraphCount * linePitch };

@@ -14,13 +14,8 @@ import type { BarcodeElement, SymbologyId } from '../document/elementSchema';
 import type { Die } from '../document/schema';
 import type { Size } from '../geometry/box';
 import type { RenderContext } from '../render/elementRenderer';
+import type { TextRange } from './insertToken';
 import { CENTER_ANCHOR, resizeWithinDie } from './placement';
-
-/** UTF-16 indexes. `end` is exclusive. */
-export interface TextRange {
-  start: number;
-  end: number;
-}
 
 /** Leaves room for a module of the minimum width to be rounded up to whole dots at 203 and 300 dpi. */
 const ENLARGEMENT_FACTOR = 1.35;

@@ -37,8 +37,7 @@ function getTextSides({ vertical }: TextElement): { lineSide: Side; blockSide: S
 function growSide(element: TextElement, side: Side, length: number, die: Die): TextElement {
   if (length <= element[side] + FIT_TOLERANCE) return element;
   const anchor = { x: ALIGNMENT_FACTORS[element.align], y: ALIGNMENT_FACTORS[element.verticalAlign] };
-  const grownElement = resizeWithinDie(element, { w: element.w, h: element.h, [side]: length }, anchor, die);
-  return grownElement[side] > element[side] + FIT_TOLERANCE ? grownElement : element;
+  return resizeWithinDie(element, { w: element.w, h: element.h, [side]: length }, anchor, die);
 }
 
 /** Whether a paragraph is longer than a line, in a box that has room for another line. */
@@ -67,7 +66,7 @@ function growBox(element: TextElement, isWrapped: boolean, context: LayoutContex
   return growSide(lengthened, blockSide, blockLength, die);
 }
 
-/** Grows the box until the text fits at its full size, as far as the label allows. Otherwise returns `element` itself. */
+/** Grows the box until the text fits at its full size, as far as the label allows. */
 export function enlargeTextBox(element: TextElement, context: LayoutContext): TextElement {
   return growBox(element, doesTextWrap(element, context), context);
 }

@@ -1,7 +1,7 @@
 import type { TextElement } from '../document/elementSchema';
 import { MILLIMETERS_PER_POINT } from '../geometry/units';
 import { substituteTextTokens } from '../merge/tokens';
-import type { DisplayItem } from '../render/displayList';
+import type { DisplayItem, GlyphSequence } from '../render/displayList';
 import type { LayoutContext } from '../render/elementRenderer';
 import { measureColumn } from '../text/layoutVertical';
 import type { Word } from '../text/shapeWord';
@@ -15,20 +15,33 @@ export interface TextMetrics {
   paragraphCount: number;
   maxParagraphLength: number;
   maxWordLength: number;
+  /** How far accents and descenders reach from the middle of the capitals. */
+  glyphExtent: number;
+}
+
+function getMaximum<Item>(items: readonly Item[], measureItem: (item: Item) => number): number {
+  return items.reduce((maximum, item) => Math.max(maximum, measureItem(item)), 0);
+}
+
+/** In ems. */
+function measureGlyphExtent({ face, bounds }: GlyphSequence): number {
+  return bounds ? Math.abs(bounds.y + bounds.h / 2 + face.capHeight / 2) + bounds.h / 2 : 0;
 }
 
 export function measureText(element: TextElement, { document, record, resources }: LayoutContext): TextMetrics {
   const fontSize = element.size * MILLIMETERS_PER_POINT;
   const typesetter = getTypesetter(element, document.cjkFont, resources.fonts);
   const paragraphs = shapeParagraphs(substituteTextTokens(element.content, record), typesetter);
+  const allWords = paragraphs.flat();
   const measureWords = (words: readonly Word[]): number =>
     fontSize * (element.vertical ? measureColumn(words, typesetter) : measureLine(words));
   return {
     fontSize,
     linePitch: element.lineHeight * fontSize,
     paragraphCount: paragraphs.length,
-    maxParagraphLength: paragraphs.reduce((length, words) => Math.max(length, measureWords(words)), 0),
-    maxWordLength: paragraphs.flat().reduce((length, word) => Math.max(length, measureWords([word])), 0),
+    maxParagraphLength: getMaximum(paragraphs, measureWords),
+    maxWordLength: getMaximum(allWords, (word) => measureWords([word])),
+    glyphExtent: fontSize * getMaximum(allWords, (word) => getMaximum(word.sequences, measureGlyphExtent)),
   };
 }
 

@@ -10,6 +10,7 @@ import { findShrunkSize } from '../../../engine/editing/textMetrics';
 import { getSeverity, type Diagnostic, type DiagnosticCode } from '../../../engine/render/diagnostics';
 import type { DisplayItem } from '../../../engine/render/displayList';
 import type { RenderContext } from '../../../engine/render/elementRenderer';
+import { FIT_TOLERANCE } from '../../../engine/text/shrinkToFit';
 import { useDiagnosticDescriber } from '../../../hooks/useDiagnosticDescriber';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useFormatters } from '../../../hooks/useLocale';
@@ -25,7 +26,6 @@ interface ElementNoticesProps extends PanelProps {
   item: DisplayItem | undefined;
 }
 
-/** Returns `element` itself when a larger box is not possible or would not help. */
 function enlargeToContent(element: LabelElement, context: RenderContext): LabelElement {
   if (element.type === 'text') return enlargeTextBox(element, context);
   return element.type === 'table' ? fitTableBox(element, context) : element;
@@ -41,7 +41,8 @@ export function ElementNotices({ element, context, diagnostics, item }: ElementN
 
   function createEnlargeAction(): NoticeProps['action'] {
     const enlarged = enlargeToContent(element, context);
-    return enlarged === element ? undefined : { title: t('inspector.enlarge'), onPress: () => applyChanges(enlarged) };
+    const canGrow = Math.max(enlarged.w - element.w, enlarged.h - element.h) > FIT_TOLERANCE;
+    return canGrow ? { title: t('inspector.enlarge'), onPress: () => applyChanges(enlarged) } : undefined;
   }
 
   function createAction({ code }: Diagnostic): NoticeProps['action'] {

@@ -1,25 +1,33 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { FieldRow } from '../../../components/FieldRow';
+import { Icon } from '../../../components/Icon';
 import { Notice } from '../../../components/Notice';
 import { LengthField, NumberField } from '../../../components/NumberField';
+import { Row } from '../../../components/Stack';
+import { INPUT_PADDING } from '../../../components/TextField';
 import { rotateFrame } from '../../../engine/canvas/frameEdits';
 import { createScene, translateBox } from '../../../engine/canvas/scene';
 import type { Unit } from '../../../engine/document/schema';
 import { setElementWidth } from '../../../engine/editing/elementWidth';
 import { alignToLabel } from '../../../engine/editing/placement';
+import type { Box, Point } from '../../../engine/geometry/box';
 import { convertToMillimeters } from '../../../engine/geometry/units';
 import { LIMITS } from '../../../engine/limits';
 import type { DisplayItem } from '../../../engine/render/displayList';
 import { getElementQuads } from '../../../engine/render/elementQuads';
 import { useFormatters } from '../../../hooks/useLocale';
-import { ControlRow } from './controls/ControlRow';
+import { ICON_SIZES } from '../../../theme/metrics';
 import { ToolButton, ToolGroup } from './controls/ToolGroup';
 import { useElementUpdate, type PanelProps } from './panel';
 
 // Millimetres.
-const COORDINATE_RANGE = { min: -LIMITS.maxLabelSide, max: LIMITS.maxLabelSide };
-const SIDE_RANGE = { min: 0.25, max: 2 * LIMITS.maxLabelSide };
+const LENGTH_ROWS = [
+  { properties: ['x', 'y'], min: -LIMITS.maxLabelSide, max: LIMITS.maxLabelSide },
+  { properties: ['w', 'h'], min: 0.25, max: 2 * LIMITS.maxLabelSide },
+] as const;
 const NUDGE_DISTANCES: Record<Unit, number> = { mm: 0.25, in: convertToMillimeters(0.01, 'in') };
 
 const LABEL_ALIGNMENTS = [
@@ -43,36 +51,26 @@ interface PositionPanelProps extends PanelProps {
   item: DisplayItem | undefined;
 }
 
-function NudgeRow({ element, context }: PanelProps): ReactElement {
+export function PositionPanel({ element, context, item }: PositionPanelProps): ReactElement {
   const { t } = useTranslation();
   const { formatLength } = useFormatters();
   const applyChanges = useElementUpdate(element);
-  const { unit } = context.document;
-  const distance = NUDGE_DISTANCES[unit];
-  return (
-    <ControlRow label={t('inspector.position.nudge', { distance: formatLength(distance, unit) })}>
-      <ToolGroup>
-        {NUDGE_DIRECTIONS.map(({ name, icon, x, y }) => (
-          <ToolButton
-            key={name}
-            icon={icon}
-            label={t(`inspector.position.move.${name}`)}
-            onPress={() => applyChanges(translateBox(element, { x: x * distance, y: y * distance }))}
-          />
-        ))}
-      </ToolGroup>
-    </ControlRow>
-  );
-}
-
-export function PositionPanel({ element, context, item }: PositionPanelProps): ReactElement {
-  const { t } = useTranslation();
-  const applyChanges = useElementUpdate(element);
   const { die, unit } = context.document;
+  const nudgeDistance = NUDGE_DISTANCES[unit];
+
+  function setLength(property: keyof Box, length: number, interactionId?: number): void {
+    applyChanges(property === 'w' ? setElementWidth(element, length, context) : { [property]: length }, interactionId);
+  }
 
   function setRotation(rotation: number, interactionId?: number): void {
     const [sceneElement] = createScene([element], item ? [item] : []);
     applyChanges(rotateFrame(sceneElement, rotation).element, interactionId);
+  }
+
+  function moveElement({ x, y }: Point): void {
+    // A focused field would keep showing its typed text.
+    Keyboard.dismiss();
+    applyChanges({ x, y });
   }
 
   if (element.locked) {
@@ -82,57 +80,69 @@ export function PositionPanel({ element, context, item }: PositionPanelProps): R
 
   return (
     <>
-      <FieldRow>
-        <LengthField
-          {...COORDINATE_RANGE}
-          unit={unit}
-          label={t('inspector.position.x')}
-          value={element.x}
-          onChange={(x, interactionId) => applyChanges({ x }, interactionId)}
-        />
-        <LengthField
-          {...COORDINATE_RANGE}
-          unit={unit}
-          label={t('inspector.position.y')}
-          value={element.y}
-          onChange={(y, interactionId) => applyChanges({ y }, interactionId)}
-        />
+      {LENGTH_ROWS.map(({ properties, ...range }) => (
+        <FieldRow key={properties[0]}>
+          {properties.map((property) => (
+            <LengthField
+              key={property}
+              {...range}
+              unit={unit}
+              label={t(`inspector.position.names.${property}`)}
+              isLabelHidden
+              leading={
+                <AppText aria-hidden variant="button" color="textSecondary" style={styles.fieldPrefix}>
+                  {t(`inspector.position.abbreviations.${property}`)}
+                </AppText>
+              }
+              value={element[property]}
+              onChange={(length, interactionId) => setLength(property, length, interactionId)}
+            />
+          ))}
+        </FieldRow>
+      ))}
+      <Row gap="small" style={styles.rotationRow}>
         <NumberField
+          label={t('inspector.position.rotation')}
+          isLabelHidden
+          leading={
+            <View style={styles.fieldPrefix}>
+              <Icon name="refresh" size="small" color="textSecondary" />
+            </View>
+          }
+          value={element.rotation}
+          onChange={setRotation}
           min={-360}
           max={360}
           suffix="°"
-          label={t('inspector.position.rotation')}
-          value={element.rotation}
-          onChange={setRotation}
+          style={styles.rotationField}
         />
-      </FieldRow>
-      <FieldRow>
-        <LengthField
-          {...SIDE_RANGE}
-          unit={unit}
-          label={t('inspector.position.width')}
-          value={element.w}
-          onChange={(w, interactionId) => applyChanges(setElementWidth(element, w, context), interactionId)}
-        />
-        <LengthField
-          {...SIDE_RANGE}
-          unit={unit}
-          label={t('inspector.position.height')}
-          value={element.h}
-          onChange={(h, interactionId) => applyChanges({ h }, interactionId)}
-        />
-      </FieldRow>
+        <ToolGroup>
+          {NUDGE_DIRECTIONS.map(({ name, icon, x, y }) => (
+            <ToolButton
+              key={name}
+              icon={icon}
+              label={t(`inspector.position.move.${name}`, { distance: formatLength(nudgeDistance, unit) })}
+              onPress={() => moveElement(translateBox(element, { x: x * nudgeDistance, y: y * nudgeDistance }))}
+            />
+          ))}
+        </ToolGroup>
+      </Row>
       <ToolGroup>
         {LABEL_ALIGNMENTS.map(({ name, icon, ...alignment }) => (
           <ToolButton
             key={name}
             icon={icon}
             label={t(`inspector.align.${name}`)}
-            onPress={() => applyChanges(alignToLabel(element, getElementQuads(element, item), alignment, die))}
+            onPress={() => moveElement(alignToLabel(element, getElementQuads(element, item), alignment, die))}
           />
         ))}
       </ToolGroup>
-      <NudgeRow element={element} context={context} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  fieldPrefix: { minWidth: ICON_SIZES.small, marginLeft: INPUT_PADDING },
+  rotationRow: { alignItems: 'flex-start' },
+  rotationField: { flex: 1 },
+});

@@ -64,7 +64,7 @@ export function PayloadField({ element, context, inputRef, diagnostics }: CodePa
   const codeType = getCodeType(element);
   const problem = result.status === 'invalid' ? result.problem : null;
   const invalidIndex = problem?.characterIndex;
-  const isMarkInline = payload.length <= MAX_INLINE_LENGTH;
+  const isMarkInline = element.type === 'barcode' && payload.length <= MAX_INLINE_LENGTH;
   const appendedDigit = findAppendedDigit(element, result);
 
   function setPayload(text: string, interactionId?: number): void {

@@ -10,13 +10,15 @@ const INCOMPLETE_HEX_PATTERN = /^\s*#?[0-9a-f]{0,5}$/i;
 
 export function HexField({ hex, onChange }: { hex: string; onChange: ChangeHandler<string> }): ReactElement {
   const { t } = useTranslation();
-  const [draft, setDraft] = useState<string | null>(null);
-  const isInvalid = draft !== null && parseHexInput(draft) === null && !INCOMPLETE_HEX_PATTERN.test(draft);
+  // The typed text shows until another control changes the colour.
+  const [draft, setDraft] = useState<{ text: string; hex: string } | null>(null);
+  const value = draft?.hex === hex ? draft.text : hex.toUpperCase();
+  const isInvalid = parseHexInput(value) === null && !INCOMPLETE_HEX_PATTERN.test(value);
 
   function changeText(text: string, interactionId?: number): void {
-    const typedHex = parseHexInput(text);
-    setDraft(text);
-    if (typedHex !== null && typedHex !== hex) onChange(typedHex, interactionId);
+    const typedHex = parseHexInput(text) ?? hex;
+    setDraft({ text, hex: typedHex });
+    if (typedHex !== hex) onChange(typedHex, interactionId);
   }
 
   return (
@@ -24,7 +26,7 @@ export function HexField({ hex, onChange }: { hex: string; onChange: ChangeHandl
       label={t('inspector.color.hex')}
       isLabelHidden
       isMonospace
-      value={draft ?? hex.toUpperCase()}
+      value={value}
       error={isInvalid ? t('inspector.color.invalidHex') : undefined}
       onChange={changeText}
       onBlur={() => setDraft(null)}

@@ -16,10 +16,12 @@ export function PanelScrollView({ children }: { children: ReactNode }): ReactEle
   const focusedInputRef = useRef<HostInstance | null>(null);
   const viewportRef = useRef({ y: 0, height: 0 });
 
-  function revealFocusedInput(): void {
-    if (!contentRef.current) return;
+  /** Ignores an input outside `visibleHeight`, because the user has scrolled away from it to another control. */
+  function revealFocusedInput(visibleHeight?: number): void {
+    if (!contentRef.current || viewportRef.current.height === 0) return;
     focusedInputRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
       const viewport = viewportRef.current;
+      if (visibleHeight && (top + height < viewport.y || top > viewport.y + visibleHeight)) return;
       const y = clamp(viewport.y, top + height + MESSAGE_CLEARANCE - viewport.height, top - SPACING.tiny);
       scrollViewRef.current?.scrollTo({ y: Math.max(0, y), animated: false });
     });
@@ -31,8 +33,9 @@ export function PanelScrollView({ children }: { children: ReactNode }): ReactEle
   }
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    const previousHeight = viewportRef.current.height;
     viewportRef.current.height = nativeEvent.layout.height;
-    revealFocusedInput();
+    revealFocusedInput(previousHeight);
   }
 
   return (
@@ -43,7 +46,7 @@ export function PanelScrollView({ children }: { children: ReactNode }): ReactEle
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => (viewportRef.current.y = nativeEvent.contentOffset.y)}
       onLayout={handleLayout}
-      onContentSizeChange={revealFocusedInput}
+      onContentSizeChange={() => revealFocusedInput(viewportRef.current.height)}
     >
       <View
         ref={contentRef}

@@ -5,7 +5,7 @@ import { IconButton } from '../../../../components/IconButton';
 import { ProLock } from '../../../../components/ProLock';
 import { TextField, type TextFieldProps } from '../../../../components/TextField';
 import { Touchable } from '../../../../components/Touchable';
-import type { TextRange } from '../../../../engine/editing/codeEdits';
+import { insertToken, type TextRange } from '../../../../engine/editing/insertToken';
 import { resolveField } from '../../../../engine/merge/fields';
 import { formatToken, getTokenNames } from '../../../../engine/merge/tokens';
 import type { RenderContext } from '../../../../engine/render/elementRenderer';
@@ -43,10 +43,10 @@ export function MergeTextField(props: MergeTextFieldProps): ReactElement {
   }
 
   function insertField(field: string): void {
-    const { start, end } = replaceableRange ?? selectionRef.current ?? { start: value.length, end: value.length };
-    const textBeforeCursor = value.slice(0, start) + formatToken(field);
-    selectionRef.current = { start: textBeforeCursor.length, end: textBeforeCursor.length };
-    onChange(textBeforeCursor + value.slice(end));
+    const range = replaceableRange ?? selectionRef.current ?? { start: value.length, end: value.length };
+    const { text, cursorIndex } = insertToken(value, range, field);
+    selectionRef.current = { start: cursorIndex, end: cursorIndex };
+    onChange(text);
   }
 
   return (

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../../components/AppText';
 import { Button } from '../../../../components/Button';
+import { Icon } from '../../../../components/Icon';
 import { ListRow } from '../../../../components/ListRow';
-import { Notice } from '../../../../components/Notice';
+import { Row } from '../../../../components/Stack';
 import type { Rule } from '../../../../engine/document/elementSchema';
 import { listDataFields } from '../../../../engine/merge/fields';
 import { doRulesPass } from '../../../../engine/merge/rules';
@@ -49,25 +51,34 @@ export function RulesPanel({ element, context }: PanelProps): ReactElement {
           onRemove={() => applyChanges({ rules: rules.filter((_, index) => index !== ruleIndex) })}
         />
       ))}
+      <Row gap="small" style={styles.footer}>
+        {rules.length > 0 && (
+          <>
+            <Icon name={outcome === 'shown' ? 'eye-outline' : 'eye-off-outline'} color="textSecondary" />
+            <AppText variant="caption" aria-live="polite" style={styles.outcome}>
+              {t(`inspector.rules.${outcome}`, { number: record.index + 1 })}
+            </AppText>
+          </>
+        )}
+        {fields.length > 0 ? (
+          <Button variant="inverse" isCompact icon="add" title={t('inspector.rules.add')} onPress={addRule} />
+        ) : (
+          <Button
+            variant="inverse"
+            isCompact
+            icon="server-outline"
+            title={t('inspector.fields.addData')}
+            onPress={() => navigation.navigate('Data')}
+          />
+        )}
+      </Row>
       {rules.length > 1 && (
         <AppText variant="caption" color="textSecondary">
           {t('inspector.rules.allMustPass')}
         </AppText>
       )}
-      {rules.length > 0 && (
-        <Notice tone="info" message={t(`inspector.rules.${outcome}`, { number: record.index + 1 })} />
-      )}
-      {fields.length > 0 ? (
-        <Button variant="secondary" isCompact icon="add" title={t('inspector.rules.add')} onPress={addRule} />
-      ) : (
-        <Button
-          variant="secondary"
-          isCompact
-          icon="server-outline"
-          title={t('inspector.fields.addData')}
-          onPress={() => navigation.navigate('Data')}
-        />
-      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ outcome: { flex: 1 }, footer: { justifyContent: 'center' } });
