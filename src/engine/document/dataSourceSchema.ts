@@ -28,6 +28,8 @@ export const dataSourceSchema = z.object({
   quantityColumn: z.string().nullable().default(null),
   /** Indexes into `rows`. */
   deselectedRows: z.array(z.int().min(0)).default([]),
+  /** Whether a cell was changed after the import, so that replacing `rows` would lose work. */
+  hasEditedCells: z.boolean().default(false),
 });
 
 /** The serial numbers `first`, `first + step`, … up to `last`, output with `prefix`. */

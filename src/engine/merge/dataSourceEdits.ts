@@ -10,15 +10,21 @@ export function hasDataFile(dataSource: DataSource | null): boolean {
 }
 
 /**
- * Attaches `data` in place of any previous file, with its hidden rows deselected. The whole mapping is kept: an entry
- * whose column is missing has no effect, and applies again once a file has that column.
+ * Attaches a file in place of any previous one, with its hidden rows deselected. The mapping and the quantity column
+ * are kept: a missing column has no effect, and applies again once a file has it.
  */
 export function applyImport(
   dataSource: DataSource | null,
   { fileName, headers, rows, hiddenRows }: Pick<ImportedData, 'fileName' | 'headers' | 'rows' | 'hiddenRows'>,
 ): DataSource {
-  const quantityColumn = headers.find((header) => header === dataSource?.quantityColumn) ?? null;
-  return { ...(dataSource ?? EMPTY_DATA_SOURCE), fileName, headers, rows, quantityColumn, deselectedRows: hiddenRows };
+  return {
+    ...(dataSource ?? EMPTY_DATA_SOURCE),
+    fileName,
+    headers,
+    rows,
+    deselectedRows: hiddenRows,
+    hasEditedCells: false,
+  };
 }
 
 /** Returns null when the source has no serial either. */
@@ -26,9 +32,16 @@ export function removeDataFile(dataSource: DataSource): DataSource | null {
   return dataSource.serial ? applyImport(dataSource, { fileName: '', headers: [], rows: [], hiddenRows: [] }) : null;
 }
 
-/** Returns null when `serial` is null and the source has no file either. */
-export function setSerial(dataSource: DataSource | null, serial: Serial | null): DataSource | null {
-  return serial || hasDataFile(dataSource) ? { ...(dataSource ?? EMPTY_DATA_SOURCE), serial } : null;
+export function addSerial(
+  dataSource: DataSource | null,
+  settings: { serial: Serial; serialCount: number },
+): DataSource {
+  return { ...(dataSource ?? EMPTY_DATA_SOURCE), ...settings };
+}
+
+/** Returns null when the source has no file either. */
+export function removeSerial(dataSource: DataSource): DataSource | null {
+  return hasDataFile(dataSource) ? { ...dataSource, serial: null } : null;
 }
 
 /** Maps the token `field` to the column `header`, or removes its mapping when `header` is null. */
@@ -52,6 +65,11 @@ export function setRowsSelected(dataSource: DataSource, rowIndexes: Iterable<num
   return { ...dataSource, deselectedRows: [...deselectedRows].sort((a, b) => a - b) };
 }
 
+/** Compares by identity, which every edit keeps for the rows that it does not change. */
+export function countChangedRows(rows: DataSource['rows'], editedRows: DataSource['rows']): number {
+  return editedRows.filter((row, rowIndex) => row !== rows[rowIndex]).length;
+}
+
 /**
  * Replaces each cell of a column, from top to bottom, with the result of `getValue`. Unchanged rows keep their
  * identity, and so does `dataSource` when nothing changes.
@@ -67,11 +85,18 @@ export function updateColumn(
     if (value === cell) return row;
     return dataSource.headers.map((_, index) => (index === columnIndex ? value : (row[index] ?? '')));
   });
-  return rows.every((row, rowIndex) => row === dataSource.rows[rowIndex]) ? dataSource : { ...dataSource, rows };
+  return countChangedRows(dataSource.rows, rows) === 0 ? dataSource : { ...dataSource, rows, hasEditedCells: true };
 }
 
-export function setCell(dataSource: DataSource, rowIndex: number, columnIndex: number, value: string): DataSource {
-  return updateColumn(dataSource, columnIndex, (cell, index) => (index === rowIndex ? value : cell));
+/** Returns one cell for each header, although the stored row may be shorter. */
+export function getRowCells({ headers, rows }: DataSource, rowIndex: number): string[] {
+  return headers.map((_, columnIndex) => rows[rowIndex][columnIndex] ?? '');
+}
+
+/** Trims the cells, as an import does. */
+export function setRowCells(dataSource: DataSource, rowIndex: number, cells: string[]): DataSource {
+  const rows = dataSource.rows.map((row, index) => (index === rowIndex ? cells.map((cell) => cell.trim()) : row));
+  return { ...dataSource, rows, hasEditedCells: true };
 }
 
 /** Gives each blank cell of a column the nearest value above it. */

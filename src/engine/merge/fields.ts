@@ -44,3 +44,17 @@ export function formatDateField(dataSource: DataSource | null, dayOffset: number
   if (dayOffset === 0 && resolveField(dataSource, DATE_FIELD)?.kind === 'date') return DATE_FIELD;
   return `${DATE_FIELD}${dayOffset < 0 ? '-' : '+'}${Math.abs(dayOffset)}`;
 }
+
+/** Returns the indexes of the columns from which `fields` take their values. */
+export function getFieldColumns(dataSource: DataSource | null, fields: readonly string[]): number[] {
+  return fields.flatMap((field) => {
+    const source = resolveField(dataSource, field);
+    return source?.kind === 'column' ? source.columnIndex : [];
+  });
+}
+
+/** Returns null when `field` is not a column. */
+export function getFieldHeader(dataSource: DataSource, field: string): string | null {
+  const source = resolveField(dataSource, field);
+  return source?.kind === 'column' ? dataSource.headers[source.columnIndex] : null;
+}

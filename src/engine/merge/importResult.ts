@@ -1,10 +1,18 @@
+import { getBOMEncoding } from '@exodus/bytes/encoding.js';
+
 /** `none` reads each line as one cell. */
 export const DELIMITERS = ['comma', 'semicolon', 'tab', 'pipe', 'none'] as const;
-/** The encodings that the user can choose. UTF-16 is recognised only by its byte-order mark. */
-export const ENCODINGS = ['utf-8', 'windows-1252', 'shift_jis', 'gb18030', 'big5'] as const;
+/** UTF-16 is recognised only by its byte-order mark. */
+const ENCODINGS = ['utf-8', 'windows-1252', 'shift_jis', 'gb18030', 'big5'] as const;
 
 export type Delimiter = (typeof DELIMITERS)[number];
 export type Encoding = (typeof ENCODINGS)[number] | 'utf-16le' | 'utf-16be';
+
+/** Returns the encodings that the user can choose for a file. A byte-order mark leaves only its own. */
+export function listEncodings(bytes: Uint8Array): readonly Encoding[] {
+  const markedEncoding = getBOMEncoding(bytes);
+  return markedEncoding ? [markedEncoding] : ENCODINGS;
+}
 
 /** A setting that is left out is detected. `delimiter` and `encoding` do not apply to a workbook. */
 export interface ImportOverrides {

@@ -26,12 +26,17 @@ const parseQuantity = memoizeByValue(MAX_CACHED_QUANTITY_COUNT, (value: string):
   return match ? Number(match[1]) : null;
 });
 
+/** Returns -1 when no quantity column is chosen, or the file lacks it. */
+export function getQuantityColumnIndex({ headers, quantityColumn }: DataSource): number {
+  return headers.findIndex((header) => header === quantityColumn);
+}
+
 /**
  * Computes which records each row gives, in memory proportional to the row count. A row with a bad quantity gives
  * one record, so that it can be previewed, and is reported unless it is deselected.
  */
 export const expandRows = memoizeByIdentity((dataSource: DataSource): RowExpansion => {
-  const columnIndex = dataSource.headers.findIndex((header) => header === dataSource.quantityColumn);
+  const columnIndex = getQuantityColumnIndex(dataSource);
   const deselectedRows = new Set(dataSource.deselectedRows);
   const expansion: RowExpansion = { recordOffsets: [0], selectedRowIndexes: [], selectedCount: 0, problems: [] };
 

@@ -167,8 +167,16 @@ describe('quantities', () => {
     expect(records).toMatchObject({ count: 5, selectedCount: 3 });
   });
 
-  it('finds the first record of each row', () => {
-    expect([0, 1, 2].map(buildRecordSet(buildQuantityFields('2', '0', '1')).getFirstRecordIndex)).toEqual([0, null, 2]);
+  it('finds the first record of a row', () => {
+    expect(buildRecordSet(buildQuantityFields('3', '0', '1')).getRowRecord(2).index).toBe(3);
+  });
+
+  it('gives the values of a row whose quantity is zero', () => {
+    expect(
+      buildRecordSet(buildQuantityFields('3', '0', '1'))
+        .getRowRecord(1)
+        .getValue('Qty'),
+    ).toBe('0');
   });
 
   it('gives a record with empty columns when every quantity is zero', () => {

@@ -27,8 +27,8 @@ export interface RecordSet {
   getRecord(index: number): MergeRecord;
   /** Returns the record indexes in ascending order, without those of deselected rows. */
   getSelectedIndexes(): number[];
-  /** Returns null when the row gives no record. */
-  getFirstRecordIndex(rowIndex: number): number | null;
+  /** Returns the row's first record, or for a quantity of 0 the one that it would have. */
+  getRowRecord(rowIndex: number): MergeRecord;
 }
 
 export interface RecordDates {
@@ -89,8 +89,7 @@ function createRowRecordSet(dataSource: DataSource, createRecord: RecordFactory)
     getRecord: (index) => createRecord(index, index < count ? findRowIndex(recordOffsets, index) : null),
     getSelectedIndexes: () =>
       selectedRowIndexes.flatMap((rowIndex) => createIndexRange(recordOffsets[rowIndex], recordOffsets[rowIndex + 1])),
-    getFirstRecordIndex: (rowIndex) =>
-      recordOffsets[rowIndex] < recordOffsets[rowIndex + 1] ? recordOffsets[rowIndex] : null,
+    getRowRecord: (rowIndex) => createRecord(recordOffsets[rowIndex], rowIndex),
   };
 }
 
@@ -106,7 +105,7 @@ export function createRecordSet(dataSource: DataSource | null, dates: RecordDate
     quantityProblems: [],
     getRecord: (index) => createRecord(index, null),
     getSelectedIndexes: () => createIndexRange(0, count),
-    getFirstRecordIndex: () => null,
+    getRowRecord: () => createRecord(0, null),
   };
 }
 

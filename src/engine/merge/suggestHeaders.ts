@@ -5,6 +5,8 @@ const MAX_SUGGESTION_COUNT = 3;
 const MAX_DISTANCE_RATIO = 0.5;
 const MAX_DISTANCE = 2;
 const MIN_SUBSTRING_LENGTH = 3;
+/** Words for a quantity in the app's six languages. */
+const QUANTITY_HEADER_PATTERN = /qty|quantit|copies|\bcount\b|menge|anzahl|stückzahl|qté|[数數]量|[枚個部]数/i;
 
 /** Removes differences of case, width, accents and word separators. */
 function normalizeName(name: string): string {
@@ -29,4 +31,8 @@ export function suggestHeaders(field: string, headers: readonly string[]): strin
     .sort((a, b) => distance(a.name, fieldName) - distance(b.name, fieldName))
     .slice(0, MAX_SUGGESTION_COUNT)
     .map(({ header }) => header);
+}
+
+export function suggestQuantityHeaders(headers: readonly string[]): string[] {
+  return headers.filter((header) => QUANTITY_HEADER_PATTERN.test(header)).slice(0, MAX_SUGGESTION_COUNT);
 }

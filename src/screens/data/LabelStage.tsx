@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { LoadingState } from '../../components/EmptyState';
+import { LabelView } from '../../components/LabelView';
+import { Column, Row } from '../../components/Stack';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import type { RenderedLabel } from '../../hooks/useRenderedLabel';
+import { selectDocument } from '../../store/editor/selectors';
+import { useAppSelector } from '../../store/hooks';
+import { RADII, SPACING, TABLET_MIN_WIDTH } from '../../theme/metrics';
+import { createStyleHook } from '../../theme/ThemeProvider';
+
+interface LabelStageProps {
+  label: RenderedLabel | null;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Captions under the label. */
+  children?: ReactNode;
+}
+
+const LABEL_HEIGHTS = { landscape: 112, portrait: 168, tablet: 220 };
+
+/** The open label, as large as fits between `leading` and `trailing`. */
+export function LabelStage({ label, leading, trailing, children }: LabelStageProps): ReactElement {
+  const styles = useStyles();
+  const { die } = useAppSelector(selectDocument);
+  const orientation = die.w > die.h ? 'landscape' : 'portrait';
+  const height = LABEL_HEIGHTS[useWindowDimensions().width >= TABLET_MIN_WIDTH ? 'tablet' : orientation];
+  const [size, handleLayout] = useLayoutSize({ w: 2 * height, h: height });
+  return (
+    <Column gap="small" style={styles.stage}>
+      <Row gap="tiny">
+        {leading}
+        <View onLayout={handleLayout} style={[styles.label, { height }]}>
+          {label ? <LabelView displayList={label.displayList} maxSize={size} /> : <LoadingState />}
+        </View>
+        {trailing}
+      </Row>
+      {children}
+    </Column>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  stage: {
+    paddingHorizontal: SPACING.small,
+    paddingVertical: 12,
+    borderRadius: RADII.card,
+    backgroundColor: colors.surfaceRaised,
+  },
+  label: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+}));
