@@ -31,19 +31,27 @@ export interface SheetProps {
   children: ReactNode;
 }
 
+interface SheetHeaderProps {
+  title: string;
+  onClose: () => void;
+  /** Controls beside the close button. */
+  children?: ReactNode;
+}
+
 const FULL_HEIGHT = ['100%'];
 
 export function SheetHandle(): ReactElement {
   return <View style={useStyles().handle} />;
 }
 
-export function SheetHeader({ title, onClose }: { title: string; onClose: () => void }): ReactElement {
+export function SheetHeader({ title, onClose, children }: SheetHeaderProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Row>
       <AppText role="heading" variant="title" numberOfLines={2} style={useStyles().title}>
         {title}
       </AppText>
+      {children}
       <IconButton icon="close" variant="raised" label={t('common.close')} onPress={onClose} />
     </Row>
   );
@@ -122,7 +130,7 @@ export function Sheet({
           role="dialog"
           aria-label={title}
           onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: insets.bottom + SPACING.screen }]}
+          style={[styles.content, !isOpen && styles.closingContent, { paddingBottom: insets.bottom + SPACING.screen }]}
         >
           {title !== undefined && <SheetHeader title={title} onClose={onClose} />}
           {children}
@@ -149,5 +157,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: applyOpacity(colors.text, 0.2),
   },
   content: { gap: SPACING.gap, paddingHorizontal: SPACING.screen },
+  // The second tap of a double tap would repeat an action while the sheet slides away.
+  closingContent: { pointerEvents: 'none' },
   title: { flex: 1, minWidth: 0 },
 }));
