@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { TemplateCollage } from '../../components/TemplateCollage';
 import { useAppDispatch } from '../../store/hooks';
 import { loadLibrary } from '../../store/library/loading';
 
@@ -11,7 +12,11 @@ export function EmptyLibrary({ onOpenFile }: { onOpenFile: () => void }): ReactE
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <EmptyState picture="albums-outline" title={t('library.empty.title')} message={t('library.empty.message')}>
+    <EmptyState
+      picture={<TemplateCollage layout="library" />}
+      title={t('library.empty.title')}
+      message={t('library.empty.message')}
+    >
       <Button icon="add" title={t('library.newLabel')} onPress={() => navigation.navigate('NewLabel')} />
       <Button
         variant="secondary"
