@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { TextInput } from 'react-native';
+import packageJson from '../../package.json';
 import type { Services } from '../../src/services/services';
 import { createFakeServices } from '../fakeServices';
 import { downloadFile } from './browserFiles';
@@ -37,6 +38,7 @@ export function setUpBrowserServices(): Services {
   alignWithPhoneBehavior();
   return {
     ...fakeServices,
+    appVersion: packageJson.version,
     filePicker: browserFilePicker,
     files: createBrowserFileStore(),
     graphics: browserGraphics,

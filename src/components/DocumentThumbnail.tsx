@@ -1,14 +1,8 @@
-import { Image } from 'expo-image';
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
-import { getFitScale, type Size } from '../engine/geometry/box';
-import { createDiePath } from '../engine/geometry/die';
-import { formatPathData } from '../engine/geometry/path';
+import type { Size } from '../engine/geometry/box';
 import type { ReadableSummary } from '../services/documents/documentSummary';
 import { useRuntime } from '../store/hooks';
-import { PAPER_COLORS } from '../theme/colors';
-import { DieShadow } from './DieShadow';
+import { LabelThumbnail } from './LabelThumbnail';
 
 /** While a URI loads, it returns the same document's previous one, but never that of a recycled list cell. */
 function useThumbnailUri({ id, thumbnail }: ReadableSummary): string | null {
@@ -30,24 +24,5 @@ function useThumbnailUri({ id, thumbnail }: ReadableSummary): string | null {
 
 /** A document's stored thumbnail, or its blank die until it has one, as large as fits in `maxSize` points. */
 export function DocumentThumbnail({ summary, maxSize }: { summary: ReadableSummary; maxSize: Size }): ReactElement {
-  const { id, die } = summary;
-  const scale = getFitScale(die, maxSize);
-  const uri = useThumbnailUri(summary);
-  return (
-    <DieShadow die={die} scale={scale}>
-      {uri ? (
-        <Image
-          source={{ uri }}
-          recyclingKey={id}
-          contentFit="contain"
-          cachePolicy="memory"
-          style={StyleSheet.absoluteFill}
-        />
-      ) : (
-        <Svg width={die.w * scale} height={die.h * scale} viewBox={`0 0 ${die.w} ${die.h}`}>
-          <Path d={formatPathData(createDiePath(die))} fill={PAPER_COLORS.sheet} fillRule="evenodd" />
-        </Svg>
-      )}
-    </DieShadow>
-  );
+  return <LabelThumbnail id={summary.id} die={summary.die} uri={useThumbnailUri(summary)} maxSize={maxSize} />;
 }

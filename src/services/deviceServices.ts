@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
 import { createDeviceBilling } from './billing/deviceBilling';
 import { createDeviceDriveProvider } from './drive/deviceDriveProvider';
 import { createDeviceFileStore } from './files/deviceFileStore';
@@ -13,7 +14,10 @@ import type { Services } from './services';
 import { createDeviceSharing } from './sharing/deviceSharing';
 
 export function createDeviceServices(): Services {
+  const appVersion = Constants.expoConfig?.version;
+  if (!appVersion) throw new Error('The embedded app config has no version');
   return {
+    appVersion,
     billing: createDeviceBilling(),
     driveProvider: createDeviceDriveProvider(),
     filePicker: createDeviceFilePicker(),

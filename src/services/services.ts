@@ -12,6 +12,7 @@ import type { Sharing } from './sharing/sharing';
 
 /** The device capabilities that an entry point passes to `App`. */
 export interface Services {
+  appVersion: string;
   billing: Billing;
   driveProvider: DriveProvider;
   filePicker: FilePicker;

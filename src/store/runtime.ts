@@ -4,12 +4,18 @@ import { formatDeviceDate } from '../i18n/formatters';
 import { createDocumentRepository, type DocumentRepository } from '../services/documents/documentRepository';
 import type { LabelRenderer } from '../services/rendering/labelRenderer';
 import type { Services } from '../services/services';
+import { createThumbnailCache } from '../services/templateThumbnails/thumbnailCache';
+import {
+  createTemplateThumbnailLoader,
+  type TemplateThumbnailLoader,
+} from '../services/templateThumbnails/thumbnailLoader';
 
 /** The long-lived objects of one app instance. Thunks get it as their extra argument. */
 export interface AppRuntime {
   services: Services;
   repository: DocumentRepository;
   i18n: i18n;
+  templateThumbnails: TemplateThumbnailLoader;
   /** Evaluates the rendering engine on first use. */
   loadRenderer(): Promise<LabelRenderer>;
   /** Returns undefined until `loadRenderer` has finished. */
@@ -33,11 +39,17 @@ export function createRuntime(services: Services): AppRuntime {
     return loadedRenderer;
   }
 
+  function loadRenderer(): Promise<LabelRenderer> {
+    return (rendererPromise ??= importRenderer());
+  }
+
+  const thumbnailCache = createThumbnailCache(services.files, services.appVersion);
   return {
     services,
     repository,
     i18n: createI18n(),
-    loadRenderer: () => (rendererPromise ??= importRenderer()),
+    templateThumbnails: createTemplateThumbnailLoader(thumbnailCache, loadRenderer),
+    loadRenderer,
     getLoadedRenderer: () => loadedRenderer,
   };
 }

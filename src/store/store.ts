@@ -16,6 +16,7 @@ import { librarySlice } from './library/librarySlice';
 import { messageSlice } from './messageSlice';
 import { networkSlice } from './networkSlice';
 import { loadPersistedState, startPersistence } from './persistence';
+import { purchaseSlice } from './purchase/purchaseSlice';
 import type { AppRuntime } from './runtime';
 import { settingsSlice } from './settingsSlice';
 import { syncSettingsSlice } from './sync/syncSettingsSlice';
@@ -28,6 +29,7 @@ const rootReducer = combineReducers({
   library: librarySlice.reducer,
   message: messageSlice.reducer,
   network: networkSlice.reducer,
+  purchase: purchaseSlice.reducer,
   save: saveSlice.reducer,
   settings: settingsSlice.reducer,
   sync: syncSlice.reducer,

@@ -25,6 +25,7 @@ function createEventSource(latestValue = undefined) {
 export function createTestServices({ drive = createFakeDriveSync() } = {}) {
   return {
     drive,
+    appVersion: '1.0.0',
     billing: createFakeBilling('ok'),
     driveProvider: createFakeDriveProvider(drive),
     filePicker: { pickFile: jest.fn(async () => null) },

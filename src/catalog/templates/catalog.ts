@@ -17,10 +17,12 @@ export const TEMPLATES: Record<TemplateCategory, readonly Template[]> = {
   pro: PRO_TEMPLATES,
 };
 
+const ALL_TEMPLATES = Object.values(TEMPLATES).flat();
+
+export const TEMPLATE_COUNTS = { free: ALL_TEMPLATES.length - PRO_TEMPLATES.length, pro: PRO_TEMPLATES.length };
+
 export function getTemplate(id: TemplateId): Template {
-  const template = Object.values(TEMPLATES)
-    .flat()
-    .find((candidate) => candidate.id === id);
+  const template = ALL_TEMPLATES.find((candidate) => candidate.id === id);
   if (!template) throw new Error(`No category lists the template id "${id}".`);
   return template;
 }

@@ -24,6 +24,11 @@ export function getCalibrationTransform({ offsetX, offsetY, scaleX, scaleY }: Pr
   return [scaleX, 0, 0, scaleY, offsetX + ((1 - scaleX) * page.w) / 2, offsetY + ((1 - scaleY) * page.h) / 2];
 }
 
+/** Ignores the floating-point error that `computeCalibration` leaves. */
+export function hasCorrection({ offsetX, offsetY, scaleX, scaleY }: PrinterCalibration): boolean {
+  return [offsetX, offsetY, scaleX - 1, scaleY - 1].some((deviation) => Math.abs(deviation) > 1e-9);
+}
+
 function isWithinLimits({ offsetX, offsetY, scaleX, scaleY }: PrinterCalibration): boolean {
   const { maxOffset, minScale, maxScale } = CALIBRATION_LIMITS;
   return (
@@ -49,4 +54,16 @@ export function computeCalibration(measuredFrame: Box, unit: Unit, paper: PaperI
     scaleY,
   };
   return isWithinLimits(calibration) ? calibration : null;
+}
+
+/** The inverse of `computeCalibration`: returns the frame as printed by the printer that `calibration` corrects. */
+export function computeMeasuredFrame(calibration: PrinterCalibration, unit: Unit, paper: PaperId): Box {
+  const frame = CALIBRATION_FRAMES[unit];
+  const [scaleX, , , scaleY, translationX, translationY] = getCalibrationTransform(calibration, PAPER_SIZES[paper]);
+  return {
+    x: (frame.x - translationX) / scaleX,
+    y: (frame.y - translationY) / scaleY,
+    w: frame.w / scaleX,
+    h: frame.h / scaleY,
+  };
 }
