@@ -48,13 +48,15 @@ export const scenarios: Record<string, Scenario> = {
     await app.press(app.t('editor.undo'));
     const corner = await getHandlePoint(app, 'corner');
     await dragMouse(app, corner, { x: corner.x - 24, y: corner.y - 8 }, 'resizing');
-    const knob = await getHandlePoint(app, 'rotation');
-    await dragMouse(app, knob, { x: knob.x - 22, y: knob.y });
+    const rotationHandle = await getHandlePoint(app, 'rotation');
+    await dragMouse(app, rotationHandle, { x: rotationHandle.x - 22, y: rotationHandle.y });
     await app.capture('rotated');
 
     await pinchScreen(app, center, 60, 200);
     await app.page.getByRole('radio', { name: app.t('editor.zoom.fit'), checked: true }).waitFor({ state: 'detached' });
     await app.capture('zoomed');
+    await app.press(app.t('editor.layers'));
+    await app.capture('layers');
   },
 
   async problems(app) {
@@ -64,6 +66,11 @@ export const scenarios: Record<string, Scenario> = {
     await app.capture('idle');
     await selectElementAt(app, { x: 50, y: 32 });
     await app.capture('selected');
+
+    const { x, y } = await getPagePoint(app, { x: 9, y: 42 });
+    await app.page.mouse.dblclick(x, y);
+    await app.page.locator('textarea:focus, input:focus').waitFor();
+    await app.capture('editing');
   },
 
   async empty(app) {

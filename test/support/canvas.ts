@@ -5,6 +5,9 @@ import { DOUBLE_TAP_TIMEOUT_MS } from '../../src/screens/editor/canvas/useTapSel
 
 // The points that these functions take are in millimetres from the label's top-left corner.
 
+/** react-native-gesture-handler does not export its `TouchEventType`. */
+const TOUCHES_MOVE_EVENT_TYPE = 2;
+
 /** Returns the label point at the canvas's top-left corner, and the screen points per millimetre. */
 export function getCanvasView() {
   const { minX, minY, vbWidth, bbWidth } = screen.getAllByTestId('canvas-layer')[0].props;
@@ -47,9 +50,11 @@ export function dragOnCanvas(start, end, { isCancelled = false, pointerCount = 1
 }
 
 export function pinchCanvas(focalPoint, scale) {
-  const { x: focalX, y: focalY } = convertToScreenPoint(focalPoint);
+  const { x, y } = convertToScreenPoint(focalPoint);
+  const allTouches = [x - 20, x + 20].map((touchX) => ({ x: touchX, y }));
   return fireGesture('canvas-pinch', [
-    { state: State.ACTIVE, focalX, focalY, scale: 1 },
-    { state: State.ACTIVE, focalX, focalY, scale },
+    { state: State.ACTIVE, scale: 1 },
+    { state: State.ACTIVE, eventType: TOUCHES_MOVE_EVENT_TYPE, allTouches },
+    { state: State.ACTIVE, scale },
   ]);
 }

@@ -37,6 +37,7 @@ describe('moving', () => {
     ['the edge of another element', [BOX, OTHER], 49.7, 60],
     ['the centre of another element', [BOX, OTHER], 44.3, 54],
     ['the die, not a nearer element beside its line', [BOX, { ...OTHER, x: 2.3 }], -7.7, 2],
+    ['the centre of the die over its whole range', [BOX, { ...OTHER, x: 90.6 }], 80.45, 90],
     ['nothing at a hidden element', [BOX, { ...OTHER, hidden: true }], 49.7, 59.7],
     ['the safe line with the rotated outline', [{ ...BOX, rotation: 90 }], -12.8, -3],
   ])('snaps to %s', async (_name, elements, translationX, expectedX) => {

@@ -74,6 +74,10 @@ export function createSnapTargets(die: Die, otherElements: readonly SceneElement
   };
 }
 
+function isNearAny(value: number, others: readonly number[], tolerance: number): boolean {
+  return others.some((other) => Math.abs(other - value) <= tolerance);
+}
+
 function listDistances(lines: readonly SnapLine[], targetLines: readonly SnapLine[]): number[] {
   return lines.flatMap(({ axis, kind, position }) =>
     targetLines
@@ -82,13 +86,15 @@ function listDistances(lines: readonly SnapLine[], targetLines: readonly SnapLin
   );
 }
 
-/** Where a line of the die and a line of an element compete, the die wins. */
+/** A line of the die wins over an element's line that is within `tolerance`, and its centre over a wider range. */
 export function createSnapOffsets(lines: readonly SnapLine[], targets: SnapTargets, tolerance: number): SnapOffsets {
   function listAxisOffsets(axis: Axis): number[] {
     const axisLines = lines.filter((line) => line.axis === axis);
+    const centerLines = axisLines.filter((line) => line.kind === 'center');
     const dieOffsets = listDistances(axisLines, targets.dieLines);
-    const elementOffsets = listDistances(axisLines, targets.elementLines).filter((offset) =>
-      dieOffsets.every((dieOffset) => Math.abs(dieOffset - offset) > tolerance),
+    const centerOffsets = listDistances(centerLines, targets.dieLines);
+    const elementOffsets = listDistances(axisLines, targets.elementLines).filter(
+      (offset) => !isNearAny(offset, dieOffsets, tolerance) && !isNearAny(offset, centerOffsets, 2 * tolerance),
     );
     return [...dieOffsets, ...elementOffsets];
   }
@@ -96,5 +102,5 @@ export function createSnapOffsets(lines: readonly SnapLine[], targets: SnapTarge
 }
 
 export function isAligned(line: SnapLine, otherLines: readonly SnapLine[]): boolean {
-  return listDistances([line], otherLines).some((distance) => Math.abs(distance) < ALIGNMENT_TOLERANCE);
+  return isNearAny(0, listDistances([line], otherLines), ALIGNMENT_TOLERANCE);
 }

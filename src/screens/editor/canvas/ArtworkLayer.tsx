@@ -7,7 +7,8 @@ import { createDiePath } from '../../../engine/geometry/die';
 import { formatPathData } from '../../../engine/geometry/path';
 import type { DisplayItem } from '../../../engine/render/displayList';
 import { PAPER_COLORS } from '../../../theme/colors';
-import { CanvasSvg, type CanvasView } from './CanvasSvg';
+import { CanvasSvg } from './CanvasSvg';
+import type { CanvasView } from './canvasView';
 
 interface ArtworkLayerProps {
   view: CanvasView;

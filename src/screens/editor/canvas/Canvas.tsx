@@ -1,61 +1,32 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
 import { RecordStepper } from '../../../components/RecordStepper';
 import { Row } from '../../../components/Stack';
 import { createScene, getFrameBounds } from '../../../engine/canvas/scene';
-import { convertToScreenPoint } from '../../../engine/canvas/viewport';
-import type { Die } from '../../../engine/document/schema';
-import type { Box, Size } from '../../../engine/geometry/box';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useCurrentRecord } from '../../../hooks/useRecords';
 import type { RenderedLabel } from '../../../hooks/useRenderedLabel';
 import { selectSelectedElement } from '../../../store/editor/selectors';
 import { useAppSelector } from '../../../store/hooks';
-import { BORDER_WIDTHS, RADII, SPACING, TOUCH_TARGET_SIZE } from '../../../theme/metrics';
+import { BORDER_WIDTHS, SPACING, TOUCH_TARGET_SIZE } from '../../../theme/metrics';
 import { createStyleHook } from '../../../theme/ThemeProvider';
-import { AnchoredView } from './AnchoredView';
 import { CanvasStage } from './CanvasStage';
-import type { CanvasView } from './CanvasSvg';
-import { ACTION_BAR_HEIGHT, ElementActionBar } from './ElementActionBar';
-import { FloatingPill } from './FloatingPill';
+import { ACTION_BAR_HEIGHT, DOCK_OVERLAP, getContentArea } from './canvasView';
+import { ElementActionBar } from './ElementActionBar';
+import { EmptyLabelHint } from './EmptyLabelHint';
 import { Legend } from './Legend';
 import { RULER_THICKNESS, Rulers } from './Rulers';
 import { useViewport } from './useViewport';
 import { ZoomPicker } from './ZoomPicker';
 
-/** The canvas continues behind the dock's rounded corners. */
-const DOCK_OVERLAP = RADII.sheet;
 /** A shorter canvas has no room for controls above the label. */
 const MIN_TOP_ROW_HEIGHT = 300;
-const MIN_CONTENT_SIDE = 24;
 
 interface CanvasProps {
   label: RenderedLabel;
   /** Shows the whole label without handles or controls, in the space above the keyboard or the layer list. */
   isCompact: boolean;
   onEditText: (elementId: string) => void;
-}
-
-function getContentArea({ w, h }: Size, hasTopRow: boolean, hasBottomRow: boolean): Box {
-  const top = SPACING.gap + (hasTopRow ? TOUCH_TARGET_SIZE : 0);
-  const bottom = DOCK_OVERLAP + SPACING.gap + (hasBottomRow ? ACTION_BAR_HEIGHT + SPACING.small : 0);
-  return { x: SPACING.gap, y: top, w: w - 2 * SPACING.gap, h: Math.max(h - top - bottom, MIN_CONTENT_SIDE) };
-}
-
-function EmptyLabelHint({ view, die }: { view: CanvasView; die: Die }): ReactElement {
-  const { t } = useTranslation();
-  const { x, y } = convertToScreenPoint(view.viewport, { x: die.w / 2, y: die.h + die.bleed });
-  return (
-    <AnchoredView center={{ x, y: y + TOUCH_TARGET_SIZE }} limits={view.contentArea}>
-      <FloatingPill style={useStyles().hint}>
-        <AppText variant="caption" color="textSecondary" align="center">
-          {t('editor.canvas.empty')}
-        </AppText>
-      </FloatingPill>
-    </AnchoredView>
-  );
 }
 
 export function Canvas({ label, isCompact, onEditText }: CanvasProps): ReactElement {
@@ -70,7 +41,9 @@ export function Canvas({ label, isCompact, onEditText }: CanvasProps): ReactElem
   const [{ w, h }, handleLayout] = useLayoutSize({ w: width - RULER_THICKNESS, h: height * 0.65 });
   const size = useMemo(() => ({ w: Math.ceil(w), h: Math.ceil(h) }), [w, h]);
   const hasTopRow = !isCompact && h >= MIN_TOP_ROW_HEIGHT && (hasRecordStepper || element !== undefined);
-  const contentArea = useMemo(() => getContentArea(size, hasTopRow, !isCompact), [size, hasTopRow, isCompact]);
+  // The zoom picker alone fits in the corner beside a circle.
+  const isBelowTopRow = hasTopRow && (hasRecordStepper || die.shape !== 'circle');
+  const contentArea = useMemo(() => getContentArea(size, isBelowTopRow, !isCompact), [size, isBelowTopRow, isCompact]);
   const { viewport, preset, selectPreset, panBy, zoomBy } = useViewport({
     die,
     area: contentArea,
@@ -122,5 +95,4 @@ const useStyles = createStyleHook(({ colors }) => ({
   topRow: { top: SPACING.tiny, minHeight: TOUCH_TARGET_SIZE },
   bottomRow: { bottom: DOCK_OVERLAP + SPACING.small, minHeight: ACTION_BAR_HEIGHT, justifyContent: 'center' },
   stepper: { flexShrink: 1 },
-  hint: { paddingHorizontal: SPACING.medium },
 }));

@@ -11,7 +11,7 @@ import type { DisplayItem } from '../../../engine/render/displayList';
 import { renderLabel, type RenderResult } from '../../../engine/render/renderLabel';
 import type { RenderedLabel } from '../../../hooks/useRenderedLabel';
 import { ArtworkLayer } from './ArtworkLayer';
-import type { CanvasView } from './CanvasSvg';
+import type { CanvasView } from './canvasView';
 import { DiagnosticMarks, isOutsideSafeArea } from './DiagnosticMarks';
 import { DieOverlay } from './DieOverlay';
 import { DragFeedback } from './DragFeedback';

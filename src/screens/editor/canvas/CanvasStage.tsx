@@ -11,7 +11,7 @@ import type { Point } from '../../../engine/geometry/box';
 import { useCurrentRecord } from '../../../hooks/useRecords';
 import type { RenderedLabel } from '../../../hooks/useRenderedLabel';
 import { CanvasLayers } from './CanvasLayers';
-import type { CanvasView } from './CanvasSvg';
+import type { CanvasView } from './canvasView';
 import { useCanvasGesture } from './useCanvasGesture';
 import { useElementDrag } from './useElementDrag';
 import { useTapSelection } from './useTapSelection';

@@ -1,16 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
-import { getVisibleBox, type Viewport } from '../../../engine/canvas/viewport';
-import type { Box, Size } from '../../../engine/geometry/box';
-
-export interface CanvasView {
-  viewport: Viewport;
-  /** In whole points, because `Svg` truncates its size. */
-  size: Size;
-  /** The part that no floating control covers. */
-  contentArea: Box;
-}
+import { getVisibleBox } from '../../../engine/canvas/viewport';
+import type { CanvasView } from './canvasView';
 
 interface CanvasSvgProps {
   view: CanvasView;

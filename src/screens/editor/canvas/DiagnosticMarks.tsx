@@ -7,19 +7,20 @@ import { Icon } from '../../../components/Icon';
 import { TONES } from '../../../components/Notice';
 import { Row } from '../../../components/Stack';
 import { getFrameBounds, type SceneElement } from '../../../engine/canvas/scene';
-import { convertToScreenBox } from '../../../engine/canvas/viewport';
-import { doBoxesOverlap, getBoxCenter, type Box, type Point } from '../../../engine/geometry/box';
+import { convertToScreenBox, getVisibleBox } from '../../../engine/canvas/viewport';
+import { doBoxesOverlap, getBoxCenter } from '../../../engine/geometry/box';
 import { formatToken } from '../../../engine/merge/tokens';
 import type { Diagnostic, Severity } from '../../../engine/render/diagnostics';
 import { ACCENTS } from '../../../theme/colors';
 import { RADII, SPACING } from '../../../theme/metrics';
 import { AnchoredView } from './AnchoredView';
-import type { CanvasView } from './CanvasSvg';
+import type { CanvasView } from './canvasView';
 import { FrameOutline } from './FrameOutline';
 
 /** From an element's edge to the middle of its safe-area chip. */
 const LEADER_LENGTH = 28;
 const CHIP_HEIGHT = 22;
+const ROTATION_HANDLE_CLEARANCE = 16;
 
 interface DiagnosticMarksProps {
   view: CanvasView;
@@ -28,6 +29,11 @@ interface DiagnosticMarksProps {
   selectedElementId: string | undefined;
   /** Its marks are left out, because they would stay behind. */
   draggedElementId: string | undefined;
+}
+
+interface MarkProps {
+  view: CanvasView;
+  target: SceneElement;
 }
 
 export function isOutsideSafeArea(diagnostics: readonly Diagnostic[], elementId: string): boolean {
@@ -48,12 +54,6 @@ function getErrorText(t: TFunction, diagnostics: readonly Diagnostic[], elementI
   return tokens.length > 0 ? tokens.join(' ') : undefined;
 }
 
-/** The chip sits above text, which stays readable, and in the middle of anything else. */
-function getErrorChipCenter(bounds: Box, hasText: boolean): Point {
-  const center = getBoxCenter(bounds);
-  return hasText ? { x: center.x, y: bounds.y - CHIP_HEIGHT / 2 } : center;
-}
-
 function MarkChip({ severity, text }: { severity: Severity; text: string }): ReactElement {
   return (
     <Row gap="tiny" style={[styles.chip, { backgroundColor: ACCENTS[severity] }]}>
@@ -65,17 +65,48 @@ function MarkChip({ severity, text }: { severity: Severity; text: string }): Rea
   );
 }
 
+/** After the end of text, which stays readable, and in the middle of anything else. */
+function ErrorChip({ view, target, text }: MarkProps & { text: string }): ReactElement {
+  const { element, item, frame } = target;
+  const hasText = element.type === 'text' && item !== undefined && item.nodes.length > 0;
+  const box = convertToScreenBox(view.viewport, hasText ? item.bounds : frame);
+  const center = getBoxCenter(box);
+  return (
+    <AnchoredView
+      anchor={hasText ? { x: box.x + box.w + SPACING.tiny, y: center.y } : center}
+      alignment={hasText ? 'left' : 'center'}
+      limits={view.contentArea}
+    >
+      <MarkChip severity="error" text={text} />
+    </AnchoredView>
+  );
+}
+
 /** Below the element, or above it when the canvas ends there. */
-function SafeAreaCallout({ bounds, limits }: { bounds: Box; limits: Box }): ReactElement {
+function SafeAreaCallout({ view, target, isSelected }: MarkProps & { isSelected: boolean }): ReactElement {
   const { t } = useTranslation();
+  const { viewport, size, contentArea } = view;
+  const bounds = convertToScreenBox(viewport, getFrameBounds(target.frame));
   const { x } = getBoxCenter(bounds);
-  const isBelow = bounds.y + bounds.h + LEADER_LENGTH + CHIP_HEIGHT / 2 <= limits.y + limits.h;
+  const isBelow = bounds.y + bounds.h + LEADER_LENGTH + CHIP_HEIGHT / 2 <= contentArea.y + contentArea.h;
   const top = isBelow ? bounds.y + bounds.h : bounds.y - LEADER_LENGTH;
+  const y = isBelow ? top + LEADER_LENGTH : top;
+  const chip = <MarkChip severity="warning" text={t('editor.mark.outsideSafeArea')} />;
+
+  if (isSelected) {
+    const isOnLeftHalf = x < size.w / 2;
+    const anchor = { x: x + (isOnLeftHalf ? ROTATION_HANDLE_CLEARANCE : -ROTATION_HANDLE_CLEARANCE), y };
+    return (
+      <AnchoredView anchor={anchor} alignment={isOnLeftHalf ? 'left' : 'right'} limits={contentArea}>
+        {chip}
+      </AnchoredView>
+    );
+  }
   return (
     <>
-      {top >= limits.y && <View style={[styles.leader, { left: x, top }]} />}
-      <AnchoredView center={{ x, y: isBelow ? top + LEADER_LENGTH : top }} limits={limits}>
-        <MarkChip severity="warning" text={t('editor.mark.outsideSafeArea')} />
+      {top >= contentArea.y && <View style={[styles.leader, { left: x, top }]} />}
+      <AnchoredView anchor={{ x, y }} limits={contentArea}>
+        {chip}
       </AnchoredView>
     </>
   );
@@ -85,33 +116,32 @@ function SafeAreaCallout({ bounds, limits }: { bounds: Box; limits: Box }): Reac
 export const DiagnosticMarks = memo(function DiagnosticMarks(props: DiagnosticMarksProps): ReactElement {
   const { view, scene, diagnostics, selectedElementId, draggedElementId } = props;
   const { t } = useTranslation();
+  const visibleBox = getVisibleBox(view.viewport, view.size);
   const marks = scene
-    .filter(({ element }) => element.id !== draggedElementId)
-    .map(({ element: { id, type }, item, frame }) => ({
-      id,
-      hasText: type === 'text' && item !== undefined && item.nodes.length > 0,
-      frame: convertToScreenBox(view.viewport, frame),
-      errorText: getErrorText(t, diagnostics, id),
-      isOutside: isOutsideSafeArea(diagnostics, id),
-    }))
-    .filter(({ errorText, isOutside }) => errorText !== undefined || isOutside);
+    .map((target) => {
+      const { id } = target.element;
+      return { id, target, errorText: getErrorText(t, diagnostics, id), isOutside: isOutsideSafeArea(diagnostics, id) };
+    })
+    .filter(({ id, errorText, isOutside }) => id !== draggedElementId && (errorText !== undefined || isOutside))
+    .filter(({ target }) => doBoxesOverlap(getFrameBounds(target.frame), visibleBox));
   const outsideMarks = marks.filter(({ isOutside }) => isOutside);
   const calloutMark = outsideMarks.find(({ id }) => id === selectedElementId) ?? outsideMarks.at(-1);
 
   return (
     <>
-      {marks.map(({ id, frame, hasText, errorText, isOutside }) => (
+      {marks.map(({ id, target, errorText, isOutside }) => (
         <Fragment key={id}>
-          {id !== selectedElementId && <FrameOutline frame={frame} accent={isOutside ? 'warning' : 'error'} />}
-          {errorText !== undefined && doBoxesOverlap(getFrameBounds(frame), view.contentArea) && (
-            <AnchoredView center={getErrorChipCenter(getFrameBounds(frame), hasText)} limits={view.contentArea}>
-              <MarkChip severity="error" text={errorText} />
-            </AnchoredView>
+          {id !== selectedElementId && (
+            <FrameOutline
+              frame={convertToScreenBox(view.viewport, target.frame)}
+              accent={isOutside ? 'warning' : 'error'}
+            />
           )}
+          {errorText !== undefined && <ErrorChip view={view} target={target} text={errorText} />}
         </Fragment>
       ))}
       {calloutMark && draggedElementId === undefined && (
-        <SafeAreaCallout bounds={getFrameBounds(calloutMark.frame)} limits={view.contentArea} />
+        <SafeAreaCallout view={view} target={calloutMark.target} isSelected={calloutMark.id === selectedElementId} />
       )}
     </>
   );

@@ -9,7 +9,8 @@ import { createDiePath } from '../../../engine/geometry/die';
 import { createRectanglePath, formatPathData } from '../../../engine/geometry/path';
 import { ACCENTS, PAPER_COLORS } from '../../../theme/colors';
 import { useTheme } from '../../../theme/ThemeProvider';
-import { CanvasSvg, type CanvasView } from './CanvasSvg';
+import { CanvasSvg } from './CanvasSvg';
+import type { CanvasView } from './canvasView';
 
 const BLEED_ARTWORK_OPACITY = 0.4;
 const DOT_SIZE = 1.5;

@@ -7,7 +7,7 @@ import { useCurrentRecord } from '../../../hooks/useRecords';
 import { ACCENTS } from '../../../theme/colors';
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../../../theme/metrics';
 import { createStyleHook } from '../../../theme/ThemeProvider';
-import type { CanvasView } from './CanvasSvg';
+import type { CanvasView } from './canvasView';
 import type { DragState } from './useElementDrag';
 
 const GUIDE_WIDTH = 1;

@@ -16,9 +16,8 @@ import { selectDocument } from '../../../store/editor/selectors';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import type { Palette } from '../../../theme/colors';
 import { SHADOWS, SPACING } from '../../../theme/metrics';
+import { ACTION_BAR_HEIGHT } from './canvasView';
 import { FloatingPill } from './FloatingPill';
-
-export const ACTION_BAR_HEIGHT = 50;
 
 interface ActionButtonProps {
   title: string;

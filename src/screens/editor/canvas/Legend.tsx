@@ -6,6 +6,7 @@ import { Row } from '../../../components/Stack';
 import { ACCENTS, PAPER_COLORS } from '../../../theme/colors';
 import { SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/ThemeProvider';
+import { useIsNarrowWindow } from '../useIsNarrowWindow';
 import { FloatingPill } from './FloatingPill';
 
 function LegendEntry({ text, color, isDashed }: { text: string; color: string; isDashed?: boolean }): ReactElement {
@@ -27,7 +28,7 @@ export function Legend(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <FloatingPill aria-hidden style={styles.legend}>
+    <FloatingPill aria-hidden style={[styles.legend, useIsNarrowWindow() && styles.narrowLegend]}>
       <LegendEntry text={t('editor.legend.die')} color={colors.text} />
       <LegendEntry text={t('editor.legend.bleed')} color={ACCENTS.primary} />
       <LegendEntry text={t('editor.legend.safe')} color={PAPER_COLORS.safeLine} isDashed />
@@ -41,9 +42,10 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignContent: 'center',
     justifyContent: 'center',
-    columnGap: SPACING.small,
-    paddingHorizontal: SPACING.gap,
+    columnGap: SPACING.gap,
+    paddingHorizontal: SPACING.medium,
   },
-  line: { width: 12, flexDirection: 'row', gap: 2 },
+  narrowLegend: { columnGap: 6, paddingHorizontal: SPACING.small },
+  line: { width: 11, flexDirection: 'row', gap: 2 },
   dash: { flex: 1, height: 2 },
 });

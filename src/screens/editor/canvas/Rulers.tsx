@@ -10,7 +10,7 @@ import { convertToUnit } from '../../../engine/geometry/units';
 import { useFormatters } from '../../../hooks/useLocale';
 import { getAccentTint, type Palette } from '../../../theme/colors';
 import { createStyleHook, useTheme } from '../../../theme/ThemeProvider';
-import type { CanvasView } from './CanvasSvg';
+import { DOCK_OVERLAP, type CanvasView } from './canvasView';
 
 export const RULER_THICKNESS = 22;
 
@@ -60,7 +60,7 @@ function Ruler({ axis, view: { viewport, size }, die, unit }: RulersProps & { ax
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatNumber, formatLength } = useFormatters();
-  const [length, dieLength] = axis === 'x' ? [size.w, die.w] : [size.h, die.h];
+  const [length, dieLength] = axis === 'x' ? [size.w, die.w] : [size.h - DOCK_OVERLAP, die.h];
   const origin = viewport[axis];
   const end = origin + dieLength * viewport.scale;
 
@@ -125,7 +125,7 @@ export const Rulers = memo(function Rulers(props: RulersProps): ReactElement {
 const useStyles = createStyleHook(({ colors }) => ({
   ruler: { position: 'absolute', overflow: 'hidden', backgroundColor: colors.surface },
   x: { top: 0, left: RULER_THICKNESS, right: 0, height: RULER_THICKNESS },
-  y: { top: RULER_THICKNESS, left: 0, bottom: 0, width: RULER_THICKNESS },
+  y: { top: RULER_THICKNESS, left: 0, bottom: DOCK_OVERLAP, width: RULER_THICKNESS },
   number: { position: 'absolute', top: 0, width: NUMBER_BOX.w, lineHeight: NUMBER_BOX.h },
   rotatedNumber: { left: (NUMBER_BOX.h - NUMBER_BOX.w) / 2, transform: [{ rotate: '-90deg' }] },
   unit: { position: 'absolute', width: RULER_THICKNESS, lineHeight: RULER_THICKNESS, backgroundColor: colors.surface },

@@ -43,6 +43,7 @@ export function useCanvasGesture(handlers: CanvasGestureHandlers): CanvasGesture
   const onPanUpdate = useLatestCallback(handlers.onPanUpdate);
   const onPanEnd = useLatestCallback(handlers.onPanEnd);
   const origin = useSharedValue({ x: 0, y: 0 });
+  const focalPoint = useSharedValue({ x: 0, y: 0 });
   const translation = useSharedValue({ x: 0, y: 0 });
 
   return useMemo(() => {
@@ -61,13 +62,17 @@ export function useCanvasGesture(handlers: CanvasGestureHandlers): CanvasGesture
         scheduleOnRN(onPanUpdate, { translation: translation.get(), change: { x: changeX, y: changeY }, pointerCount });
       })
       .onEnd((_event, isCompleted) => scheduleOnRN(onPanEnd, isCompleted));
+    // Touch positions are relative to the view on every platform, which `focalX` and `focalY` are not.
     const pinch = Gesture.Pinch()
       .withTestId('canvas-pinch')
-      .onChange(({ focalX, focalY, scaleChange }) => scheduleOnRN(onPinch, { x: focalX, y: focalY }, scaleChange));
+      .onTouchesMove(({ allTouches: [first, second] }) => {
+        if (second) focalPoint.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
+      })
+      .onChange(({ scaleChange }) => scheduleOnRN(onPinch, focalPoint.get(), scaleChange));
     const tap = Gesture.Tap()
       .withTestId('canvas-tap')
       .maxDistance(TOUCH_SLOP)
       .onStart(({ x, y }) => scheduleOnRN(onTap, { x, y }));
     return { gesture: Gesture.Race(Gesture.Simultaneous(pan, pinch), tap), translation };
-  }, [origin, translation, onTap, onPinch, onPanStart, onPanUpdate, onPanEnd]);
+  }, [origin, focalPoint, translation, onTap, onPinch, onPanStart, onPanUpdate, onPanEnd]);
 }

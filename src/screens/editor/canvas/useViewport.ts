@@ -50,11 +50,12 @@ export function useViewport({ die, area, selectionBounds, isRefitRequired }: Vie
   const resolveZoom = (value: Zoom): Viewport => (typeof value === 'string' ? centeredViewport : value);
   const viewport = resolveZoom(zoom);
 
-  const [previous, setPrevious] = useState({ die, area });
+  const [previous, setPrevious] = useState({ die, area, fitScale });
   if (die !== previous.die || !shallowEqual(area, previous.area)) {
-    setPrevious({ die, area });
+    setPrevious({ die, area, fitScale });
     if (typeof zoom !== 'string') {
-      if (isRefitRequired || die !== previous.die) setZoom('automatic');
+      const wasZoomedIn = zoom.scale > previous.fitScale;
+      if (isRefitRequired || !wasZoomedIn || die !== previous.die) setZoom('automatic');
       else setZoom(selectionBounds ? revealBox(zoom, selectionBounds, area) : constrainViewport(zoom, die, area));
     }
   }
