@@ -31,7 +31,7 @@ function enlargeToContent(element: LabelElement, context: RenderContext): LabelE
   return element.type === 'table' ? fitTableBox(element, context) : element;
 }
 
-/** Lies below the scrolling controls, so that a notice that appears during a drag does not move the slider. */
+/** Lies below the scrolling controls, so that it shows on every tab and moves none of them when it appears. */
 export function ElementNotices({ element, context, diagnostics, item }: ElementNoticesProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
@@ -51,13 +51,14 @@ export function ElementNotices({ element, context, diagnostics, item }: ElementN
     return { title: t('inspector.edge.confirm'), onPress: () => applyChanges({ ignoreSafeArea: true }) };
   }
 
-  const notices = diagnostics
-    .filter(({ code }) => !INLINE_CODES.includes(code))
-    .map((diagnostic): NoticeProps => ({
-      tone: getSeverity(diagnostic),
-      message: t('inspector.diagnostic', { ...describeDiagnostic(diagnostic) }),
-      action: createAction(diagnostic),
-    }));
+  function createNotice(diagnostic: Diagnostic): NoticeProps {
+    const { title, detail } = describeDiagnostic(diagnostic);
+    const action = createAction(diagnostic);
+    const message = action ? title : t('inspector.diagnostic', { title, detail });
+    return { tone: getSeverity(diagnostic), message, action };
+  }
+
+  const notices = diagnostics.filter(({ code }) => !INLINE_CODES.includes(code)).map(createNotice);
   const shrunkSize = element.type === 'text' ? findShrunkSize(element, item) : null;
   if (shrunkSize !== null && !diagnostics.some(({ code }) => code === 'textOverflow')) {
     const message = t('inspector.text.shrunk', { size: formatNumber(Math.floor(shrunkSize * 10) / 10) });

@@ -59,6 +59,9 @@ function ElementInspector({
   const panelProps = { element, context: useRenderContext(label) };
   const item = label.displayList.items.find(({ elementId }) => elementId === element.id);
   const diagnostics = label.diagnostics.filter(({ elementId }) => elementId === element.id);
+  const notices = <ElementNotices {...panelProps} diagnostics={diagnostics} item={item} />;
+  // A notice that appeared during a drag could cover the slider under the finger.
+  const [noticesAtTouchStart, setNoticesAtTouchStart] = useState<ReactElement | null>(null);
   if (colorTarget && tab !== 'style') setColorTarget(null);
 
   useEffect(() => {
@@ -71,7 +74,13 @@ function ElementInspector({
 
   return (
     <>
-      <View aria-hidden={colorTarget !== null} style={styles.fill}>
+      <View
+        aria-hidden={colorTarget !== null}
+        onTouchStart={() => setNoticesAtTouchStart(notices)}
+        onTouchEnd={() => setNoticesAtTouchStart(null)}
+        onTouchCancel={() => setNoticesAtTouchStart(null)}
+        style={styles.fill}
+      >
         <InspectorTabs
           elementType={element.type}
           value={tab}
@@ -84,7 +93,7 @@ function ElementInspector({
           {tab === 'position' && <PositionPanel {...panelProps} item={item} />}
           {tab === 'rules' && <RulesPanel {...panelProps} />}
         </PanelScrollView>
-        {!isKeyboardVisible && <ElementNotices {...panelProps} diagnostics={diagnostics} item={item} />}
+        {!isKeyboardVisible && (noticesAtTouchStart ?? notices)}
       </View>
       {colorTarget && (
         <View style={styles.colorEditor}>

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../../components/AppText';
 import { FieldRow } from '../../../../components/FieldRow';
 import { IconButton } from '../../../../components/IconButton';
 import { NumberField } from '../../../../components/NumberField';
 import { SegmentedPicker } from '../../../../components/SegmentedPicker';
+import { Column } from '../../../../components/Stack';
 import { convertCmykToRgb, convertRgbToCmyk } from '../../../../engine/color/cmyk';
 import type { Cmyk } from '../../../../engine/document/elementSchema';
 import {
@@ -19,6 +21,7 @@ import { useBackHandler } from '../../../../hooks/useBackHandler';
 import type { ChangeHandler } from '../../../../hooks/useInteraction';
 import { useProGate } from '../../../../hooks/useProGate';
 import { PAPER_COLORS } from '../../../../theme/colors';
+import { SPACING } from '../../../../theme/metrics';
 import { PanelHeader } from '../controls/PanelHeader';
 import { PanelScrollView } from '../controls/PanelScrollView';
 import { useElementUpdate, type PanelProps } from '../panel';
@@ -102,14 +105,20 @@ export function ColorEditor({ element, context, target, onClose }: ColorEditorPr
           />
         )}
       </PanelHeader>
-      <PanelScrollView>
-        <ColorStrip element={element} context={context} target={target} />
-        {mode === 'rgb' ? (
+      {mode === 'rgb' ? (
+        // No scroll view, which would compete for vertical drags on the spectrum.
+        <Column grow gap="small" style={styles.rgbBody}>
+          <ColorStrip element={element} context={context} target={target} />
           <Spectrum hex={color.hex} onChange={setHex} />
-        ) : (
+        </Column>
+      ) : (
+        <PanelScrollView>
+          <ColorStrip element={element} context={context} target={target} />
           <CmykFields cmyk={color.cmyk ?? convertRgbToCmyk(color.hex)} onChange={setCmyk} />
-        )}
-      </PanelScrollView>
+        </PanelScrollView>
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ rgbBody: { paddingHorizontal: SPACING.screen, paddingVertical: SPACING.tiny } });

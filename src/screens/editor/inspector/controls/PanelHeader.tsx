@@ -13,5 +13,11 @@ export function PanelHeader({ children }: { children: ReactNode }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'flex-start', paddingHorizontal: SPACING.screen, paddingBottom: SPACING.tiny },
+  header: {
+    alignItems: 'flex-start',
+    paddingLeft: SPACING.screen,
+    // The disc of an icon button is inset from its touch target.
+    paddingRight: SPACING.screen - SPACING.tiny,
+    paddingBottom: SPACING.tiny,
+  },
 });

@@ -29,7 +29,9 @@ export function ArcControls({ element, context }: PanelProps<TextElement>): Reac
   const radius = getArcRadius(element);
 
   function setArcRadius(arcRadius: number | null, interactionId?: number): void {
-    applyChanges(changeText(element, { arcRadius }, context), interactionId);
+    // Text that starts to bend is centred, or it would swing to one end of the arc.
+    const align = radius === 0 && arcRadius !== null ? 'center' : element.align;
+    applyChanges(changeText(element, { arcRadius, align }, context), interactionId);
   }
 
   return (
