@@ -16,6 +16,10 @@ export function throwIfAborted(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw Object.assign(new Error('The operation was aborted.'), { name: ABORT_ERROR_NAME });
 }
 
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
 /** Calls `processIndex` for 0 to `count` − 1 and yields to the event loop between slices. Rejects with an AbortError. */
 export async function runInSlices(
   count: number,
@@ -30,7 +34,7 @@ export async function runInSlices(
       processIndex(index++);
     } while (index < count && Date.now() < deadline);
     onProgress?.(index);
-    if (index < count) await new Promise((resolve) => setTimeout(resolve, 0));
+    if (index < count) await yieldToEventLoop();
     throwIfAborted(signal);
   }
 }
