@@ -8,6 +8,10 @@ it('shows inches to two decimal places', () => {
   expect(english.formatLength(50, 'in')).toBe('1.97 in');
 });
 
+it('shows no sign on a negative number that rounds to zero', () => {
+  expect(english.formatNumber(-0.004)).toBe('0');
+});
+
 it('uses the decimal separator of the language', () => {
   expect(german.formatSize({ w: 63.5, h: 38.1 }, 'mm')).toBe('63,5 × 38,1 mm');
 });

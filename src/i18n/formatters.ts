@@ -35,9 +35,14 @@ export function formatDeviceDate(date: Date): string {
 }
 
 export function createFormatters(language: Language): Formatters {
-  const formatNumber = new Intl.NumberFormat(language, { maximumFractionDigits: 2, useGrouping: false }).format;
+  const numberFormat = new Intl.NumberFormat(language, { maximumFractionDigits: 2, useGrouping: false });
   const locale = DATE_LOCALES[language];
   const t = createI18n().getFixedT(language);
+
+  function formatNumber(value: number): string {
+    // Intl keeps the minus sign of a negative value that rounds to zero.
+    return numberFormat.format(Math.abs(value) < 0.005 ? 0 : value);
+  }
 
   function formatLength(millimeters: number, unit: Unit): string {
     return `${formatNumber(convertToUnit(millimeters, unit))} ${unit}`;

@@ -4,7 +4,7 @@ import { CUSTOM_STOCK_ID, type Stock } from './schema';
 export const PAPER_SIZES = { a4: { w: 210, h: 297 }, letter: { w: 215.9, h: 279.4 } } as const;
 export type PaperId = keyof typeof PAPER_SIZES;
 
-const PAPER_IDS = ['a4', 'letter'] as const;
+export const PAPER_IDS = ['a4', 'letter'] as const;
 export const MEDIA_IDS = [...PAPER_IDS, 'roll'] as const;
 export type MediaId = (typeof MEDIA_IDS)[number];
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { transformPoint } from '../geometry/matrix';
-import { computeCalibration, getCalibrationTransform } from './calibration';
+import { computeCalibration, computeMeasuredFrame, getCalibrationTransform, hasCorrection } from './calibration';
 
 describe('computeCalibration', () => {
   it('changes nothing when the frame measures as drawn', () => {
@@ -53,5 +53,26 @@ describe('computeCalibration', () => {
       });
     });
     fc.assert(property, { seed: 1 });
+  });
+});
+
+describe('computeMeasuredFrame', () => {
+  it('returns the measurements from which a calibration was computed', () => {
+    const calibration = computeCalibration({ x: 31.5, y: 29, w: 148, h: 201 }, 'mm', 'letter');
+    expect(computeMeasuredFrame(calibration, 'mm', 'letter')).toEqual({
+      x: expect.closeTo(31.5),
+      y: expect.closeTo(29),
+      w: expect.closeTo(148),
+      h: expect.closeTo(201),
+    });
+  });
+});
+
+describe('hasCorrection', () => {
+  it.each([
+    [false, 1e-14],
+    [true, 0.01],
+  ])('is %s for an offset of %d mm', (expectedResult, offsetX) => {
+    expect(hasCorrection({ offsetX, offsetY: 0, scaleX: 1, scaleY: 1 })).toBe(expectedResult);
   });
 });

@@ -67,3 +67,11 @@ export function computeMeasuredFrame(calibration: PrinterCalibration, unit: Unit
     h: frame.h / scaleY,
   };
 }
+
+/** Returns the plausible range of one measurement of the frame, in millimetres. */
+export function getMeasurementRange(key: keyof Box, unit: Unit): { min: number; max: number } {
+  const { maxOffset, minScale, maxScale } = CALIBRATION_LIMITS;
+  const length = CALIBRATION_FRAMES[unit][key];
+  if (key === 'x' || key === 'y') return { min: length - maxOffset, max: length + maxOffset };
+  return { min: length / maxScale, max: length / minScale };
+}

@@ -28,7 +28,7 @@ export function UnlockConfirmation({ isNewlyUnlocked }: { isNewlyUnlocked: boole
     <Column gap="screen" style={styles.confirmation}>
       <Row gap="medium">
         <Animated.View entering={ZoomIn.duration(FADE_DURATION_MS)} style={styles.disc}>
-          <Icon name="checkmark" size="large" color="onAccent" />
+          <Icon name="check-bold" size="large" color="onAccent" />
         </Animated.View>
         <Column grow gap="none">
           <AppText role="heading" variant="title">
