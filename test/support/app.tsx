@@ -6,6 +6,7 @@ import { createDocumentRepository } from '../../src/services/documents/documentR
 import { createTestServices } from './testServices';
 
 const CONTROL_ROLE = /^(button|tab|radio|switch|checkbox)$/;
+const TAB_TRANSITION_MS = 100;
 
 /** Starts the whole app on a 390 × 844 phone. Passing the returned `services` again simulates a restart. */
 export async function launchApp({
@@ -42,6 +43,12 @@ export async function press(name) {
   const controls = await screen.findAllByRole(CONTROL_ROLE, { name, disabled: false });
   fireEvent.press(controls.at(-1));
   await flushPromises();
+}
+
+/** Presses a tab of the tab bar, and waits for the state update with which the navigator ends the transition. */
+export async function openTab(name) {
+  await press(name);
+  await act(() => new Promise((resolve) => setTimeout(resolve, TAB_TRANSITION_MS)));
 }
 
 /** Replaces the text of the field with that label, and leaves the field. */

@@ -10,6 +10,9 @@ jest.mock('react-native-worklets', () => jest.requireActual('react-native-workle
 jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,
+  // react-native-reorderable-list needs this hook, and calls an animated ref as a function.
+  useComposedEventHandler: () => undefined,
+  useAnimatedRef: () => Object.assign(() => undefined, { current: null }),
 }));
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
 jest.mock(
