@@ -29,6 +29,7 @@ export const scenarios: Record<string, Scenario> = {
     const die = createDie('rounded', { w: 50, h: 30 });
     await openLabel(app, { ...createEnglishTemplateDocument(jamSeal), die, elements: [] });
     await app.press(t('editor.layers'));
+    await app.waitForText(t('layers.empty'));
     await app.capture('empty-locked');
     await app.press(t('layers.add'));
     for (const type of ['text', 'barcode'] as const) {

@@ -5,6 +5,7 @@ import { openLabel } from '../support/openLabel';
 import { createShelfRun } from '../support/runLabels';
 
 async function scanValue(app: AppDriver, value: string): Promise<void> {
+  await app.waitForText(app.t('scan.aim.title'));
   app.page.once('dialog', (dialog) => void dialog.accept(value));
   await app.runDevCommand('Camera: scan a value');
 }
@@ -35,6 +36,11 @@ export const scenarios: Record<string, Scenario> = {
     await app.capture('invalid-code');
     await app.press(new RegExp(`^${t('scan.target.title')}`));
     await app.capture('target');
+    await app.press(new RegExp(t('scan.choose.another')));
+    await app.press(document.name);
+    await scanValue(app, '2041735011082');
+    await app.press(t('scan.openRecord', { number: 5 }));
+    await app.waitForText(t('common.record.position', { number: 5, total: 20 }));
   },
 
   async route(app) {
@@ -42,7 +48,7 @@ export const scenarios: Record<string, Scenario> = {
     await app.runDevCommand('Camera permission: granted');
     await openLabel(app, createEnglishTemplateDocument(assetTag));
     await app.press(t('editor.preview'));
-    await app.press(new RegExp(`^${t('preview.scanCheck.title')}`));
+    await app.press(new RegExp(`^${t('scan.title')}`));
     await app.press(t('scan.torchOn'));
     await scanValue(app, 'IV-004821');
     await app.capture('other-code');

@@ -1,5 +1,5 @@
 import { DEFAULT_STROKE } from '../editing/styleEdits';
-import { getFitScale, type Size } from '../geometry/box';
+import { clamp, getFitScale, type Size } from '../geometry/box';
 import { MILLIMETERS_PER_POINT } from '../geometry/units';
 import { getContentArea } from './contentArea';
 import { allocateBox, scaleSize } from './freeSpace';
@@ -14,7 +14,9 @@ const MAX_CELL_WIDTH = 9;
 const CELL_PADDING = 0.25;
 
 const TABLE_FONT_RATIO = 0.5;
-const MIN_TEXT_SCALE = 0.55;
+/** Millimetres: just over 6 pt. */
+const MIN_LEGIBLE_FONT_SIZE = 2.2;
+const MIN_TEXT_SCALE = 0.4;
 const MIN_TABLE_SCALE = 0.8;
 
 /** In millimetres: 14 pt on a 50 × 30 mm label, growing more slowly than the label does. */
@@ -34,7 +36,7 @@ export function createNewText(target: InsertionTarget, content: string): NewElem
   const fontSize = Math.min(getHeadlineFontSize(area), getFitScale(TEXT_SIZE, area));
   const box = allocateBox(target, {
     size: { w: Math.min(area.w, MAX_TEXT_WIDTH * fontSize), h: TEXT_SIZE.h * fontSize },
-    minSize: scaleSize(TEXT_SIZE, MIN_TEXT_SCALE * fontSize),
+    minSize: scaleSize(TEXT_SIZE, clamp(MIN_LEGIBLE_FONT_SIZE, MIN_TEXT_SCALE * fontSize, fontSize)),
     verticalPosition: 0,
   });
   return {

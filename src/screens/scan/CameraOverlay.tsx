@@ -2,20 +2,17 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useSvgId } from '../../components/LabelArtwork';
-import { useLocale } from '../../hooks/useLocale';
-import { CJK_LANGUAGE_FONTS } from '../../i18n/languages';
+import { SchemeOverride } from '../../components/SchemeOverride';
 import { PALETTES } from '../../theme/colors';
-import { ThemeProvider } from '../../theme/ThemeProvider';
 
 const SCRIM_HEIGHT = 220;
 
 /** Keeps `children` legible at the top of any camera picture: they have the dark theme, on a dark scrim. */
 export function CameraOverlay({ children }: { children: ReactNode }): ReactElement {
   const gradientId = useSvgId();
-  const { language } = useLocale();
   const color = PALETTES.dark.background;
   return (
-    <ThemeProvider scheme="dark" isCjkLanguage={language in CJK_LANGUAGE_FONTS}>
+    <SchemeOverride scheme="dark">
       <Svg width="100%" height={SCRIM_HEIGHT} style={styles.scrim}>
         <Defs>
           <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
@@ -27,7 +24,7 @@ export function CameraOverlay({ children }: { children: ReactNode }): ReactEleme
         <Rect width="100%" height={SCRIM_HEIGHT} fill={`url(#${gradientId})`} />
       </Svg>
       {children}
-    </ThemeProvider>
+    </SchemeOverride>
   );
 }
 

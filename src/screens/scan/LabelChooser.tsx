@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -13,6 +13,8 @@ import { Screen, useBottomClearance } from '../../components/Screen';
 import { Column } from '../../components/Stack';
 import { Touchable } from '../../components/Touchable';
 import { useFormatters } from '../../hooks/useLocale';
+import { useThumbnailUpdates } from '../../hooks/useThumbnailUpdates';
+import { getDocumentName } from '../../i18n/documentName';
 import type { DocumentSummary, ReadableSummary } from '../../services/documents/documentSummary';
 import { useAppSelector } from '../../store/hooks';
 import { selectHasLoadFailed, selectSummaries } from '../../store/library/librarySlice';
@@ -30,7 +32,7 @@ function LabelRow({ summary, onPress }: { summary: ReadableSummary; onPress: () 
   const styles = useStyles();
   const { t } = useTranslation();
   const size = useFormatters().formatSize(summary.die, summary.unit);
-  const name = summary.name.trim() || t('library.unnamed');
+  const name = getDocumentName(t, summary);
   return (
     <Touchable role="button" aria-label={name} accessibilityHint={size} onPress={onPress} style={styles.column}>
       <Card style={styles.card}>
@@ -82,13 +84,15 @@ export function LabelChooser({ onSelect }: { onSelect: (documentId: string) => v
   const summaries = useAppSelector(selectSummaries);
   const isLoading = !useAppSelector(selectHasLoadFailed) && summaries === null;
   const paddingBottom = useBottomClearance();
-  const labels = summaries?.filter(hasCode) ?? [];
+  const labels = useMemo(() => summaries?.filter(hasCode) ?? [], [summaries]);
+  const thumbnailProps = useThumbnailUpdates(labels);
   if (labels.length === 0) return <ScanPage>{isLoading ? <LoadingState /> : <NoLabelsState />}</ScanPage>;
 
   return (
     <Screen>
       <ScanHeader />
       <FlashList
+        {...thumbnailProps}
         data={labels}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={Introduction}

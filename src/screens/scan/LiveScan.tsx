@@ -45,7 +45,7 @@ export function LiveScan({
 
   return (
     <Screen>
-      <View aria-hidden style={styles.camera}>
+      <View style={styles.camera}>
         {camera.isActive && (
           <>
             <StatusBar style="light" />

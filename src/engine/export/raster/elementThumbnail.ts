@@ -3,9 +3,10 @@ import { centerBox, getArcRadius, type SceneElement } from '../../canvas/scene';
 import { formatHexColor } from '../../color/hexColor';
 import type { LabelElement, TextElement } from '../../document/elementSchema';
 import type { LabelDocument } from '../../document/schema';
-import { expandBox, getBoundingBox, getBoxCenter, getFitScale } from '../../geometry/box';
+import { expandBox, getBoundingBox, getBoxCenter, getFitScale, type Box } from '../../geometry/box';
+import { transformBounds } from '../../geometry/matrix';
 import { MILLIMETERS_PER_POINT } from '../../geometry/units';
-import type { DisplayItem, ImageAsset } from '../../render/displayList';
+import type { DisplayItem, DisplayNode, ImageAsset } from '../../render/displayList';
 import { getElementQuads } from '../../render/elementQuads';
 import type { PixelSize } from './bitmap';
 import { drawItems } from './rasterize';
@@ -13,7 +14,9 @@ import { createAreaTransform, sampleBackdropColor } from './sampleArtwork';
 import type { SkiaApi } from './skiaApi';
 import { drawToImage } from './surface';
 
+/** Fractions of the thumbnail's size. */
 const CONTENT_RATIO = 0.72;
+const MIN_STROKE_RATIO = 0.04;
 /** Millimetres. It gives an empty box an area that can be drawn. */
 const MIN_MARGIN = 0.05;
 /** In ems. */
@@ -45,12 +48,27 @@ export function createSpecimenDocument(document: LabelDocument): LabelDocument {
   return { ...document, elements: document.elements.map(getSpecimen) };
 }
 
-/** Returns the printed colour behind `scene[index]`. For text on an arc, that is the colour behind its middle letter. */
+/** A shape can be hollow or sparse, so its outline is sampled. For text on an arc, it is the middle letter. */
+function getBackdropArea({ element, item }: SceneElement): Box {
+  const node = item?.nodes.find(({ kind }) => kind === 'path');
+  if (element.type === 'shape' && item && node?.kind === 'path') {
+    const [x, y] = node.path[0].coordinates;
+    return transformBounds(item.transform, { x, y, w: 0, h: 0 });
+  }
+  const quads = getElementQuads(element, item);
+  return getBoundingBox(quads[Math.floor(quads.length / 2)]);
+}
+
+/** Returns the printed colour behind `scene[index]`. */
 export function getElementBackdrop(skia: SkiaApi, scene: readonly SceneElement[], index: number): string {
-  const quads = getElementQuads(scene[index].element, scene[index].item);
-  const area = expandBox(getBoundingBox(quads[Math.floor(quads.length / 2)]), MIN_MARGIN);
+  const area = expandBox(getBackdropArea(scene[index]), MIN_MARGIN);
   const itemsBehind = scene.slice(0, index).flatMap(({ item }) => (item && !item.spotLayer ? [item] : []));
   return formatHexColor(sampleBackdropColor(skia, itemsBehind, area));
+}
+
+function widenStroke(node: DisplayNode, minWidth: number): DisplayNode {
+  if (node.kind !== 'path' || !node.stroke) return node;
+  return { ...node, stroke: { ...node.stroke, width: Math.max(node.stroke.width, minWidth) } };
 }
 
 /** Returns a PNG of `item`, centred on `background`. */
@@ -59,7 +77,8 @@ export function createItemThumbnail(skia: SkiaApi, item: DisplayItem, background
   const scale = CONTENT_RATIO * getFitScale(bounds, { w: size.width, h: size.height });
   const area = centerBox({ ...bounds, w: size.width / scale, h: size.height / scale }, getBoxCenter(bounds));
   const transform = createAreaTransform(area, size);
+  const nodes = item.nodes.map((node) => widenStroke(node, MIN_STROKE_RATIO * area.h));
   return drawToImage(skia, { format: 'png', ...size }, (canvas) =>
-    drawItems(skia, canvas, [item], { ...size, transform, background }),
+    drawItems(skia, canvas, [{ ...item, nodes }], { ...size, transform, background }),
   );
 }

@@ -27,7 +27,6 @@ export function ShapeSheet({ isOpen, onClose, onSelect }: ShapeSheetProps): Reac
   const { t } = useTranslation();
 
   function selectChoice(choice: ShapeChoice): void {
-    if (!isOpen) return;
     onClose();
     onSelect(choice);
   }

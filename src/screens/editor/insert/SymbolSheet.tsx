@@ -1,8 +1,6 @@
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import Svg, { Path } from 'react-native-svg';
 import { SYMBOL_CATEGORIES, SYMBOL_IDS, type SymbolCategory, type SymbolId } from '../../../catalog/symbols/symbolIds';
-import { getSymbolVector } from '../../../catalog/symbols/symbolVectors';
 import { Chip } from '../../../components/Chip';
 import { EmptyState } from '../../../components/EmptyState';
 import { ScrollStrip } from '../../../components/ScrollStrip';
@@ -10,25 +8,11 @@ import { SearchField } from '../../../components/SearchField';
 import { Sheet, type SheetProps } from '../../../components/Sheet';
 import type { Vector } from '../../../engine/document/elementSchema';
 import { doesTextMatchQuery } from '../../../i18n/search';
-import { ICON_SIZES } from '../../../theme/metrics';
-import { useTheme } from '../../../theme/ThemeProvider';
-import { GridTile, TileGrid } from './TileGrid';
+import { SymbolGrid } from './SymbolGrid';
 
 interface SymbolSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
   onSelect: (vector: Vector, name: string) => void;
 }
-
-const SymbolPicture = memo(function SymbolPicture({ symbolId }: { symbolId: SymbolId }): ReactElement {
-  const { colors } = useTheme();
-  const { width, height, paths } = getSymbolVector(symbolId);
-  return (
-    <Svg width={ICON_SIZES.huge} height={ICON_SIZES.huge} viewBox={`0 0 ${width} ${height}`}>
-      {paths.map(({ data, color, fillRule }, index) => (
-        <Path key={index} d={data} fill={color ?? colors.text} fillRule={fillRule} />
-      ))}
-    </Svg>
-  );
-});
 
 /** A search covers every category. */
 function SymbolBrowser({ onSelect }: Pick<SymbolSheetProps, 'onSelect'>): ReactElement {
@@ -36,12 +20,11 @@ function SymbolBrowser({ onSelect }: Pick<SymbolSheetProps, 'onSelect'>): ReactE
   const [selectedCategory, setSelectedCategory] = useState<SymbolCategory>(SYMBOL_CATEGORIES[0]);
   const [query, setQuery] = useState('');
   const isSearching = query.trim() !== '';
-  const getSymbolName = (symbolId: SymbolId): string => t(`symbols.names.${symbolId}`);
   const getCategoryName = (category: SymbolCategory): string => t(`symbols.categories.${category}`);
 
   function listMatchingSymbols(category: SymbolCategory): SymbolId[] {
     return SYMBOL_IDS[category].filter((id) =>
-      doesTextMatchQuery(`${getSymbolName(id)} ${getCategoryName(category)}`, query),
+      doesTextMatchQuery(`${t(`symbols.names.${id}`)} ${getCategoryName(category)}`, query),
     );
   }
 
@@ -72,17 +55,7 @@ function SymbolBrowser({ onSelect }: Pick<SymbolSheetProps, 'onSelect'>): ReactE
           message={t('layers.symbols.emptyMessage')}
         />
       ) : (
-        <TileGrid>
-          {symbolIds.map((id) => (
-            <GridTile
-              key={id}
-              title={getSymbolName(id)}
-              onPress={() => onSelect(getSymbolVector(id), getSymbolName(id))}
-            >
-              <SymbolPicture symbolId={id} />
-            </GridTile>
-          ))}
-        </TileGrid>
+        <SymbolGrid symbolIds={symbolIds} onSelect={onSelect} />
       )}
     </>
   );
@@ -93,8 +66,6 @@ export function SymbolSheet({ isOpen, onClose, onSelect }: SymbolSheetProps): Re
   const { t } = useTranslation();
 
   function selectSymbol(vector: Vector, name: string): void {
-    // The sheet still takes presses while it slides away.
-    if (!isOpen) return;
     onClose();
     onSelect(vector, name);
   }

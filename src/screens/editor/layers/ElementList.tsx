@@ -79,6 +79,8 @@ export function ElementList({ label, onEdit }: ElementListProps): ReactElement {
         keyExtractor={({ element }) => element.id}
         renderItem={renderRow}
         onReorder={({ from, to }) => moveRow(from, to)}
+        // A drag and a scroll to the selection both need every row's layout, so the batches render without a pause.
+        updateCellsBatchingPeriod={0}
         alwaysBounceVertical={false}
         style={styles.list}
       />

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { IconButton } from '../../../components/IconButton';
 import { Notice } from '../../../components/Notice';
 import { Section } from '../../../components/Section';
-import { Column, Row } from '../../../components/Stack';
+import { SheetHeader } from '../../../components/Sheet';
+import { Column } from '../../../components/Stack';
 import type { RenderedLabel } from '../../../hooks/useRenderedLabel';
 import { getElementName } from '../../../i18n/elementNames';
 import { selectSelectedElement } from '../../../store/editor/selectors';
@@ -27,10 +26,7 @@ export function LayersPanel({ label, onClose }: LayersPanelProps): ReactElement 
   return (
     <Column gap="small" style={styles.panel}>
       <Column gap="none">
-        <Row gap="tiny">
-          <AppText role="heading" variant="title" numberOfLines={1} style={styles.title}>
-            {t('editor.layers')}
-          </AppText>
+        <SheetHeader title={t('editor.layers')} onClose={onClose}>
           {selectedElement && (
             <Button
               variant="inverse"
@@ -41,8 +37,7 @@ export function LayersPanel({ label, onClose }: LayersPanelProps): ReactElement 
               onPress={onClose}
             />
           )}
-          <IconButton icon="close" variant="raised" label={t('common.close')} onPress={onClose} />
-        </Row>
+        </SheetHeader>
         <Section title={t('layers.elements')}>
           {label.document.elements.length === 0 && (
             <Notice tone="info" message={t('layers.empty')} action={{ title: t('layers.add'), onPress: onClose }} />
@@ -59,5 +54,4 @@ export function LayersPanel({ label, onClose }: LayersPanelProps): ReactElement 
 
 const styles = StyleSheet.create({
   panel: { flexShrink: 1, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.small },
-  title: { flex: 1 },
 });

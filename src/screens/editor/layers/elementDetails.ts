@@ -3,8 +3,6 @@ import { getArcRadius, type SceneElement } from '../../../engine/canvas/scene';
 import type { LabelElement } from '../../../engine/document/elementSchema';
 import type { Formatters } from '../../../i18n/formatters';
 
-export const DETAIL_SEPARATOR = ' · ';
-
 function listKindDetails(t: TFunction, element: LabelElement, { formatNumber }: Formatters): string[] {
   if (element.type !== 'text') return [t(`layers.insert.${element.type}`)];
   if (element.vertical) return [t('layers.row.verticalText')];
@@ -17,5 +15,5 @@ export function describeElement(t: TFunction, { element, item }: SceneElement, f
   const details = listKindDetails(t, element, formatters);
   if (!item) details.push(t(element.hidden ? 'layers.row.hidden' : 'layers.row.hiddenByRule'));
   if (element.locked) details.push(t('layers.row.locked'));
-  return details.join(DETAIL_SEPARATOR);
+  return details.join(' · ');
 }

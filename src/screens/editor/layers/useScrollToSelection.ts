@@ -30,13 +30,18 @@ export function useScrollToSelection<Item>(selectedIndex: number): ScrollProps<I
     revealPendingRow();
   }, [selectedIndex, revealPendingRow]);
 
-  return {
-    ref,
-    viewabilityConfig: VIEWABILITY_CONFIG,
-    onViewableItemsChanged({ viewableItems }) {
+  const onViewableItemsChanged = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken[] }) => {
       visibleRowsRef.current = viewableItems;
       revealPendingRow();
     },
+    [revealPendingRow],
+  );
+
+  return {
+    ref,
+    viewabilityConfig: VIEWABILITY_CONFIG,
+    onViewableItemsChanged,
     onScrollToIndexFailed({ index, averageItemLength }) {
       pendingIndexRef.current = index;
       ref.current?.scrollToOffset({ offset: index * averageItemLength });
