@@ -23,6 +23,8 @@ interface GalleryCardProps {
 }
 
 const PICTURE_INSET = 5;
+/** A name of one Latin word shrinks to fit, because wrapping would split it at any letter. */
+const SINGLE_WORD_PATTERN = /^[a-zß-ÿ]+$/i;
 
 /** Returns the room for a thumbnail in a card's picture. */
 export function getThumbnailSize(cardWidth: number, pictureHeight: number): Size {
@@ -33,6 +35,7 @@ export function getThumbnailSize(cardWidth: number, pictureHeight: number): Size
 export function GalleryCard(props: GalleryCardProps): ReactElement {
   const { name, picture, pictureHeight, description, menu, isLocked, children } = props;
   const styles = useStyles();
+  const isSingleWord = SINGLE_WORD_PATTERN.test(name);
   return (
     <View style={styles.card}>
       <Touchable
@@ -49,7 +52,12 @@ export function GalleryCard(props: GalleryCardProps): ReactElement {
           {isLocked && <ProLock style={styles.lock} />}
         </View>
         <Column gap="none" style={styles.details}>
-          <AppText variant="row" numberOfLines={2} style={menu && styles.nameBesideMenu}>
+          <AppText
+            variant="row"
+            numberOfLines={isSingleWord ? 1 : 2}
+            adjustsFontSizeToFit={isSingleWord}
+            style={menu && styles.nameBesideMenu}
+          >
             {name}
           </AppText>
           {children}

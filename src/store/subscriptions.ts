@@ -7,7 +7,7 @@ import { connectivityChanged } from './networkSlice';
 import type { AppStore } from './store';
 import { startSyncScheduler, syncRequested } from './sync/syncScheduler';
 
-/** Loads the library and connects the store to the device's events and timers. Returns the function that disconnects it. */
+/** Loads the library, and starts autosave, sync and the device listeners. Returns the function that stops them. */
 export function subscribeToDevice({ dispatch, startListening }: AppStore, services: Services): () => void {
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     // iOS can end an app from the app switcher, where it is only inactive.

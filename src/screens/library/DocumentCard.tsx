@@ -1,19 +1,18 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { DocumentThumbnail } from '../../components/DocumentThumbnail';
+import { GalleryCard, getThumbnailSize } from '../../components/GalleryCard';
 import { Icon } from '../../components/Icon';
-import { Column, Row } from '../../components/Stack';
-import { Touchable } from '../../components/Touchable';
+import { Row } from '../../components/Stack';
 import { useFormatters } from '../../hooks/useLocale';
 import { getDocumentName } from '../../i18n/documentName';
 import type { DocumentSummary, ReadableSummary, UnreadableSummary } from '../../services/documents/documentSummary';
 import { selectSaveFailure, selectUnsavedDocument } from '../../store/editor/saveSlice';
 import { useAppSelector } from '../../store/hooks';
 import { selectSyncState } from '../../store/sync/selectors';
-import { BORDER_WIDTHS, RADII, SPACING } from '../../theme/metrics';
-import { createStyleHook } from '../../theme/ThemeProvider';
+import { SPACING } from '../../theme/metrics';
 import { describeStatus, StatusBadge } from './StatusBadge';
 
 interface CardProps<Summary extends DocumentSummary = DocumentSummary> {
@@ -26,53 +25,32 @@ interface CardProps<Summary extends DocumentSummary = DocumentSummary> {
 
 interface CardFrameProps extends CardProps {
   picture: ReactElement;
-  /** What `children` show, for screen readers. */
   description: string;
   children: ReactNode;
 }
 
 const PICTURE_HEIGHT = 142;
-const PICTURE_INSET = 5;
 const UNREADABLE_ICONS = { damaged: 'alert-circle-outline', newerVersion: 'arrow-up-circle-outline' } as const;
 
-/** The menu button is a sibling of the card's button, because screen readers skip a control inside another. */
 function CardFrame({ summary, picture, description, onOpen, onShowMenu, children }: CardFrameProps): ReactElement {
-  const styles = useStyles();
   const { t } = useTranslation();
   const name = getDocumentName(t, summary);
   return (
-    <View style={styles.card}>
-      <Touchable
-        role="button"
-        aria-label={name}
-        accessibilityValue={{ text: description }}
-        onPress={() => onOpen(summary.id)}
-        onLongPress={() => onShowMenu(summary)}
-        style={styles.button}
-      >
-        <View style={styles.picture}>{picture}</View>
-        <Column gap="none" style={styles.details}>
-          <AppText variant="row" numberOfLines={2} style={styles.name}>
-            {name}
-          </AppText>
-          {children}
-        </Column>
-      </Touchable>
-      <Touchable
-        role="button"
-        aria-label={t('library.moreActions', { name })}
-        onPress={() => onShowMenu(summary)}
-        style={styles.menuButton}
-      >
-        <Icon name="ellipsis-horizontal" size="small" color="textSecondary" />
-      </Touchable>
-    </View>
+    <GalleryCard
+      name={name}
+      picture={picture}
+      pictureHeight={PICTURE_HEIGHT}
+      description={description}
+      onPress={() => onOpen(summary.id)}
+      menu={{ label: t('library.moreActions', { name }), onPress: () => onShowMenu(summary) }}
+    >
+      {children}
+    </GalleryCard>
   );
 }
 
 function ReadableCard(props: CardProps<ReadableSummary>): ReactElement {
   const { summary, width, now } = props;
-  const styles = useStyles();
   const { t } = useTranslation();
   const { formatSize, formatElapsedTime } = useFormatters();
   const status = useAppSelector((state) =>
@@ -82,11 +60,10 @@ function ReadableCard(props: CardProps<ReadableSummary>): ReactElement {
   );
   const size = formatSize(summary.die, summary.unit);
   const editTime = formatElapsedTime(new Date(summary.updatedAt), now);
-  const maxSize = { w: width - 2 * (PICTURE_INSET + SPACING.gap), h: PICTURE_HEIGHT - 2 * SPACING.gap };
   return (
     <CardFrame
       {...props}
-      picture={<DocumentThumbnail summary={summary} maxSize={maxSize} />}
+      picture={<DocumentThumbnail summary={summary} maxSize={getThumbnailSize(width, PICTURE_HEIGHT)} />}
       description={[size, editTime, describeStatus(t, status)].join(', ')}
     >
       <AppText variant="monoSmall" color="textSecondary">
@@ -127,24 +104,7 @@ export const DocumentCard = memo(function DocumentCard({ summary, ...props }: Ca
   );
 });
 
-const useStyles = createStyleHook(({ colors }) => ({
-  card: {
-    flexGrow: 1,
-    borderRadius: RADII.card,
-    borderWidth: BORDER_WIDTHS.regular,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  button: { flexGrow: 1, justifyContent: 'flex-start', padding: PICTURE_INSET },
-  picture: {
-    height: PICTURE_HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.card - PICTURE_INSET,
-    backgroundColor: colors.surfaceRaised,
-  },
-  details: { flexGrow: 1, paddingTop: SPACING.small, paddingLeft: PICTURE_INSET, padding: SPACING.tiny },
-  name: { marginRight: SPACING.screen },
+const styles = StyleSheet.create({
   footer: {
     minHeight: 24,
     flexWrap: 'wrap',
@@ -153,11 +113,4 @@ const useStyles = createStyleHook(({ colors }) => ({
     marginTop: 'auto',
     paddingTop: SPACING.tiny,
   },
-  menuButton: {
-    position: 'absolute',
-    top: PICTURE_HEIGHT,
-    right: 0,
-    alignItems: 'flex-end',
-    paddingRight: SPACING.gap,
-  },
-}));
+});

@@ -3,12 +3,13 @@ import type { LabelDocument } from '../../engine/document/schema';
 import { requireReadableRecord } from '../../services/documents/documentStorage';
 import { ensureEditsSaved, saveOpenDocument } from '../editor/autosave';
 import { editsDiscarded, selectIsDocumentInUse } from '../editor/saveSlice';
+import { messageShown } from '../messageSlice';
 import { reportStorageError } from '../storageErrors';
 import type { AppThunk } from '../store';
 import { syncRequested } from '../sync/syncScheduler';
 import { selectSyncLocation } from '../sync/syncSettingsSlice';
 import { refreshRequested } from '../sync/syncSlice';
-import { documentDeleted, selectSummaries, summaryUpdated } from './librarySlice';
+import { documentDeleted, selectSummaries, selectSummary, summaryUpdated } from './librarySlice';
 import { loadLatestDocument, loadLibrary } from './loading';
 
 /** Returns the first of "`baseName`", "`baseName` 2", … that no document has. */
@@ -51,7 +52,12 @@ function updateStoredDocument(documentId: string, changes: Partial<LabelDocument
 }
 
 export function renameDocument(documentId: string, name: string): AppThunk<Promise<void>> {
-  return updateStoredDocument(documentId, { name });
+  return async (dispatch, getState, { i18n }) => {
+    await dispatch(updateStoredDocument(documentId, { name }));
+    if (selectSummary(getState(), documentId)?.name !== name) return;
+    // The card moves to the top, which can be out of view.
+    dispatch(messageShown({ tone: 'success', text: i18n.t('library.renamed', { name }) }));
+  };
 }
 
 /** Any save turns a conflict copy into an ordinary document. */
@@ -61,7 +67,7 @@ export function acknowledgeConflict(documentId: string): AppThunk<Promise<void>>
 
 /** The copy keeps `outputSerials`, because it would print the same serials again. */
 export function duplicateDocument(documentId: string): AppThunk<Promise<void>> {
-  return changeLibrary(async (dispatch, _getState, { repository }) => {
+  return changeLibrary(async (dispatch, _getState, { repository, i18n }) => {
     const document = await dispatch(loadLatestDocument(documentId));
     if (!document) return;
     const createdAt = new Date().toISOString();
@@ -69,6 +75,7 @@ export function duplicateDocument(documentId: string): AppThunk<Promise<void>> {
     const copy = { ...document, id: randomUUID(), name, createdAt, updatedAt: createdAt };
     await repository.copyAssets(documentId, copy.id);
     dispatch(summaryUpdated(await repository.saveDocument(copy)));
+    dispatch(messageShown({ tone: 'success', text: i18n.t('library.duplicated', { name }) }));
   });
 }
 

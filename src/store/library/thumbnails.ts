@@ -28,7 +28,7 @@ function updateThumbnail(documentId: string, signal: AbortSignal): AppThunk<Prom
   };
 }
 
-/** Stores the thumbnail of the first document for which that succeeds. After a failure, a card keeps its old picture. */
+/** Stores the thumbnail of the first document for which that succeeds. After a failure, the old one stays. */
 export function updateNextThumbnail(documentIds: readonly string[], signal: AbortSignal): AppThunk<Promise<void>> {
   return async (dispatch) => {
     for (const documentId of documentIds) {
