@@ -1,7 +1,7 @@
 import { getPathBounds, uniteBoxes } from '../geometry/bounds';
 import { expandBox, type Box } from '../geometry/box';
 import { transformBounds } from '../geometry/matrix';
-import { getRunTransform } from '../text/textPath';
+import { getRunTransform } from '../text/runTransform';
 import { MITER_LIMIT, type BarcodeNode, type DisplayNode, type GlyphRun, type StrokeStyle } from './displayList';
 
 // These functions return null when nothing is painted.

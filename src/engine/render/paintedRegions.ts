@@ -13,7 +13,7 @@ import {
   type Edge,
   type Polygon,
 } from '../geometry/polygon';
-import { getRunTransform } from '../text/textPath';
+import { getRunTransform } from '../text/runTransform';
 import type { DisplayNode, PathNode, StrokeStyle, TextNode } from './displayList';
 import { getSymbolBox } from './nodeBounds';
 import { getRgb, sampleImage, samplePaint } from './sampleColors';

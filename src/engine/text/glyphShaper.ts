@@ -1,6 +1,7 @@
 import type { Font, Glyph, GlyphRun } from 'fontkit/core';
 import { memoizeByValue } from '../boundedCache';
 import type { ShapedGlyph } from '../render/displayList';
+import { isCombiningMark } from './characters';
 
 export type GlyphShaper = (text: string) => readonly ShapedGlyph[];
 
@@ -39,8 +40,11 @@ function getPairKey(text: string, index: number): number {
 
 /** Returns a shaper that runs fontkit's layout once for each distinct text. */
 export function createLayoutShaper(font: Font, features: Record<string, boolean>): GlyphShaper {
-  // fontkit writes its own choices into the features object.
-  return memoizeByValue(MAX_CACHED_WORD_COUNT, (text: string) => convertRun(font, font.layout(text, { ...features })));
+  return memoizeByValue(MAX_CACHED_WORD_COUNT, (text: string) => {
+    // The lookups that position marks are the slowest to decode, so they apply only to text that has a mark.
+    const hasMark = Array.from(text).some(isCombiningMark);
+    return convertRun(font, font.layout(text, { ...features, mark: hasMark, mkmk: hasMark }));
+  });
 }
 
 /**

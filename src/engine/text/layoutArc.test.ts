@@ -1,6 +1,6 @@
 import { renderElement } from '../../../test/support/render';
 import { transformPoint } from '../geometry/matrix';
-import { getRunTransform } from './textPath';
+import { getRunTransform } from './runTransform';
 
 /** A font size of 10 mm, at which each IBM Plex Mono glyph is 6 mm wide. The box's centre is at 40, 6. */
 const ARC_TEXT = { type: 'text', font: 'ibm-plex-mono', size: 720 / 25.4, x: 60, y: 90, w: 80, h: 12, align: 'center' };

@@ -6,7 +6,7 @@ import type { GlyphRun } from '../render/displayList';
 import { splitClusters, type Word } from './shapeWord';
 import { FIT_TOLERANCE, shrinkToFit } from './shrinkToFit';
 import { ALIGNMENT_FACTORS, type TextLayout } from './textLayout';
-import { getRunTransform } from './textPath';
+import { getRunTransform } from './runTransform';
 import type { Typesetter } from './typesetter';
 import { measureLine } from './wrapLines';
 

@@ -4,6 +4,7 @@ import { TTFFont } from 'fontkit/formats/TTFFont';
 import { memoizeByValue } from '../boundedCache';
 import type { Point } from '../geometry/box';
 import { convertQuadraticCurve, type Path, type PathSegment } from '../geometry/path';
+import { dropGlyphNames } from './dropGlyphNames';
 import type { ShapingFace, ShapingMode } from './fontLibrary';
 import { createLayoutShaper, createPairShaper, type GlyphShaper } from './glyphShaper';
 
@@ -40,8 +41,9 @@ function createShaper(font: Font, mode: ShapingMode): GlyphShaper {
   return createPairShaper(font, { locl: false, liga: hasLigatures, clig: hasLigatures });
 }
 
-/** The `name`, `post` and layout tables are slow to decode, so they are read on first use. */
+/** The `name` and layout tables are slow to decode, so they are read on first use. */
 export function parseFontFace(bytes: Uint8Array): ShapingFace {
+  dropGlyphNames(bytes);
   const font = create(bytes);
   if (font.type !== 'TTF') throw new TypeError(`Expected a TrueType font, received type ${font.type}`);
   const { unitsPerEm, bbox } = font;
@@ -51,9 +53,7 @@ export function parseFontFace(bytes: Uint8Array): ShapingFace {
     get postscriptName() {
       return font.postscriptName ?? 'Untitled';
     },
-    get italicAngle() {
-      return font.italicAngle;
-    },
+    italicAngle: font.italicAngle,
     ascent: font.ascent / unitsPerEm,
     descent: font.descent / unitsPerEm,
     capHeight: font.capHeight / unitsPerEm,

@@ -2,7 +2,7 @@ import { PDFHexString, type PDFRef } from 'pdf-lib/cjs';
 import { memoizeByValue } from '../../boundedCache';
 import type { GlyphRun, GlyphSequence, ShapedGlyph } from '../../render/displayList';
 import type { FontFace } from '../../text/fontFace';
-import { getRunTransform } from '../../text/textPath';
+import { getRunTransform } from '../../text/runTransform';
 import { runInSlices } from '../../timeSlices';
 import { embedFont, GLYPH_UNITS_PER_EM, type EmbeddedGlyph } from './fontEmbedding';
 import { formatNumber, formatOperands } from './operators';

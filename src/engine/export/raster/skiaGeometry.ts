@@ -2,7 +2,7 @@ import type { FillType, SkPath, SkPathBuilder } from '@shopify/react-native-skia
 import type { Matrix } from '../../geometry/matrix';
 import type { Path } from '../../geometry/path';
 import type { GlyphRun } from '../../render/displayList';
-import { getRunTransform } from '../../text/textPath';
+import { getRunTransform } from '../../text/runTransform';
 import { memoizeSkiaObjects, withDisposal } from './disposal';
 import type { SkiaApi } from './skiaApi';
 import { PATH_VERBS } from './skiaEnums';

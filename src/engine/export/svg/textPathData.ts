@@ -3,7 +3,7 @@ import type { Point } from '../../geometry/box';
 import { transformPoint } from '../../geometry/matrix';
 import { roundCoordinate, transformPath, type Path } from '../../geometry/path';
 import type { GlyphRun } from '../../render/displayList';
-import { getRunTransform } from '../../text/textPath';
+import { getRunTransform } from '../../text/runTransform';
 
 const MAX_CACHED_SIZE_COUNT = 64;
 const MAX_CACHED_ROTATION_COUNT = 16;
