@@ -4,11 +4,11 @@ import type { Box } from '../../geometry/box';
 import { transformBounds, type Matrix } from '../../geometry/matrix';
 import { roundCoordinate } from '../../geometry/path';
 import { MILLIMETERS_PER_POINT } from '../../geometry/units';
-import { compressBytes } from './compression';
+import { compressBytes, createCompressor } from './compression';
 
 const PRODUCER = 'Peelpress';
 /** The writer yields to the event loop after this many objects. */
-const OBJECTS_PER_SLICE = 80;
+const OBJECTS_PER_SLICE = 50;
 
 /** In pdf-lib's literals, a string becomes a PDF name. */
 export type PdfDictionary = NonNullable<Parameters<PDFContext['stream']>[1]>;
@@ -25,12 +25,19 @@ const RESOURCE_PREFIXES: Record<ResourceKind, string> = {
   layer: 'L',
 };
 
-/** `content` and the boxes share one coordinate system, in millimetres with y pointing down. */
-export interface PdfPage {
-  content: string;
+/** A page's content and its boxes share one coordinate system, in millimetres with y pointing down. */
+interface PageBoxes {
   mediaBox: Box;
   bleedBox?: Box;
   trimBox?: Box;
+}
+
+export type PdfPage = PageBoxes & { content: string };
+
+/** Compresses content as it arrives, which keeps a run's memory near its file size and its time slices short. */
+export interface PageStream {
+  addContent(content: string): void;
+  finish(): void;
 }
 
 export interface PdfFile {
@@ -46,7 +53,7 @@ export interface PdfFile {
   formatGraphicsState(parameters: Record<string, string | number | boolean>): string;
   /** Adds a Form XObject and returns the content that draws it. */
   addForm(content: string, bounds: Box): string;
-  /** Compresses the content at once, so that the memory of a run stays close to the size of its file. */
+  beginPage(boxes: PageBoxes): PageStream;
   addPage(page: PdfPage): void;
   serialize(): Promise<Uint8Array>;
 }
@@ -102,22 +109,37 @@ export function createPdfFile(title: string): PdfFile {
     return `${addResource('form', addStream(content, dictionary))} Do\n`;
   }
 
-  function addPage({ content, mediaBox, bleedBox, trimBox }: PdfPage): void {
+  function beginPage({ mediaBox, bleedBox, trimBox }: PageBoxes): PageStream {
+    const compressor = createCompressor();
     const transform = getPageTransform(mediaBox);
     const convertBox = (box: Box): number[] => convertToRectangle(transformBounds(transform, box));
-    // The scale multiplies every coordinate, so it needs more decimals than `formatNumber` keeps.
-    const pageTransform = `${transform.map((value) => Number(value.toFixed(6))).join(' ')} cm\n`;
-    pages.push(
-      addObject({
+
+    function addContent(content: string): void {
+      compressor.addChunk(latin1fromString(content));
+    }
+
+    function finish(): void {
+      const page = addObject({
         Type: 'Page',
         Parent: pageTree,
         Resources: pageResources,
         MediaBox: convertBox(mediaBox),
         BleedBox: bleedBox && convertBox(bleedBox),
         TrimBox: trimBox && convertBox(trimBox),
-        Contents: addStream(pageTransform + content),
-      }),
-    );
+        Contents: addCompressedStream(compressor.finish(), {}),
+      });
+      pages.push(page);
+    }
+
+    // The scale multiplies every coordinate, so it needs more decimals than `formatNumber` keeps.
+    addContent(`${transform.map((value) => Number(value.toFixed(6))).join(' ')} cm\n`);
+    return { addContent, finish };
+  }
+
+  function addPage({ content, ...boxes }: PdfPage): void {
+    const page = beginPage(boxes);
+    page.addContent(content);
+    page.finish();
   }
 
   function getResources(...kinds: ResourceKind[]): Record<string, PDFRef> {
@@ -162,6 +184,7 @@ export function createPdfFile(title: string): PdfFile {
     addResource,
     formatGraphicsState,
     addForm,
+    beginPage,
     addPage,
     serialize,
   };

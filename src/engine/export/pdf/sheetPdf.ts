@@ -9,6 +9,7 @@ import { createCellArtworkFormatter } from './cellArtwork';
 import { createContentWriter, type ContentWriter, type PdfSettings } from './contentWriter';
 import { createLineNode, formatDieLines } from './labelContent';
 import { formatTransform, isolateState } from './operators';
+import type { PageStream } from './pdfFile';
 
 const CUT_LINE_WIDTH = 0.1;
 const CUT_LINE_COLOR = { hex: '#808080', cmyk: null };
@@ -38,19 +39,26 @@ export function createSheetPdfWriter(layout: SheetLayout, settings: PdfSettings)
   const pageTransform = formatTransform(getCalibrationTransform(calibration, mediaBox));
   const cellTransform = getCellTransform(die, stock);
   const outlines = formatOutlines(writer, layout, settings);
-  let pageLabels: string[] = [];
+  let page: PageStream | undefined;
   let labelCount = 0;
 
+  function beginPage(): PageStream {
+    const stream = writer.file.beginPage({ mediaBox });
+    stream.addContent(pageTransform);
+    return stream;
+  }
+
   function completePage(): void {
-    writer.file.addPage({ content: pageTransform + pageLabels.join(''), mediaBox });
-    pageLabels = [];
+    page?.finish();
+    page = undefined;
   }
 
   function addLabel({ items }: DisplayList, copyCount: number): void {
     const content = formatArtwork(items) + outlines;
     for (let copyIndex = 0; copyIndex < copyCount; copyIndex++) {
       const { x, y, column, row } = getCellPosition(stock, skipCount, labelCount++);
-      pageLabels.push(
+      page ??= beginPage();
+      page.addContent(
         isolateState(formatTransform(multiplyMatrices(createTranslation(x, y), cellTransform)) + content),
       );
       if (column === stock.cols - 1 && row === stock.rows - 1) completePage();
@@ -58,7 +66,7 @@ export function createSheetPdfWriter(layout: SheetLayout, settings: PdfSettings)
   }
 
   function finish(): Promise<Uint8Array> {
-    if (pageLabels.length > 0) completePage();
+    completePage();
     return writer.finish();
   }
 
