@@ -15,7 +15,7 @@ interface RecordCheck extends SliceOptions {
 }
 
 /** No diagnostic depends on a shadow, and that of merged text would be rasterised for every record. */
-function removeShadows(document: LabelDocument): LabelDocument {
+export function removeShadows(document: LabelDocument): LabelDocument {
   const elements = document.elements.map((element) => (element.shadow ? { ...element, shadow: null } : element));
   return { ...document, elements };
 }
