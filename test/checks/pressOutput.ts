@@ -1,15 +1,14 @@
 // Checks the CMYK and separations PDFs with Ghostscript, which must be installed as `gs`.
-// Usage: npx tsx scripts/checkPressOutput.ts
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { PNG } from 'pngjs';
-import { createRollStock } from '../src/engine/document/customStock';
-import { documentSchema, SCHEMA_VERSION } from '../src/engine/document/schema';
-import { exportDocument } from '../src/engine/export/exportDocument';
-import { DEFAULT_EXPORT_OPTIONS, type ExportFormat } from '../src/engine/export/exportOptions';
-import { createRecordSet } from '../src/engine/merge/records';
-import { measureInkCoverage, separatePlates, type Plates } from './support/ghostscript';
-import { loadNodeResources } from './support/nodeResources';
+import { createRollStock } from '../../src/engine/document/customStock';
+import { documentSchema, SCHEMA_VERSION } from '../../src/engine/document/schema';
+import { exportDocument } from '../../src/engine/export/exportDocument';
+import { DEFAULT_EXPORT_OPTIONS, type ExportFormat } from '../../src/engine/export/exportOptions';
+import { createRecordSet } from '../../src/engine/merge/records';
+import { measureInkCoverage, separatePlates, type Plates } from '../support/ghostscript';
+import { loadNodeResources } from '../../scripts/support/nodeResources';
 
 const DPI = 254;
 const PIXELS_PER_MILLIMETER = 10;
