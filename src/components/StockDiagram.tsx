@@ -2,13 +2,13 @@ import { memo, type ReactElement } from 'react';
 import Svg, { Ellipse, G, Path, Rect } from 'react-native-svg';
 import type { Die, Stock } from '../engine/document/schema';
 import { createCellPath } from '../engine/export/imposition';
-import { getDisplayStock, listCellOrigins, repeatCellPath } from '../engine/export/runLayout';
+import { formatCellPaths, getDisplayStock, listCellOrigins } from '../engine/export/runLayout';
 import { getFitScale, type Size } from '../engine/geometry/box';
-import { formatPathData } from '../engine/geometry/path';
 import { ACCENTS, PAPER_COLORS } from '../theme/colors';
 
 const LABEL_COLORS = { neutral: PAPER_COLORS.diagramLabel, selected: PAPER_COLORS.safeLine, invalid: ACCENTS.error };
 const PAGE_CORNER_RADIUS = 2;
+const MAX_SEPARATOR_WIDTH = 1.4;
 /** Radii of a roll's end, as fractions of the diagram's height. */
 const ROLL_END_RATIOS = { x: 0.13, y: 0.22 };
 const ROLL_CORE_RATIO = 0.4;
@@ -30,7 +30,6 @@ export const StockDiagram = memo(function StockDiagram(props: StockDiagramProps)
   // One point is left for the outline.
   const scale = getFitScale({ w: stock.pageW, h: stock.pageH }, { w: size.w - 2 * radiusX - 1, h: size.h - 1 });
   const [width, height] = [stock.pageW * scale, stock.pageH * scale];
-  const labels = repeatCellPath(createCellPath(die, stock), listCellOrigins(stock));
   const rollCenter = { cx: width + radiusX, cy: radiusY };
 
   return (
@@ -53,13 +52,13 @@ export const StockDiagram = memo(function StockDiagram(props: StockDiagramProps)
           )}
         </G>
         <Path
-          d={formatPathData(labels)}
+          d={formatCellPaths(createCellPath(die, stock), listCellOrigins(stock))}
           transform={`scale(${scale})`}
           fill={LABEL_COLORS[tone]}
           fillRule="evenodd"
           // Separates labels that have no gutter between them.
           stroke={PAPER_COLORS.sheet}
-          strokeWidth={0.75 / scale}
+          strokeWidth={Math.min(MAX_SEPARATOR_WIDTH / scale, stock.labelW / 5, stock.labelH / 5)}
         />
       </G>
     </Svg>

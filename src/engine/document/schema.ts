@@ -10,6 +10,11 @@ export const SPOT_LAYER_KINDS = ['dieline', 'white', 'varnish', 'foil'] as const
 
 const lengthSchema = z.number().min(0);
 const labelSideSchema = z.number().min(LIMITS.minLabelSide).max(LIMITS.maxLabelSide);
+/** Cells along one axis. Layout draws every cell, so a file cannot ask for an unbounded number. */
+const cellCountSchema = z
+  .int()
+  .min(1)
+  .max(LIMITS.maxLabelSide / LIMITS.minLabelSide);
 
 const stockSchema = z.object({
   id: z.string(),
@@ -20,8 +25,8 @@ const stockSchema = z.object({
   pageH: z.number().positive(),
   labelW: labelSideSchema,
   labelH: labelSideSchema,
-  cols: z.int().min(1),
-  rows: z.int().min(1),
+  cols: cellCountSchema,
+  rows: cellCountSchema,
   marginTop: lengthSchema,
   marginLeft: lengthSchema,
   pitchX: lengthSchema,

@@ -2,7 +2,7 @@ import { memoizeByIdentity } from '../boundedCache';
 import type { Stock } from '../document/schema';
 import { clamp, type Point } from '../geometry/box';
 import { createTranslation } from '../geometry/matrix';
-import { transformPath, type Path } from '../geometry/path';
+import { formatPathData, transformPath, type Path } from '../geometry/path';
 import { getCellCount, getCellPosition } from './imposition';
 
 /** Length of a drawn piece of roll, as a multiple of the label's width. */
@@ -75,7 +75,7 @@ export function findNearestCellIndex(stock: Stock, point: Point): number {
   return distances.indexOf(Math.min(...distances));
 }
 
-/** Returns one path with a copy of `cellPath`, which is in cell coordinates, at each of `origins`. */
-export function repeatCellPath(cellPath: Path, origins: readonly Point[]): Path {
-  return origins.flatMap(({ x, y }) => transformPath(createTranslation(x, y), cellPath));
+/** Returns SVG path data with a copy of `cellPath`, which is in cell coordinates, at each of `origins`. */
+export function formatCellPaths(cellPath: Path, origins: readonly Point[]): string {
+  return formatPathData(origins.flatMap(({ x, y }) => transformPath(createTranslation(x, y), cellPath)));
 }

@@ -1,13 +1,13 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { LabelView } from '../../components/LabelView';
+import { PageView } from '../../components/PageView';
 import type { ExportPlan } from '../../engine/export/exportPlan';
 import { getPageCells } from '../../engine/export/runLayout';
 import { getFitScale, type Size } from '../../engine/geometry/box';
 import type { DisplayList } from '../../engine/render/displayList';
 import { RADII, SPACING } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/ThemeProvider';
-import { PageView } from '../layout/PageView';
 import { isSheetOutput } from './outputDescriptions';
 
 const WINDOW_HEIGHT_FRACTION = 0.21;

@@ -22,6 +22,7 @@ import { CardTitle } from './CardTitle';
 import { DraftPicture } from './DraftPicture';
 import { EdgeCard } from './EdgeCard';
 import { MediaCard } from './MediaCard';
+import { OrientationSection } from './OrientationSection';
 import { ShapeSection } from './ShapeSection';
 import { SizeCard } from './SizeCard';
 import { StockSection } from './StockSection';
@@ -133,6 +134,7 @@ export function LabelSettingsScreen(): ReactElement {
         <StockSection form={draft.form} />
         <SizeCard form={draft.form} />
         <MediaCard form={draft.form} />
+        <OrientationSection form={draft.form} />
         <ShapeSection form={draft.form} />
         <EdgeCard form={draft.form} />
         <CjkFontCard draft={draft} />

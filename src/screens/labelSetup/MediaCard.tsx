@@ -39,11 +39,15 @@ function RollWidthPicker({ form }: { form: SetupForm }): ReactElement | null {
 /** The sheet or roll of a custom stock. It is absent for a built-in one. */
 export function MediaCard({ form }: { form: SetupForm }): ReactElement | null {
   const { t } = useTranslation();
+  const { formatSize } = useFormatters();
   const { setup, stock } = form;
   if (setup.builtInStock) return null;
+
+  const pageSize = formatSize({ w: stock.pageW, h: stock.pageH }, setup.unit);
+  const detail = stock.kind === 'sheet' ? `${pageSize} · ${describeStockCapacity(t, stock)}` : pageSize;
   return (
     <Card>
-      <CardTitle title={t('newLabel.media.title')} detail={describeStockCapacity(t, stock)} />
+      <CardTitle title={t('newLabel.media.title')} detail={detail} />
       <SegmentedPicker
         label={t('newLabel.media.title')}
         options={MEDIA_IDS.map((value) => ({ value, label: t(`newLabel.media.${value}`) }))}

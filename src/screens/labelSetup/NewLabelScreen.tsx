@@ -14,6 +14,7 @@ import { closeDocument, openNewDocument } from '../../store/editor/session';
 import { useAppDispatch } from '../../store/hooks';
 import { createDistinctName } from '../../store/library/documentActions';
 import { MediaCard } from './MediaCard';
+import { OrientationSection } from './OrientationSection';
 import { ShapeSection } from './ShapeSection';
 import { SizeCard } from './SizeCard';
 import { StockSection } from './StockSection';
@@ -66,6 +67,7 @@ export function NewLabelScreen(): ReactElement {
         <ShapeSection form={form} />
         <SizeCard form={form} hasDrawing />
         <MediaCard form={form} />
+        <OrientationSection form={form} />
       </ScreenBody>
     </Screen>
   );

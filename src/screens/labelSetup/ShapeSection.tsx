@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { findBuiltInStock } from '../../catalog/stocks';
+import { Notice } from '../../components/Notice';
 import { OptionTile } from '../../components/OptionTile';
 import { Section } from '../../components/Section';
 import { Row } from '../../components/Stack';
@@ -11,13 +13,14 @@ import { DIE_SHAPES, type DieShape } from '../../engine/document/schema';
 import type { Size } from '../../engine/geometry/box';
 import { createDiePath } from '../../engine/geometry/die';
 import { formatPathData } from '../../engine/geometry/path';
+import { getStockName } from '../../i18n/stockNames';
 import { ACCENTS, applyOpacity } from '../../theme/colors';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import type { SetupForm } from './useSetupForm';
 
 const ICON_SIZE = { w: 52, h: 36 };
-const ICON_CORNER_RADIUS = 8;
+const ICON_EDGE_LENGTHS = { radius: 8, holeDiameter: 6 };
 const SHAPE_SIZES: Record<DieShape, Size> = {
   rect: { w: 42, h: 28 },
   rounded: { w: 42, h: 28 },
@@ -29,7 +32,7 @@ const SHAPE_SIZES: Record<DieShape, Size> = {
 
 function ShapeIcon({ shape, isSelected }: { shape: DieShape; isSelected: boolean }): ReactElement {
   const { colors } = useTheme();
-  const die = createDie(shape, SHAPE_SIZES[shape], ICON_CORNER_RADIUS);
+  const die = { ...createDie(shape, SHAPE_SIZES[shape]), ...ICON_EDGE_LENGTHS };
   return (
     <Svg aria-hidden width={ICON_SIZE.w} height={ICON_SIZE.h} style={styles.icon}>
       <Path
@@ -47,6 +50,7 @@ function ShapeIcon({ shape, isSelected }: { shape: DieShape; isSelected: boolean
 
 export function ShapeSection({ form }: { form: SetupForm }): ReactElement {
   const { t } = useTranslation();
+  const builtInStock = findBuiltInStock(form.stock.id);
   return (
     <Section title={t('newLabel.shape.title')}>
       <Row gap="small" role="radiogroup" style={styles.grid}>
@@ -62,12 +66,15 @@ export function ShapeSection({ form }: { form: SetupForm }): ReactElement {
           </OptionTile>
         ))}
       </Row>
+      {builtInStock && builtInStock.dieShape !== form.die.shape && (
+        <Notice tone="info" message={t('newLabel.shape.precut', { stock: getStockName(t, builtInStock) })} />
+      )}
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
   grid: { flexWrap: 'wrap', alignItems: 'stretch' },
-  tile: { flexGrow: 1, flexBasis: '30%', paddingVertical: SPACING.tiny },
+  tile: { flexGrow: 1, flexBasis: '30%', minHeight: 72, paddingVertical: SPACING.tiny },
   icon: { marginBottom: -SPACING.tiny },
 });

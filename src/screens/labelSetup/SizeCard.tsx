@@ -9,7 +9,7 @@ import { useContentWidth } from '../../components/Screen';
 import { SegmentedPicker } from '../../components/SegmentedPicker';
 import { Column, Row } from '../../components/Stack';
 import { findCellSize } from '../../engine/document/customStock';
-import { changeOutline, toggleOrientation } from '../../engine/document/labelSetup';
+import { changeOutline } from '../../engine/document/labelSetup';
 import { convertToUnit } from '../../engine/geometry/units';
 import { LIMITS } from '../../engine/limits';
 import { useFormatters } from '../../hooks/useLocale';
@@ -23,9 +23,9 @@ const UNIT_OPTIONS = [
   { value: 'mm', label: 'mm' },
   { value: 'in', label: 'in' },
 ] as const;
-const ORIENTATIONS = ['landscape', 'portrait'] as const;
 const FIELD_COLUMN_WIDTH = 112;
-const DRAWING_HEIGHT = 160;
+/** That of two fields. */
+const DRAWING_HEIGHT = 146;
 
 function SizeHeader({ form }: { form: SetupForm }): ReactElement {
   const { t } = useTranslation();
@@ -68,19 +68,6 @@ function SideField({ form, side }: { form: SetupForm; side: 'w' | 'h' | 'diamete
   );
 }
 
-function OrientationPicker({ form }: { form: SetupForm }): ReactElement {
-  const { t } = useTranslation();
-  const orientation = form.die.w > form.die.h ? 'landscape' : 'portrait';
-  return (
-    <SegmentedPicker
-      label={t('newLabel.orientation.title')}
-      options={ORIENTATIONS.map((value) => ({ value, label: t(`newLabel.orientation.${value}`) }))}
-      value={orientation}
-      onChange={(value) => form.selectSetup(value === orientation ? form.setup : toggleOrientation(form.setup))}
-    />
-  );
-}
-
 function PaperFitNotice({ form: { setup, die } }: { form: SetupForm }): ReactElement | null {
   const { t } = useTranslation();
   if (setup.builtInStock || setup.media === 'roll' || findCellSize(die, setup.media)) return null;
@@ -111,7 +98,6 @@ export function SizeCard({ form, hasDrawing }: { form: SetupForm; hasDrawing?: b
         isCustom && <FieldRow>{fields}</FieldRow>
       )}
       <PaperFitNotice form={form} />
-      {die.w !== die.h && <OrientationPicker form={form} />}
     </Card>
   );
 }

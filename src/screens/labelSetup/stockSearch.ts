@@ -1,42 +1,38 @@
 import type { TFunction } from 'i18next';
 import { STOCKS, type BuiltInStock } from '../../catalog/stocks';
 import { findStockMedia, type MediaId, type PaperId } from '../../engine/document/customStock';
-import { convertToUnit } from '../../engine/geometry/units';
+import type { Unit } from '../../engine/document/schema';
+import { convertToUnit, parseLength, parseNumber } from '../../engine/geometry/units';
 import { doesTextMatchQuery } from '../../i18n/search';
 import { describeStockCapacity } from '../../i18n/stockNames';
 
-const INCH_DENOMINATORS = [2, 3, 4, 8];
-const INCH_TOLERANCE = 0.001;
+const UNITS: readonly Unit[] = ['mm', 'in'];
+/** Millimetres. Packets often round a size to whole millimetres. */
+const SIZE_TOLERANCE = 0.5;
 
 export interface StockGroup {
   media: MediaId;
   stocks: BuiltInStock[];
 }
 
-/** Returns `2-5/8`, as American packets print it, or an empty string when `inches` has no such fraction. */
-function formatInchFraction(inches: number): string {
-  const wholeInches = Math.floor(inches + INCH_TOLERANCE);
-  const remainder = inches - wholeInches;
-  const denominator = INCH_DENOMINATORS.find(
-    (candidate) => Math.abs(Math.round(remainder * candidate) / candidate - remainder) < INCH_TOLERANCE,
-  );
-  if (denominator === undefined || remainder < INCH_TOLERANCE) return '';
-  return `${wholeInches}-${Math.round(remainder * denominator)}/${denominator}"`;
-}
-
-function listLengthTerms(millimeters: number): string[] {
-  const inches = convertToUnit(millimeters, 'in');
-  const millimeterTerms = [1, 10, 100].map((precision) => `${Math.round(millimeters * precision) / precision}mm`);
-  const roundedInches = Math.round(inches * 100) / 100;
-  return [...millimeterTerms, `${roundedInches}in`, `${roundedInches}"`, inches.toFixed(3), formatInchFraction(inches)];
+/** Whether `query` is one side of the label, or both in either order, such as `60 mm` or `1" x 2-5/8"`. */
+function doesSizeMatch({ labelW, labelH }: BuiltInStock, query: string): boolean {
+  function areSidesEqual(sides: number[], unit: Unit): boolean {
+    return query.split(/[x×*]/i).every((text, index) => {
+      const length = parseLength(text, unit);
+      return length !== null && Math.abs(length - sides[index]) <= SIZE_TOLERANCE;
+    });
+  }
+  return UNITS.some((unit) => areSidesEqual([labelW, labelH], unit) || areSidesEqual([labelH, labelW], unit));
 }
 
 function getSearchText(t: TFunction, stock: BuiltInStock, media: MediaId): string {
   const { maker, code, alternateCode, dieShape, labelW, labelH } = stock;
   const names = [t(`newLabel.stock.groups.${media}`), t(`newLabel.shape.${dieShape}`), describeStockCapacity(t, stock)];
-  return [maker, code, alternateCode, ...names, ...listLengthTerms(labelW), 'x ×', ...listLengthTerms(labelH)].join(
-    ' ',
+  const sizes = UNITS.map((unit) =>
+    [labelW, labelH].map((side) => convertToUnit(side, unit).toFixed(2) + unit).join(' x '),
   );
+  return [maker, code, alternateCode, ...names, ...sizes].join(' ');
 }
 
 /** Returns the sheets of the region's `paper` first, then the rolls, then the other sheets. */
@@ -47,10 +43,14 @@ export function listStockGroups(paper: PaperId): StockGroup[] {
 
 /** Matches the maker, code, paper, shape and size in either unit. Groups without a match are left out. */
 export function searchStocks(t: TFunction, paper: PaperId, query: string): StockGroup[] {
+  // As words, the digits of `2 x 4` occur in nearly every stock. A single number may also be part of a code.
+  const isSizeQuery = parseNumber(query) === null && STOCKS.some((stock) => doesSizeMatch(stock, query));
+
+  function doesStockMatch(stock: BuiltInStock, media: MediaId): boolean {
+    return doesSizeMatch(stock, query) || (!isSizeQuery && doesTextMatchQuery(getSearchText(t, stock, media), query));
+  }
+
   return listStockGroups(paper)
-    .map(({ media, stocks }) => ({
-      media,
-      stocks: stocks.filter((stock) => doesTextMatchQuery(getSearchText(t, stock, media), query)),
-    }))
+    .map(({ media, stocks }) => ({ media, stocks: stocks.filter((stock) => doesStockMatch(stock, media)) }))
     .filter(({ stocks }) => stocks.length > 0);
 }

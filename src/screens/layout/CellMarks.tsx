@@ -3,20 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
+import { useCellPath, type PageViewProps } from '../../components/PageView';
 import type { Stock } from '../../engine/document/schema';
 import { getCellCount } from '../../engine/export/imposition';
-import { repeatCellPath } from '../../engine/export/runLayout';
-import { clamp, expandBox, getBoxCenter, getBoxCorners, type Box, type Point } from '../../engine/geometry/box';
-import { createPolylinePath, formatPathData } from '../../engine/geometry/path';
+import { formatCellPaths } from '../../engine/export/runLayout';
+import { expandBox, getBoxCenter, getBoxCorners, type Box, type Point } from '../../engine/geometry/box';
+import { createPolylinePath, type Path as CellPath } from '../../engine/geometry/path';
 import { ACCENTS, PAPER_COLORS } from '../../theme/colors';
 import { RADII, SPACING } from '../../theme/metrics';
-import type { PageViewProps } from './PageView';
 
 /** A skipped cell has a caption only within these limits, which bound the number of text views. */
 const MIN_CAPTIONED_CELL_SIZE = { w: 54, h: 20 };
 const MAX_CAPTIONED_CELL_COUNT = 30;
 const CROSS_RADIUS = 3.5;
-const START_FRAME_WIDTH = 2.5;
+const START_OUTLINE_WIDTH = 3;
 const START_FLAG_SIZE = { w: 64, h: 18 };
 
 function getCellBox({ x, y }: Point, { labelW, labelH }: Stock, scale: number): Box {
@@ -27,22 +27,12 @@ function getPositionStyle({ x, y, w, h }: Box): ViewStyle {
   return { position: 'absolute', left: x, top: y, width: w, height: h };
 }
 
-function SkipCrosses({ stock, cells, scale }: PageViewProps): ReactElement {
-  const { labelW, labelH, pageW, pageH } = stock;
+/** Returns the mark of a skipped cell that has no caption, in cell coordinates. */
+function createCrossPath({ labelW, labelH }: Stock, scale: number): CellPath {
   const radius = Math.min(CROSS_RADIUS / scale, labelW / 4, labelH / 4);
-  const [topLeft, topRight, bottomRight, bottomLeft] = getBoxCorners(
-    expandBox({ x: labelW / 2, y: labelH / 2, w: 0, h: 0 }, radius),
-  );
-  const cross = [...createPolylinePath([topLeft, bottomRight]), ...createPolylinePath([topRight, bottomLeft])];
-  return (
-    <Svg width={pageW * scale} height={pageH * scale} viewBox={`0 0 ${pageW} ${pageH}`}>
-      <Path
-        d={formatPathData(repeatCellPath(cross, cells.skipped))}
-        stroke={PAPER_COLORS.caption}
-        strokeWidth={1 / scale}
-      />
-    </Svg>
-  );
+  const crossBox = expandBox({ x: labelW / 2, y: labelH / 2, w: 0, h: 0 }, radius);
+  const [topLeft, topRight, bottomRight, bottomLeft] = getBoxCorners(crossBox);
+  return [...createPolylinePath([topLeft, bottomRight]), ...createPolylinePath([topRight, bottomLeft])];
 }
 
 function SkipCaptions({ stock, cells, scale }: PageViewProps): ReactElement[] {
@@ -56,45 +46,54 @@ function SkipCaptions({ stock, cells, scale }: PageViewProps): ReactElement[] {
   ));
 }
 
-function StartMark({ cellBox, pageWidth }: { cellBox: Box; pageWidth: number }): ReactElement {
+function StartFlag({ cellBox }: { cellBox: Box }): ReactElement {
   const { t } = useTranslation();
-  const frame = expandBox(cellBox, START_FRAME_WIDTH);
-  const isFlagAbove = frame.y >= START_FLAG_SIZE.h - SPACING.tiny;
+  const isAbove = cellBox.y >= START_FLAG_SIZE.h - SPACING.tiny;
   const flagBox = {
-    x: clamp(
-      getBoxCenter(frame).x - START_FLAG_SIZE.w / 2,
-      -SPACING.small,
-      pageWidth - START_FLAG_SIZE.w + SPACING.small,
-    ),
-    y: isFlagAbove ? cellBox.y - START_FLAG_SIZE.h : cellBox.y + cellBox.h,
+    x: getBoxCenter(cellBox).x - START_FLAG_SIZE.w / 2,
+    y: isAbove ? cellBox.y - START_FLAG_SIZE.h : cellBox.y + cellBox.h,
     ...START_FLAG_SIZE,
   };
   return (
-    <>
-      <View style={[getPositionStyle(frame), styles.startFrame]} />
-      <View style={getPositionStyle(flagBox)}>
-        <View style={[styles.flag, isFlagAbove ? styles.flagAbove : styles.flagBelow]}>
-          <AppText variant="mono" color="onAccent" numberOfLines={1} allowFontScaling={false}>
-            {t('layout.startMark')}
-          </AppText>
-        </View>
+    <View style={getPositionStyle(flagBox)}>
+      <View style={[styles.flag, isAbove ? styles.flagAbove : styles.flagBelow]}>
+        <AppText variant="mono" color="onAccent" numberOfLines={1} allowFontScaling={false}>
+          {t('layout.startMark')}
+        </AppText>
       </View>
-    </>
+    </View>
   );
 }
 
 /** Marks the skipped cells and the start position, over the first page of a run. */
 export function CellMarks(props: PageViewProps): ReactElement {
   const { stock, cells, scale } = props;
-  const startBox = getCellBox(cells.labels[0] ?? cells.unused[0], stock, scale);
+  const cellPath = useCellPath(stock);
+  const startCell = cells.labels[0] ?? cells.unused[0];
+  const startBox = getCellBox(startCell, stock, scale);
   const hasCaptions =
     startBox.w >= MIN_CAPTIONED_CELL_SIZE.w &&
     startBox.h >= MIN_CAPTIONED_CELL_SIZE.h &&
     getCellCount(stock) <= MAX_CAPTIONED_CELL_COUNT;
   return (
     <View style={styles.marks}>
-      {hasCaptions ? <SkipCaptions {...props} /> : <SkipCrosses {...props} />}
-      <StartMark cellBox={startBox} pageWidth={stock.pageW * scale} />
+      <Svg width={stock.pageW * scale} height={stock.pageH * scale} viewBox={`0 0 ${stock.pageW} ${stock.pageH}`}>
+        {!hasCaptions && (
+          <Path
+            d={formatCellPaths(createCrossPath(stock, scale), cells.skipped)}
+            stroke={PAPER_COLORS.caption}
+            strokeWidth={1 / scale}
+          />
+        )}
+        <Path
+          d={formatCellPaths(cellPath, [startCell])}
+          fill="none"
+          stroke={ACCENTS.selection}
+          strokeWidth={START_OUTLINE_WIDTH / scale}
+        />
+      </Svg>
+      {hasCaptions && <SkipCaptions {...props} />}
+      <StartFlag cellBox={startBox} />
     </View>
   );
 }
@@ -103,7 +102,6 @@ const styles = StyleSheet.create({
   marks: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   skippedCell: { alignItems: 'center', justifyContent: 'center' },
   skipCaption: { color: PAPER_COLORS.caption },
-  startFrame: { borderRadius: RADII.paper, borderWidth: START_FRAME_WIDTH, borderColor: ACCENTS.selection },
   flag: {
     flex: 1,
     alignSelf: 'center',

@@ -5,6 +5,7 @@ import { findBuiltInStock } from '../../catalog/stocks';
 import { AppText } from '../../components/AppText';
 import { RowGroup } from '../../components/Card';
 import { Chip } from '../../components/Chip';
+import { CopiesRow } from '../../components/CopiesRow';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
@@ -21,7 +22,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { GridSheet } from './GridSheet';
 import { LayoutFooter } from './LayoutFooter';
 import { PageStage } from './PageStage';
-import { CopyControls, SkipControl } from './RunControls';
+import { SheetControls } from './SheetControls';
 import { RollMetrics, SheetMetrics } from './StockMetrics';
 import { useRunPages } from './useRunPages';
 
@@ -81,11 +82,13 @@ export function LayoutScreen(): ReactElement {
         {planResult.status === 'refused' && <Notice tone="error" message={describeRefusal(t, planResult.refusal)} />}
         {plan?.isCropped && <Notice tone="warning" message={t('output.notices.cropped')} />}
         <PageStage pages={pages} onSelectCell={changeSkipCount} />
-        {getCellCount(stock) > 1 && <SkipControl job={job} onChange={changeSkipCount} />}
+        {getCellCount(stock) > 1 && <SheetControls job={job} onSkipCountChange={changeSkipCount} />}
         {isDesignRotated(document.die, stock) && <Notice tone="info" message={t('layout.rotated')} />}
         {isSheet && <SheetMetrics stock={stock} unit={document.unit} />}
         {isSheet && !isBuiltIn && <GridControl />}
-        <CopyControls job={job} />
+        <RowGroup>
+          <CopiesRow />
+        </RowGroup>
         {!isSheet && <RollMetrics stock={stock} unit={document.unit} />}
       </ScreenBody>
     </Screen>

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
+import { PageView } from '../../components/PageView';
 import { Column } from '../../components/Stack';
 import { Touchable } from '../../components/Touchable';
 import { getPageCells, type PageCells, type RunLayout } from '../../engine/export/runLayout';
 import { clamp, getFitScale } from '../../engine/geometry/box';
 import { BORDER_WIDTHS, RADII } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/ThemeProvider';
-import { PageView } from './PageView';
 import type { RunPages } from './useRunPages';
 
 export const PAGE_LIST_WIDTH = 52;
@@ -69,8 +69,10 @@ function PageStepButton({ pages, direction }: { pages: RunPages; direction: 'pre
   );
 }
 
-export function PageList({ pages }: { pages: RunPages }): ReactElement {
+export function PageList({ pages }: { pages: RunPages }): ReactElement | null {
   const styles = useStyles();
+  // A single sheet is listed, so that it does not move aside when a tap makes the run longer.
+  if (pages.pageCount === 1 && pages.layout.stock.kind === 'roll') return null;
   return (
     <Column gap="tiny" style={styles.list}>
       <Column gap="small" role="tablist">

@@ -117,5 +117,5 @@ const styles = StyleSheet.create({
   cards: { alignItems: 'stretch' },
   card: { flex: 1, gap: 2, padding: SPACING.gap },
   header: { alignItems: 'flex-start', justifyContent: 'space-between', marginBottom: SPACING.tiny },
-  length: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  length: { flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between' },
 });

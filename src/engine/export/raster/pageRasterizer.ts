@@ -33,7 +33,7 @@ interface PageSettings {
 }
 
 /** Resolves to a JPEG of the page with each label cut to its die, or rejects with an AbortError. */
-export type PageRasterizer = (cells: readonly LabelCell[], signal: AbortSignal) => Promise<Uint8Array>;
+export type PageRasterizer = (cells: readonly LabelCell[], signal: AbortSignal) => Promise<ImageAsset>;
 
 function createLabelImage(settings: PageSettings, recordIndex: number): ImageAsset {
   const { document, records, resources, pixelsPerMillimeter } = settings;
@@ -74,6 +74,6 @@ export function createPageRasterizer(settings: PageSettings): PageRasterizer {
       canvas.clear(skia.Color(background));
       canvas.scale(width / stock.pageW, height / stock.pageH);
       cells.forEach((cell, index) => drawCell(settings, canvas, cell, images[index]));
-    }).bytes;
+    });
   };
 }

@@ -1,15 +1,15 @@
-import { toBase64 } from '@exodus/bytes/base64.js';
 import { Image } from 'expo-image';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
-import type { Stock } from '../../engine/document/schema';
-import { createPageRasterizer, type PageRasterizer } from '../../engine/export/raster/pageRasterizer';
-import type { LabelCell } from '../../engine/export/runLayout';
-import { isAbortError } from '../../engine/timeSlices';
-import { useCurrentRecord } from '../../hooks/useRecords';
-import { useRenderResources } from '../../hooks/useRenderedLabel';
-import { selectDocument } from '../../store/editor/selectors';
-import { useAppSelector } from '../../store/hooks';
+import type { Stock } from '../engine/document/schema';
+import { formatDataUri } from '../engine/export/raster/dataUri';
+import { createPageRasterizer, type PageRasterizer } from '../engine/export/raster/pageRasterizer';
+import type { LabelCell } from '../engine/export/runLayout';
+import { isAbortError } from '../engine/timeSlices';
+import { useCurrentRecord } from '../hooks/useRecords';
+import { useRenderResources } from '../hooks/useRenderedLabel';
+import { selectDocument } from '../store/editor/selectors';
+import { useAppSelector } from '../store/hooks';
 
 interface PageImageProps {
   stock: Stock;
@@ -31,7 +31,7 @@ function usePageUri(rasterize: PageRasterizer | null, cells: readonly LabelCell[
     // The timer lets the rest of the screen appear before the first slice blocks the JavaScript thread.
     const timer = setTimeout(() => {
       rasterize(cells, controller.signal).then(
-        (bytes) => setPage({ rasterize, uri: `data:image/jpeg;base64,${toBase64(bytes)}` }),
+        (image) => setPage({ rasterize, uri: formatDataUri(image) }),
         (error: unknown) => isAbortError(error) || setFailure({ error }),
       );
     }, 0);

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/Card';
-import { CopiesRow } from '../../components/CopiesRow';
 import { ListRow, ToggleRow } from '../../components/ListRow';
 import { Stepper } from '../../components/Stepper';
 import type { ExportJob } from '../../engine/export/exportPlan';
@@ -11,14 +10,17 @@ import { useProGate } from '../../hooks/useProGate';
 import { copyCountChanged } from '../../store/editor/editorSlice';
 import { useAppDispatch } from '../../store/hooks';
 
-export function SkipControl({
-  job,
-  onChange,
-}: {
+interface SheetControlsProps {
   job: ExportJob;
-  onChange: (skipCount: number) => void;
-}): ReactElement {
+  onSkipCountChange: (skipCount: number) => void;
+}
+
+/** Where the run starts on the first sheet, and whether copies fill the rest of it. */
+export function SheetControls({ job, onSkipCountChange }: SheetControlsProps): ReactElement {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { isLocked, runIfUnlocked } = useProGate();
+  const fillCopyCount = findFillCopyCount(job);
   return (
     <RowGroup>
       <ListRow title={t('layout.skip.title')} subtitle={t('layout.skip.hint')}>
@@ -28,20 +30,9 @@ export function SkipControl({
           min={0}
           max={getCellCount(job.stock) - 1}
           isInteger
-          onChange={onChange}
+          onChange={onSkipCountChange}
         />
       </ListRow>
-    </RowGroup>
-  );
-}
-
-export function CopyControls({ job }: { job: ExportJob }): ReactElement {
-  const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const { isLocked, runIfUnlocked } = useProGate();
-  const fillCopyCount = findFillCopyCount(job);
-  return (
-    <RowGroup>
       {fillCopyCount !== null && (
         <ToggleRow
           title={t('output.fillSheet')}
@@ -51,7 +42,6 @@ export function CopyControls({ job }: { job: ExportJob }): ReactElement {
           onChange={(isOn) => runIfUnlocked('sheets', () => dispatch(copyCountChanged(isOn ? 'fill' : 1)))}
         />
       )}
-      <CopiesRow />
     </RowGroup>
   );
 }
