@@ -80,6 +80,8 @@ export const scenarios: Record<string, Scenario> = {
     await app.capture('remove-spot-layer');
     await app.press(t('common.cancel'));
     await app.press(/^Background,/);
+    await app.press(t('layers.row.edit', { name: 'Background' }));
+    await app.press(t('editor.layers'));
     await app.capture('locked');
   },
 };

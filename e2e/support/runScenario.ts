@@ -56,6 +56,8 @@ export async function runScenario(browser: Browser, scenario: Scenario, options:
   await context.routeWebSocket(/./, () => undefined);
 
   const page = await context.newPage();
+  // Interception starts asynchronously with the first listener, so a later `waitForEvent` alone could miss the chooser.
+  page.on('filechooser', () => undefined);
   try {
     await (await context.newCDPSession(page)).send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.goto(options.url, { timeout: LOAD_TIMEOUT_MS });

@@ -18,6 +18,7 @@ interface ChipProps {
   icon?: IconName;
   role?: 'tab' | 'checkbox';
   accessibilityLabel?: string;
+  accessibilityHint?: string;
   style?: StyleProp<ViewStyle>;
   /** Replaces the visible label. */
   children?: ReactNode;
@@ -34,6 +35,7 @@ export function Chip(props: ChipProps): ReactElement {
       role={role}
       aria-label={props.accessibilityLabel ?? label}
       {...(role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected })}
+      accessibilityHint={props.accessibilityHint}
       onPress={() => props.onPress()}
       style={props.style}
     >

@@ -2,7 +2,6 @@ import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { OptionTile } from '../../../components/OptionTile';
 import { ScrollStrip } from '../../../components/ScrollStrip';
 import type { LabelElement } from '../../../engine/document/elementSchema';
 import { SPOT_LAYER_KINDS, type LabelDocument, type SpotLayer } from '../../../engine/document/schema';
@@ -10,8 +9,8 @@ import { countLayerElements } from '../../../engine/document/spotLayerEdits';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useProGate } from '../../../hooks/useProGate';
 import { SPACING } from '../../../theme/metrics';
+import { SpotLayerButton } from './SpotLayerButton';
 import { SpotLayerMenu } from './SpotLayerMenu';
-import { SpotSwatch } from './SpotSwatch';
 import type { SpotMenuTarget } from './useSpotLayerActions';
 
 interface SpotLayerTilesProps {
@@ -51,16 +50,15 @@ export function SpotLayerTiles({ document, selectedElement }: SpotLayerTilesProp
     <View onLayout={handleLayout}>
       <ScrollStrip>
         {tiles.map((tile) => (
-          <OptionTile
+          <SpotLayerButton
             key={tile.id ?? tile.kind}
-            title={tile.name}
-            subtitle={describeTile(tile)}
+            kind={tile.kind}
+            name={tile.name}
+            status={describeTile(tile)}
             isLocked={isLocked('spotLayers')}
             onPress={() => runIfUnlocked('spotLayers', () => openMenu(tile))}
-            style={{ width: tileWidth }}
-          >
-            <SpotSwatch kind={tile.kind} />
-          </OptionTile>
+            tileWidth={tileWidth}
+          />
         ))}
       </ScrollStrip>
       {menu && <SpotLayerMenu {...menu} document={document} onClose={() => setMenu({ ...menu, isOpen: false })} />}
