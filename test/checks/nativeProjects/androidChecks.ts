@@ -3,7 +3,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { it } from 'node:test';
 import { AndroidConfig } from 'expo/config-plugins';
-import { LABEL_FILE_MIME_TYPE } from '../../src/engine/document/labelFile';
+import { LABEL_FILE_MIME_TYPE } from '../../../src/engine/document/labelFile';
 import { resolveAutolinking } from './prebuild';
 
 const { getMainActivityOrThrow, getMainApplicationOrThrow, readAndroidManifestAsync } = AndroidConfig.Manifest;

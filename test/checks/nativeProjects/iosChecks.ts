@@ -5,7 +5,7 @@ import { it } from 'node:test';
 import plist from '@expo/plist';
 import { IOSConfig } from 'expo/config-plugins';
 import { PNG } from 'pngjs';
-import { LABEL_FILE_EXTENSION, LABEL_FILE_MIME_TYPE } from '../../src/engine/document/labelFile';
+import { LABEL_FILE_EXTENSION, LABEL_FILE_MIME_TYPE } from '../../../src/engine/document/labelFile';
 
 const { Target, XcodeUtils } = IOSConfig;
 

@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, symlinkSync } from 'node:fs';
 import { join } from 'node:path';
 
-const REPOSITORY_ROOT = join(__dirname, '../..');
+const REPOSITORY_ROOT = join(__dirname, '../../..');
 const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'assets', 'locales', 'modules', 'plugins', 'targets'];
 
 export interface AutolinkingResult {
