@@ -7,7 +7,7 @@ import { formatTextPathData } from '../src/engine/export/svg/textPathData';
 import { FONT_FAMILIES } from '../src/engine/text/fontFamilies';
 import { layoutLine } from '../src/engine/text/layoutLine';
 import { parseFontFace } from '../src/engine/text/parseFontFace';
-import { readNodeFontFile } from './support/nodeResources';
+import { readNodeFontFile } from './support/nodeGraphics';
 
 const OUTPUT_PATH = join(__dirname, '../src/catalog/fontPreviews.json');
 

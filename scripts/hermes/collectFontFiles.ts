@@ -1,6 +1,6 @@
 import type { LabelDocument } from '../../src/engine/document/schema';
 import { createResourceLoader } from '../../src/engine/render/resources';
-import { loadNodeSkia, readNodeFontFile } from '../support/nodeResources';
+import { loadNodeSkia, readNodeFontFile } from '../support/nodeGraphics';
 import type { FontFiles } from './jobs/jobResources';
 
 /** Returns the font files that the engine reads for `documents`. */

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { createFakeBilling } from '../../dev/billing.fake';
-import { loadNodeSkia, readNodeFontFile } from '../../scripts/support/nodeResources';
+import { loadNodeSkia, readNodeFontFile } from '../../scripts/support/nodeGraphics';
 import { createFakeDriveProvider, createFakeDriveSync } from '../driveSync.fake';
 import { createMemoryFileStore } from './memoryFileStore';
 import { createMemoryKeyValueStore } from './memoryKeyValueStore';

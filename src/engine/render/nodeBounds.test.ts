@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { loadNodeSkia } from '../../../scripts/support/nodeResources';
+import { loadNodeSkia } from '../../../scripts/support/nodeGraphics';
 import { getInkBounds } from '../../../test/support/bitmaps';
 import { renderElement } from '../../../test/support/render';
 import { rasterizeItems } from '../export/raster/rasterize';

@@ -1,4 +1,4 @@
-import { loadNodeSkia, readNodeFontFile } from '../../../scripts/support/nodeResources';
+import { loadNodeSkia, readNodeFontFile } from '../../../scripts/support/nodeGraphics';
 import { buildBitmap, encodePng } from '../../../test/support/bitmaps';
 import { buildDocument } from '../../../test/support/documents';
 import { TEST_DATES } from '../../../test/support/render';

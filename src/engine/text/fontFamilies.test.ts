@@ -1,4 +1,4 @@
-import { readNodeFontFile } from '../../../scripts/support/nodeResources';
+import { readNodeFontFile } from '../../../scripts/support/nodeGraphics';
 import { FONT_FAMILIES, getFontWeights, getNearestStyle } from './fontFamilies';
 import { parseFontFace } from './parseFontFace';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { create } from 'fontkit/core';
-import { readNodeFontFile } from '../../../scripts/support/nodeResources';
+import { readNodeFontFile } from '../../../scripts/support/nodeGraphics';
 import { FONT_FAMILIES } from './fontFamilies';
 import { parseFontFace } from './parseFontFace';
 

@@ -1,4 +1,4 @@
-import { loadNodeSkia } from '../../../../scripts/support/nodeResources';
+import { loadNodeSkia } from '../../../../scripts/support/nodeGraphics';
 import { decodeBitmap, getInkBounds, getPixel } from '../../../../test/support/bitmaps';
 import { decodeBarcodes } from '../../../../test/support/decodeBarcodes';
 import { buildDisplayList, buildItem, buildRectangleNode } from '../../../../test/support/displayLists';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { PNG } from 'pngjs';
-import { loadNodeSkia } from '../../../../scripts/support/nodeResources';
+import { loadNodeSkia } from '../../../../scripts/support/nodeGraphics';
 import { buildBitmap, encodeJpeg, encodePng, getPixel } from '../../../../test/support/bitmaps';
 import { buildImageAsset } from '../../../../test/support/displayLists';
 import { decodeImageAsset, readImagePixels } from './images';

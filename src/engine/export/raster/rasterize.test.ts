@@ -1,4 +1,4 @@
-import { loadNodeSkia } from '../../../../scripts/support/nodeResources';
+import { loadNodeSkia } from '../../../../scripts/support/nodeGraphics';
 import { getInkBounds, getPixel } from '../../../../test/support/bitmaps';
 import {
   buildColor,

@@ -1,4 +1,4 @@
-import { loadNodeSkia } from '../../../../scripts/support/nodeResources';
+import { loadNodeSkia } from '../../../../scripts/support/nodeGraphics';
 import { decodeBitmap, getPixel } from '../../../../test/support/bitmaps';
 import { buildImageAsset, buildImageNode, buildRectangleNode } from '../../../../test/support/displayLists';
 import { rasterizeShadow } from './rasterizeShadow';
