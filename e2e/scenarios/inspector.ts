@@ -83,7 +83,8 @@ export const scenarios: Record<string, Scenario> = {
     await app.capture('style');
     await app.press(t('inspector.fill.kinds.linear'));
     await app.capture('gradient');
-    await app.press(t('inspector.color.custom'));
+    // The spectrum is drawn with images, which the dev server sends on first use.
+    await Promise.all([app.page.waitForResponse(/Hue.*\.png/), app.press(t('inspector.color.custom'))]);
     await app.capture('color');
     await app.press(t('inspector.color.close'));
     await app.press(t('inspector.shadow.name'));

@@ -9,16 +9,19 @@ import { Touchable } from '../../../../components/Touchable';
 import type { TextElement } from '../../../../engine/document/elementSchema';
 import { toggleVerticalText } from '../../../../engine/editing/textEdits';
 import { getFontWeights, getNearestStyle, hasItalic } from '../../../../engine/text/fontFamilies';
-import { SPACING } from '../../../../theme/metrics';
-import { useIsNarrowWindow } from '../../useIsNarrowWindow';
+import { useLayoutSize } from '../../../../hooks/useLayoutSize';
+import { SPACING, TOUCH_TARGET_SIZE } from '../../../../theme/metrics';
 import { AlignmentPicker, HORIZONTAL_ALIGNMENTS } from '../controls/AlignmentPicker';
 import { ToolButton, ToolGroup } from '../controls/ToolGroup';
 import { useElementUpdate, type PanelProps } from '../panel';
 
+/** With less room, an icon replaces the label of the switch. */
+const LABELED_SWITCH_SIZE = { w: 104, h: TOUCH_TARGET_SIZE };
+
 export function TextFormatRow({ element, context }: PanelProps<TextElement>): ReactElement {
   const { t } = useTranslation();
   const applyChanges = useElementUpdate(element);
-  const isNarrowWindow = useIsNarrowWindow();
+  const [switchSize, handleSwitchLayout] = useLayoutSize(LABELED_SWITCH_SIZE);
   const { weight, italic } = getNearestStyle(element);
   const isBold = weight > 400;
 
@@ -52,9 +55,10 @@ export function TextFormatRow({ element, context }: PanelProps<TextElement>): Re
         aria-label={t('inspector.text.vertical')}
         aria-checked={element.vertical}
         onPress={() => applyChanges(toggleVerticalText(element, context))}
+        onLayout={handleSwitchLayout}
         style={styles.verticalSwitch}
       >
-        {isNarrowWindow ? (
+        {switchSize.w < LABELED_SWITCH_SIZE.w ? (
           <Icon name="format-text-rotation-vertical" />
         ) : (
           <AppText variant="button" numberOfLines={1} adjustsFontSizeToFit style={styles.verticalLabel}>
