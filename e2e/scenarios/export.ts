@@ -44,13 +44,17 @@ export const scenarios: Record<string, Scenario> = {
     await app.press(app.t('output.override.skip.export', { count: 2 }));
     await app.page.locator('[role=progressbar][aria-valuenow]:not([aria-valuenow="0"])').waitFor();
     await app.capture('progress');
+
+    await app.press(app.t('common.cancel'));
+    await app.press(app.t('output.formats.svg'));
+    await app.receiveFile(app.t('output.actions.svg'));
   },
 
   async thermal(app) {
     await app.runDevCommand('Store: grant Pro');
     await openExport(app, createCartonRun(5));
     await app.press(app.t('output.formats.zpl'));
-    await app.page.getByAltText(app.t('output.zpl.preview')).waitFor();
+    await app.page.getByLabel(app.t('output.zpl.preview')).locator('img').first().waitFor();
     await app.page.getByText(app.t('output.zpl.help')).scrollIntoViewIfNeeded();
     await app.capture('zpl');
     await app.receiveFile(app.t('output.actions.zpl'));
@@ -60,6 +64,10 @@ export const scenarios: Record<string, Scenario> = {
   },
 
   async press(app) {
+    // An export starts when its sheet has opened, which must also be reported without an animation.
+    await app.page.emulateMedia({ reducedMotion: 'reduce' });
+    await app.page.reload();
+    await app.waitForText(app.t('library.empty.title'));
     await app.runDevCommand('Store: grant Pro');
     const spotLayers = (['white', 'foil'] as const).map((kind) => ({
       id: kind,
@@ -67,6 +75,7 @@ export const scenarios: Record<string, Scenario> = {
       name: app.t(`layerNames.${kind}`),
     }));
     await openExport(app, { ...createEnglishTemplateDocument(wine), stockId: 'zebra-4x6', spotLayers });
+    await app.waitForText(app.t('output.status.ready'));
     await app.capture('roll-with-spot-layers');
     await app.press(app.t('output.formats.separations'));
     await app.capture('separations');

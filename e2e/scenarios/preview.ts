@@ -9,7 +9,7 @@ import { createShelfRun } from '../support/runLabels';
 async function openPreview(app: AppDriver, document: LabelDocument): Promise<void> {
   await openLabel(app, document);
   await app.press(app.t('editor.preview'));
-  await app.page.getByAltText(app.t('preview.proofName')).waitFor();
+  await app.page.getByLabel(app.t('preview.proofName')).locator('img').first().waitFor();
 }
 
 export const scenarios: Record<string, Scenario> = {

@@ -10,7 +10,7 @@ type PngFactory = () => Uint8Array;
  * Fills its parent with the result of the memoised `createPng`. Rasterising blocks the JavaScript thread, so it waits
  * until the rest of the screen has rendered, and does not run while another screen covers this one.
  */
-export function RasterImage({ label, createPng }: { label: string; createPng: PngFactory }): ReactElement | null {
+export function RasterImage({ createPng }: { createPng: PngFactory }): ReactElement | null {
   const isFocused = useIsFocused();
   const [createVisiblePng, setCreateVisiblePng] = useState<PngFactory | null>(null);
   const uri = useMemo(
@@ -27,8 +27,7 @@ export function RasterImage({ label, createPng }: { label: string; createPng: Pn
   if (uri === null) return null;
   return (
     <Image
-      accessible
-      accessibilityLabel={label}
+      testID="raster-image"
       source={{ uri }}
       contentFit="fill"
       cachePolicy="none"

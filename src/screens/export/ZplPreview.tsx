@@ -43,8 +43,13 @@ export function ZplPreview({ plan, displayList, skia }: ZplPreviewProps): ReactE
   return (
     <Section title={t('output.zpl.preview')}>
       <View style={styles.viewport}>
-        <View style={[styles.paper, { width: pageSize.w * scale, height: pageSize.h * scale }]}>
-          <RasterImage label={t('output.zpl.preview')} createPng={createPng} />
+        <View
+          accessible
+          role="img"
+          aria-label={t('output.zpl.preview')}
+          style={[styles.paper, { width: pageSize.w * scale, height: pageSize.h * scale }]}
+        >
+          <RasterImage createPng={createPng} />
         </View>
         <AppText variant="monoSmall" color="textSecondary" align="center">
           {t('output.zpl.dots', { width, height })}

@@ -2,7 +2,7 @@ import type { ExportedFile, ExportRequest, ExportResult } from '../../engine/exp
 import type { ExportPlan } from '../../engine/export/exportPlan';
 import { findVisibleSerial } from '../../engine/export/plannedSerials';
 import { addOutputSerials } from '../../engine/merge/serialRanges';
-import { isAbortError } from '../../engine/timeSlices';
+import { isAbortError, throwIfAborted, yieldToEventLoop } from '../../engine/timeSlices';
 import { saveOpenDocument } from '../../store/editor/autosave';
 import { outputSerialsChanged } from '../../store/editor/editorSlice';
 import { messageShown } from '../../store/messageSlice';
@@ -14,7 +14,11 @@ export function createOutputFile(request: Omit<ExportRequest, 'resources'>): App
     try {
       const { exportDocument } = await import('../../engine/export/exportDocument');
       const resources = await (await loadRenderer()).loadResources(request.document);
-      return await exportDocument({ ...request, resources });
+      const result = await exportDocument({ ...request, resources });
+      // A press on Cancel is still queued if an encoder blocked the JavaScript thread.
+      await yieldToEventLoop();
+      throwIfAborted(request.signal);
+      return result;
     } catch (error) {
       if (!isAbortError(error)) dispatch(messageShown({ tone: 'error', text: i18n.t('output.failure.export') }));
       return null;

@@ -78,5 +78,10 @@ export function useOutputFlow(job: ExportJob): OutputFlow {
     setStep(IDLE);
   }
 
-  return { step, attempt, requestOutput, offerOverrides, startExport, runExport, cancelOutput: () => setStep(IDLE) };
+  /** The progress sheet still takes presses while it closes, when the system already has the file. */
+  function cancelOutput(): void {
+    setStep((currentStep) => (currentStep.name === 'delivering' ? currentStep : IDLE));
+  }
+
+  return { step, attempt, requestOutput, offerOverrides, startExport, runExport, cancelOutput };
 }

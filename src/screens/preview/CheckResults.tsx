@@ -49,9 +49,10 @@ function NoProblemsState({ recordCount }: { recordCount: number }): ReactElement
 export function CheckResults({ problems, completedFraction }: RecordCheck): ReactElement {
   const { t } = useTranslation();
   const { openRow } = useFixNavigation();
-  const { dataSource } = useAppSelector(selectDocument);
+  const { dataSource, elements } = useAppSelector(selectDocument);
   const { selectedCount, quantityProblems } = useRecordSet(dataSource);
 
+  if (elements.every((element) => element.hidden)) return <Notice tone="warning" message={t('preview.blank')} />;
   if (selectedCount === 0) {
     const action = { title: t('output.blocked.chooseRows'), onPress: () => openRow(null) };
     return <Notice tone="error" message={t('output.refusal.noLabels')} action={action} />;

@@ -11,7 +11,7 @@ import { getElementName } from '../../i18n/elementNames';
 import { recordSelected } from '../../store/editor/editorSlice';
 import { updateElement } from '../../store/editor/edits';
 import { useAppDispatch } from '../../store/hooks';
-import { ProblemCard } from './ProblemCard';
+import { MAX_INLINE_CHIP_COUNT, ProblemCard } from './ProblemCard';
 import { useRowSelection } from './useRowSelection';
 
 function ShortValueFixes({
@@ -83,7 +83,11 @@ export function DiagnosticCard({ problem }: { problem: Problem }): ReactElement 
     <ProblemCard
       {...describeDiagnostic(diagnostic)}
       severity={problem.severity}
-      source={recordIndexes.length > 1 ? t('preview.sourceInRecords', { name, total: recordIndexes.length }) : name}
+      source={
+        recordIndexes.length > MAX_INLINE_CHIP_COUNT
+          ? t('preview.sourceInRecords', { name, total: recordIndexes.length })
+          : name
+      }
       accessibilityHint={t('preview.selectElementHint')}
       onPress={() => openElement(element.id, recordIndex)}
       chipIndexes={scope === 'design' || records.count < 2 ? [] : recordIndexes}

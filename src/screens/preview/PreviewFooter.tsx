@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { SummaryBar } from '../../components/SummaryBar';
 import { Touchable } from '../../components/Touchable';
+import { planExport } from '../../engine/export/exportPlan';
 import { filterErrors, getOccurrence, type Problem } from '../../engine/render/problems';
 import { useFixNavigation } from '../../hooks/useFixNavigation';
+import { usePrintJob } from '../../hooks/usePrintJob';
 import { useCurrentRecord } from '../../hooks/useRecords';
 import { summarizeProblems } from '../../i18n/diagnosticMessages';
 import { recordSelected } from '../../store/editor/editorSlice';
@@ -47,14 +49,17 @@ function FixRowButton({ rowIndex }: { rowIndex: number }): ReactElement {
 export function PreviewFooter({ problems }: { problems: readonly Problem[] | null }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { selectedCount, quantityProblems } = useCurrentRecord().records;
+  const job = usePrintJob();
+  const planResult = useMemo(() => planExport(job), [job]);
+  const labelCount = planResult.status === 'ok' ? planResult.plan.labelCount : job.records.selectedCount;
+  const { quantityProblems } = job.records;
   const errors = filterErrors(problems ?? []);
   const summary = problems ? summarizeProblems(t, problems, quantityProblems.length) : t('output.status.checking');
   const openExport = (): void => navigation.navigate('Export', undefined, { pop: true });
 
   if (errors.length + quantityProblems.length === 0) {
     return (
-      <SummaryBar title={t('output.labelCount', { count: selectedCount })} detail={selectedCount > 0 ? summary : null}>
+      <SummaryBar title={t('output.labelCount', { count: labelCount })} detail={labelCount > 0 ? summary : null}>
         <Button icon="print" title={t('output.title')} onPress={openExport} />
       </SummaryBar>
     );

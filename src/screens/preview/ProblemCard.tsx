@@ -11,7 +11,7 @@ import type { Severity } from '../../engine/render/diagnostics';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { ICON_SIZES, SPACING, TOUCH_TARGET_SIZE } from '../../theme/metrics';
 
-const MAX_INLINE_CHIP_COUNT = 2;
+export const MAX_INLINE_CHIP_COUNT = 2;
 const TEXT_INDENT = SPACING.medium + ICON_SIZES.medium + SPACING.small;
 
 interface ProblemCardProps {

@@ -46,9 +46,14 @@ function ProofContent({ label, viewport }: { label: RenderedLabel; viewport: Siz
   const frame = { x: (viewport.w - w) / 2, y: INSETS.top + (area.h - h) / 2, w, h };
   return (
     <>
-      <View style={[styles.label, { left: frame.x, top: frame.y }]}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('preview.proofName')}
+        style={[styles.label, { left: frame.x, top: frame.y }]}
+      >
         <DieShadow die={die} scale={scale}>
-          <RasterImage label={t('preview.proofName')} createPng={createPng} />
+          <RasterImage createPng={createPng} />
         </DieShadow>
       </View>
       <ProofMarks label={label} viewport={viewport} frame={frame} />

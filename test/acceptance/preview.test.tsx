@@ -1,0 +1,103 @@
+import { act, screen, within } from '@testing-library/react-native';
+import * as recordChecks from '../../src/engine/render/checkRecords';
+import { fill, flushPromises, launchEditor, press } from '../support/app';
+import { decodeBitmap } from '../support/bitmaps';
+import { dragOnCanvas } from '../support/canvas';
+import { decodeBarcodes } from '../support/decodeBarcodes';
+import { buildDocument } from '../support/documents';
+
+const VALID_ROW = ['2001234567893', '1'];
+const MISTYPED_ROW = ['4006381333932', '1'];
+
+async function launchPreview(rows, symbology = 'ean13') {
+  const dataSource = { headers: ['Code', 'Qty'], rows, quantityColumn: 'Qty' };
+  await launchEditor(buildDocument({ elements: [{ type: 'barcode', symbology, payload: '{{Code}}' }], dataSource }), {
+    isPro: true,
+  });
+  await press('Preview');
+}
+
+async function scanProof() {
+  await flushPromises();
+  const proof = await screen.findByLabelText('Proof of the label');
+  const [{ uri }] = within(proof).getByTestId('raster-image', { includeHiddenElements: true }).props.source;
+  const bitmap = decodeBitmap(Buffer.from(uri.split(',')[1], 'base64'));
+  // An autosave can finish meanwhile.
+  const [{ text }] = await act(() => decodeBarcodes(bitmap));
+  return text;
+}
+
+it('acceptance check 2: Preview lists a safe-area warning for text in the corner of a circle', async () => {
+  const elements = [{ type: 'text', x: 12, y: 17, w: 16, h: 6, content: 'Plum' }];
+  await launchEditor(buildDocument({ die: { shape: 'circle', w: 40, h: 40 }, elements }));
+  await screen.findAllByTestId('canvas-layer');
+  await dragOnCanvas({ x: 20, y: 20 }, { x: 9, y: 4 });
+  await press('Preview');
+  expect(await screen.findByHintText('Selects the element in the Editor')).toHaveTextContent(
+    /Outside safe areaWarning.*Plum/,
+  );
+});
+
+it('returns to the Editor with the element of a problem selected', async () => {
+  await launchEditor(buildDocument({ elements: [{ type: 'text', x: 0, content: 'Plum' }] }));
+  await press('Preview');
+  await press(/Outside safe area/);
+  expect(await screen.findByDisplayValue('Plum')).toBeVisible();
+});
+
+it('rasterises the record that the stepper shows', async () => {
+  await launchPreview([VALID_ROW, ['4006381333931', '1']]);
+  await screen.findByText('Ready to print');
+  await press('Next record');
+  expect(await scanProof()).toBe('4006381333931');
+});
+
+it('jumps to the record of a chip', async () => {
+  await launchPreview([VALID_ROW, VALID_ROW, MISTYPED_ROW]);
+  await press('Record 3');
+  expect(screen.getByText('Record 3 of 3')).toBeVisible();
+});
+
+it('leaves a skipped record out of the run', async () => {
+  await launchPreview([MISTYPED_ROW, VALID_ROW, VALID_ROW]);
+  await press('Skip record');
+  expect(await screen.findByText('Ready to print')).toBeVisible();
+  expect(screen.getByText('2 labels')).toBeVisible();
+});
+
+it('checks again after a failing record is edited', async () => {
+  await launchPreview([VALID_ROW, MISTYPED_ROW]);
+  await press('Fix record 2');
+  await fill('Code', '4006381333931');
+  await press(/^(Save|Done)$/);
+  expect(await screen.findByText('Ready to print')).toBeVisible();
+});
+
+it.each([
+  ['Restore leading zeros', '0041234567891'],
+  ['Add check digits', '0412345678910'],
+])('solves a short UPC-A with "%s"', async (fix, expectedScan) => {
+  await launchPreview([['41234567891', '1']], 'upca');
+  await press(fix);
+  expect(await scanProof()).toBe(expectedScan);
+});
+
+it('lists the rows that have a bad quantity', async () => {
+  await launchPreview([VALID_ROW, ['2001234567893', '-1'], ['2001234567893', 'x']]);
+  await screen.findByText('Invalid quantity');
+  expect(screen.getAllByText(/^Row \d$/).map((chip) => chip.props.children)).toEqual(['Row 2', 'Row 3']);
+});
+
+it('mounts only the first chips of thousands of failing records', async () => {
+  await launchPreview([VALID_ROW, ['4006381333932', '3000']]);
+  await screen.findByText('Skip all 3,000');
+  expect(screen.getAllByText(/^#\d+$/)).toHaveLength(10);
+});
+
+it('aborts the check when the user leaves', async () => {
+  const checkSpy = jest.spyOn(recordChecks, 'checkRecords').mockReturnValueOnce(new Promise(() => undefined));
+  await launchPreview([VALID_ROW, VALID_ROW]);
+  await screen.findByRole('progressbar', { name: 'Checking 2 labels…' });
+  await press('Back');
+  expect(checkSpy.mock.lastCall[0].signal.aborted).toBe(true);
+});
