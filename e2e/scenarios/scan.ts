@@ -32,7 +32,7 @@ export const scenarios: Record<string, Scenario> = {
     await app.press(t('scan.scanAgain'));
     await scanValue(app, '2041735011044');
     await app.capture('match');
-    await app.press(t('common.record.next'));
+    await app.press(t('scan.nextRecord'));
     await app.capture('invalid-code');
     await app.press(new RegExp(`^${t('scan.target.title')}`));
     await app.capture('target');

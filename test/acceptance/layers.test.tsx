@@ -62,6 +62,13 @@ describe('the insert bar', () => {
     ]);
   });
 
+  it('selects the existing background instead of adding a second one', async () => {
+    await launchEditor(buildDocument());
+    await pressInOrder('Shape', /^Background/, 'Done', 'Shape', /^Background/, 'Layers');
+    expect(listRowLabels()).toEqual(['Background, Shape · locked']);
+    expect(getRows()[0]).toBeSelected();
+  });
+
   it('finds a symbol of any category by name', async () => {
     await launchEditor(buildDocument());
     await pressInOrder('Shape', /^Symbols/);

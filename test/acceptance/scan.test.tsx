@@ -144,6 +144,17 @@ describe('choosing what to check', () => {
     expect(await screen.findByLabelText('Expected: https://example.com, QR code')).toBeVisible();
   });
 
+  it('replaces the label in the Editor when a record of another label is opened', async () => {
+    const mergedLabel = buildDocument({ ...MERGED_LABEL, id: 'document-2', name: 'Prices' });
+    await launchApp({ documents: [buildDocument(SINGLE_LABEL), mergedLabel] });
+    for (const name of ['Test label', 'Preview', /^Scan check/, /^What to check/, /Choose another label/, 'Prices']) {
+      await press(name);
+    }
+    await scanValue('2041735017688');
+    await press('Open record 2');
+    expect(await screen.findByText('Record 2 of 2')).toBeVisible();
+  });
+
   it('asks again when the chosen label was deleted', async () => {
     await openScanTab(SINGLE_LABEL);
     await openTab('Library');

@@ -9,7 +9,7 @@ import { getElementName } from '../../i18n/elementNames';
 import { useRuntime } from '../../store/hooks';
 import { PALETTES } from '../../theme/colors';
 import { CameraOverlay } from './CameraOverlay';
-import { ExpectedValue, RESULT_APPEARANCES, ResultPanel, type RecordHandlers } from './ResultPanel';
+import { ExpectedCodeValue, RESULT_APPEARANCES, ResultPanel, type RecordHandlers } from './ResultPanel';
 import { ScanHeader } from './ScanPage';
 import { ScanPanel } from './ScanPanel';
 import type { ScanTarget } from './scanTarget';
@@ -81,7 +81,7 @@ export function LiveScan({
               : t('scan.aim.message')
           }
         >
-          <ExpectedValue target={target} value={{ text: expected.text, differingIndexes: [] }} />
+          <ExpectedCodeValue target={target} value={{ text: expected.text, differingIndexes: [] }} />
         </ScanPanel>
       )}
     </Screen>

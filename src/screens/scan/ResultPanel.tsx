@@ -37,7 +37,7 @@ function describeComparison(t: TFunction, { status, expected, scanned }: ScanCom
   return t(`scan.verdict.${unit}`, { count: scanned.differingIndexes.length });
 }
 
-export function ExpectedValue({ target, value }: { target: ScanTarget; value: ComparedValue }): ReactElement {
+export function ExpectedCodeValue({ target, value }: { target: ScanTarget; value: ComparedValue }): ReactElement {
   const { t } = useTranslation();
   const { document, code, records, record } = target;
   const caption = records.count > 1 ? describeRecord(t, document, record) : getElementName(t, code);
@@ -72,7 +72,7 @@ export function ResultPanel({ target, scan, onRestart, onSelectRecord, onOpenRec
       {canAdvance && (
         <Button
           variant="secondary"
-          title={t('common.record.next')}
+          title={t('scan.nextRecord')}
           onPress={() => onSelectRecord(nextRecordIndex)}
           style={styles.button}
         />
@@ -87,7 +87,7 @@ export function ResultPanel({ target, scan, onRestart, onSelectRecord, onOpenRec
       message={describeComparison(t, comparison)}
       actions={actions}
     >
-      <ExpectedValue target={target} value={comparison.expected} />
+      <ExpectedCodeValue target={target} value={comparison.expected} />
       <CodeValue
         title={t('scan.scanned')}
         caption={scannedRecord ? describeRecord(t, target.document, scannedRecord) : undefined}

@@ -31,13 +31,15 @@ export function ElementMenu({ element, ...sheetProps }: ElementMenuProps): React
       icon: element.locked ? 'lock-open-outline' : 'lock-closed-outline',
       onPress: () => dispatch(updateElement(element, { locked: !element.locked })),
     },
-    {
+  ];
+  if (!element.locked) {
+    actions.push({
       title: t('common.delete'),
       icon: 'trash-outline',
       isDestructive: true,
       onPress: () => dispatch(editDocument((document) => removeElement(document, element.id))),
-    },
-  ];
+    });
+  }
 
   return (
     <>
