@@ -97,6 +97,20 @@ export const scenarios: Record<string, Scenario> = {
     await app.fill(t('data.rows.search'), 'walnut');
     await app.waitForText(t('data.rows.noMatch.title'));
     await app.capture('no-match');
+
+    await app.press(t('common.back'));
+    await app.pickFile(t('data.file.replace'), PRODUCTS);
+    await app.waitForText(t('data.discardEdits.title'));
+    await app.capture('discard');
+    await app.press(t('data.discardEdits.dismiss'));
+    await app.press(t('data.file.remove'));
+    await app.capture('removal');
+    await app.press(t('data.file.remove'));
+    // A read that never ends holds the progress state.
+    await app.page.evaluate('File.prototype.arrayBuffer = () => new Promise(() => {}); undefined');
+    await app.pickFile(t('data.empty.import'), PRODUCTS);
+    await app.waitForText(t('data.reading.title'));
+    await app.capture('reading');
   },
 
   async serials(app) {

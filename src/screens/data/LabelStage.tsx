@@ -18,14 +18,15 @@ interface LabelStageProps {
   children?: ReactNode;
 }
 
-const LABEL_HEIGHTS = { landscape: 112, portrait: 168, tablet: 220 };
+const LABEL_HEIGHTS = { wide: 112, tall: 168, tablet: 220 };
+const MIN_WIDE_ASPECT_RATIO = 1.3;
 
 /** The open label, as large as fits between `leading` and `trailing`. */
 export function LabelStage({ label, leading, trailing, children }: LabelStageProps): ReactElement {
   const styles = useStyles();
   const { die } = useAppSelector(selectDocument);
-  const orientation = die.w > die.h ? 'landscape' : 'portrait';
-  const height = LABEL_HEIGHTS[useWindowDimensions().width >= TABLET_MIN_WIDTH ? 'tablet' : orientation];
+  const proportion = die.w / die.h >= MIN_WIDE_ASPECT_RATIO ? 'wide' : 'tall';
+  const height = LABEL_HEIGHTS[useWindowDimensions().width >= TABLET_MIN_WIDTH ? 'tablet' : proportion];
   const [size, handleLayout] = useLayoutSize({ w: 2 * height, h: height });
   return (
     <Column gap="small" style={styles.stage}>

@@ -73,9 +73,8 @@ export function AddFieldSheet({
   const dispatch = useAppDispatch();
 
   function applyEdit(edit: AppThunk): void {
-    // The rows still take a second tap while the sheet closes.
-    if (isOpen) dispatch(edit);
     onClose();
+    dispatch(edit);
   }
 
   return (

@@ -1,12 +1,13 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { useContentWidth } from '../../../components/Screen';
 import type { DataSource } from '../../../engine/document/dataSourceSchema';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useCurrentRecord } from '../../../hooks/useRecords';
-import { MAX_CONTENT_WIDTH, SPACING, TABLET_MIN_WIDTH } from '../../../theme/metrics';
+import { SPACING, TABLET_MIN_WIDTH } from '../../../theme/metrics';
 import { CHARACTER_WIDTH, COLUMN_GAP, getMountedColumns, layoutPreviewColumns } from './previewColumns';
 import { MAX_PREVIEW_FONT_SCALE, PreviewRow, type PreviewGrid } from './PreviewRow';
 
@@ -24,15 +25,15 @@ interface PreviewBodyProps {
 function PreviewBody({ dataSource, rows, grid }: PreviewBodyProps): ReactElement {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<string[]>>(null);
-  const [isLoaded, setIsLoaded] = useState(false);
   const currentRowIndex = useCurrentRecord().record.rowIndex;
   const deselectedRows = useMemo(() => new Set(dataSource.deselectedRows), [dataSource.deselectedRows]);
   const visibleRowCount = VISIBLE_ROW_COUNTS[useWindowDimensions().width >= TABLET_MIN_WIDTH ? 'tablet' : 'phone'];
 
-  useEffect(() => {
-    if (!isLoaded || currentRowIndex === null || currentRowIndex >= PREVIEW_ROW_COUNT) return;
+  const scrollToCurrentRow = useCallback(() => {
+    if (currentRowIndex === null || currentRowIndex >= PREVIEW_ROW_COUNT) return;
     listRef.current?.scrollToOffset({ offset: Math.max(0, currentRowIndex - 1) * grid.rowHeight, animated: true });
-  }, [isLoaded, currentRowIndex, grid.rowHeight]);
+  }, [currentRowIndex, grid.rowHeight]);
+  useEffect(scrollToCurrentRow, [scrollToCurrentRow]);
 
   return (
     <View style={{ height: Math.min(visibleRowCount, rows.length) * grid.rowHeight }}>
@@ -59,7 +60,7 @@ function PreviewBody({ dataSource, rows, grid }: PreviewBodyProps): ReactElement
         nestedScrollEnabled
         persistentScrollbar
         scrollEnabled={rows.length > visibleRowCount}
-        onLoad={() => setIsLoaded(true)}
+        onLoad={scrollToCurrentRow}
       />
     </View>
   );
@@ -68,12 +69,8 @@ function PreviewBody({ dataSource, rows, grid }: PreviewBodyProps): ReactElement
 /** The first rows of the file. It mounts only the rows and columns near its viewport. */
 export function PreviewTable({ dataSource }: { dataSource: DataSource }): ReactElement {
   const { headers } = dataSource;
-  const windowSize = useWindowDimensions();
-  const fontScale = Math.min(windowSize.fontScale, MAX_PREVIEW_FONT_SCALE);
-  const [viewport, handleLayout] = useLayoutSize({
-    w: Math.min(windowSize.width, MAX_CONTENT_WIDTH) - 2 * SPACING.screen,
-    h: 0,
-  });
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_PREVIEW_FONT_SCALE);
+  const [viewport, handleLayout] = useLayoutSize({ w: useContentWidth(), h: 0 });
   const [pageIndex, setPageIndex] = useState(0);
 
   const rows = useMemo(() => dataSource.rows.slice(0, PREVIEW_ROW_COUNT), [dataSource.rows]);

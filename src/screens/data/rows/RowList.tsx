@@ -22,42 +22,38 @@ import { RowItem } from './RowItem';
 
 const SCROLL_ANCHORING = { disabled: true };
 
-/** All and None apply to `rowIndexes`, so that a search can select a group of rows. */
-function SelectionBar({
-  dataSource,
-  rowIndexes,
-}: {
+interface SelectionBarProps {
   dataSource: DataSource;
-  rowIndexes: readonly number[];
-}): ReactElement {
+  matchCount: number;
+  onSelectMatches: (isSelected: boolean) => void;
+}
+
+function SelectionBar({ dataSource, matchCount, onSelectMatches }: SelectionBarProps): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const total = dataSource.rows.length;
-  const selectRows = (isSelected: boolean): void =>
-    dispatch(editDataSource((source) => setRowsSelected(source, rowIndexes, isSelected)));
   return (
     <Row gap="small" style={styles.selectionBar}>
       <Column grow gap="none" aria-live="polite">
         <AppText variant="button">
           {t('data.rows.selection', { selectedCount: expandRows(dataSource).selectedRowIndexes.length, total })}
         </AppText>
-        {rowIndexes.length < total && (
+        {matchCount < total && (
           <AppText variant="monoSmall" color="textSecondary">
-            {t('data.rows.matchCount', { count: rowIndexes.length })}
+            {t('data.rows.matchCount', { count: matchCount })}
           </AppText>
         )}
       </Column>
-      {rowIndexes.length > 0 && (
+      {matchCount > 0 && (
         <>
           <Chip
             label={t('data.rows.all')}
             accessibilityLabel={t('data.rows.selectAll')}
-            onPress={() => selectRows(true)}
+            onPress={() => onSelectMatches(true)}
           />
           <Chip
             label={t('data.rows.none')}
             accessibilityLabel={t('data.rows.deselectAll')}
-            onPress={() => selectRows(false)}
+            onPress={() => onSelectMatches(false)}
           />
         </>
       )}
@@ -82,9 +78,12 @@ export function RowList({ dataSource }: { dataSource: DataSource }): ReactElemen
     listRef.current?.scrollToTop({ animated: false });
   }
 
+  function selectMatches(isSelected: boolean): void {
+    // `rowIndexes` can still hold the matches of an earlier query.
+    dispatch(editDataSource((source) => setRowsSelected(source, findMatchingRows(source.rows, query), isSelected)));
+  }
+
   function applyColumnEdit(edit: ColumnEdit): void {
-    // The buttons still take a second tap while the sheet closes.
-    if (!areToolsOpen) return;
     setAreToolsOpen(false);
     setColumnEdit(edit);
     dispatch(replaceDataSource(edit.dataSource));
@@ -106,7 +105,7 @@ export function RowList({ dataSource }: { dataSource: DataSource }): ReactElemen
           onPress={() => setAreToolsOpen(true)}
         />
       </Row>
-      <SelectionBar dataSource={dataSource} rowIndexes={rowIndexes} />
+      <SelectionBar dataSource={dataSource} matchCount={rowIndexes.length} onSelectMatches={selectMatches} />
       <FlashList
         ref={listRef}
         data={rowIndexes}
