@@ -1,4 +1,4 @@
-import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
 import { DeviceEventEmitter, Platform, StyleSheet, TextInput } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';

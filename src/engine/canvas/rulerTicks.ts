@@ -1,7 +1,7 @@
 import type { Unit } from '../document/schema';
 import { convertToMillimeters } from '../geometry/units';
 
-export interface RulerTick {
+interface RulerTick {
   /** Screen points from the start of the ruler. */
   position: number;
   /** In the ruler's unit. */

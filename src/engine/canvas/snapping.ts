@@ -12,7 +12,7 @@ export interface SnapLine {
   kind: 'edge' | 'center';
 }
 
-export interface SnapTargets {
+interface SnapTargets {
   dieLines: SnapLine[];
   elementLines: SnapLine[];
 }

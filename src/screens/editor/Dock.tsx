@@ -39,7 +39,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   layers: { maxHeight: '68%' },
   aboveKeyboard: { maxHeight: '56%' },
   side: {
-    width: 360,
+    width: 390,
     paddingTop: SPACING.medium,
     borderTopWidth: BORDER_WIDTHS.regular,
     borderLeftWidth: BORDER_WIDTHS.regular,

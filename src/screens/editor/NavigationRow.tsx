@@ -77,7 +77,7 @@ export function NavigationRow({ isLayersOpen, onToggleLayers }: NavigationRowPro
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 0, flexShrink: 0, maxWidth: MAX_CONTENT_WIDTH },
+  row: { flexGrow: 0, flexShrink: 0, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   content: { flexGrow: 1, justifyContent: 'space-evenly' },
   face: { minHeight: 32, gap: 6, paddingHorizontal: SPACING.small, borderRadius: RADII.round },
   narrowFace: { gap: SPACING.tiny, paddingHorizontal: 6 },

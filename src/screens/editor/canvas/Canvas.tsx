@@ -52,6 +52,8 @@ export function Canvas({ label, isCompact, onEditText }: CanvasProps): ReactElem
   });
   const view = useMemo(() => ({ viewport, size, contentArea }), [viewport, size, contentArea]);
   const zoomPicker = <ZoomPicker value={preset} onChange={selectPreset} />;
+  // Where the picker has no room of its own, it shows only while it has a better view to offer.
+  const isZoomPickerOnTop = isCompact ? !preset : element !== undefined && (hasTopRow || preset !== 'fit');
 
   return (
     <View style={styles.canvas}>
@@ -69,7 +71,7 @@ export function Canvas({ label, isCompact, onEditText }: CanvasProps): ReactElem
         {elements.length === 0 && !isCompact && <EmptyLabelHint view={view} die={die} />}
         <Row gap="tiny" style={[styles.controls, styles.topRow]}>
           <View style={styles.stepper}>{hasTopRow && <RecordStepper />}</View>
-          {(element || isCompact) && (hasTopRow || !preset) && zoomPicker}
+          {isZoomPickerOnTop && zoomPicker}
         </Row>
         {!isCompact && (
           <Row gap="tiny" style={[styles.controls, styles.bottomRow]}>

@@ -126,6 +126,8 @@ export const DiagnosticMarks = memo(function DiagnosticMarks(props: DiagnosticMa
     .filter(({ target }) => doBoxesOverlap(getFrameBounds(target.frame), visibleBox));
   const outsideMarks = marks.filter(({ isOutside }) => isOutside);
   const calloutMark = outsideMarks.find(({ id }) => id === selectedElementId) ?? outsideMarks.at(-1);
+  // The selection's chip lies over its neighbours, so they keep only their outlines.
+  const isSelectionOutside = calloutMark !== undefined && calloutMark.id === selectedElementId;
 
   return (
     <>
@@ -137,11 +139,13 @@ export const DiagnosticMarks = memo(function DiagnosticMarks(props: DiagnosticMa
               accent={isOutside ? 'warning' : 'error'}
             />
           )}
-          {errorText !== undefined && <ErrorChip view={view} target={target} text={errorText} />}
+          {errorText !== undefined && (!isSelectionOutside || id === selectedElementId) && (
+            <ErrorChip view={view} target={target} text={errorText} />
+          )}
         </Fragment>
       ))}
       {calloutMark && draggedElementId === undefined && (
-        <SafeAreaCallout view={view} target={calloutMark.target} isSelected={calloutMark.id === selectedElementId} />
+        <SafeAreaCallout view={view} target={calloutMark.target} isSelected={isSelectionOutside} />
       )}
     </>
   );

@@ -7,7 +7,7 @@ import type { Point } from '../../../engine/geometry/box';
 
 // In this file, points and distances are in screen points.
 
-export interface PanUpdate {
+interface PanUpdate {
   /** From where the finger touched down. */
   translation: Point;
   /** Of the fingers' midpoint, since the previous update. */
