@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { LabelDocument } from '../../src/engine/document/schema';
 import { createResourceLoader, type RenderResources, type ResourceLoader } from '../../src/engine/render/resources';
+import { loadNodeSkia, readNodeFontFile } from './nodeGraphics';
 
 let sharedLoader: ResourceLoader | undefined;
 /** The assets of each `loadNodeResources` call in progress. */
