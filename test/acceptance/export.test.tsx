@@ -206,7 +206,14 @@ describe('runs', () => {
     expect(await extractWords(await receiveFile(printer.printPdf, 'Print'))).toEqual(['A-0001', 'A-0002']);
   });
 
-  it('stays open while the print dialog is', async () => {
+  it('does not print while the range ends after the last record', async () => {
+    await launchExport(buildSerialRun(3), { isPro: true });
+    await press('Range');
+    fireEvent.changeText(screen.getByLabelText('To'), '4');
+    expect(screen.getByRole('button', { name: 'Print' })).toBeDisabled();
+  });
+
+  it('cannot be closed while the print dialog is open', async () => {
     const { printer } = await launchExport(SOLID_LABEL);
     printer.printPdf.mockReturnValue(new Promise(() => undefined));
     await receiveFile(printer.printPdf, 'Print');

@@ -17,10 +17,12 @@ interface ExportFooterProps {
   /** Null while the records are checked. The button does not wait for that, because the exporter checks them too. */
   problems: readonly Problem[] | null;
   flow: OutputFlow;
+  /** Whether a field shows an error, in which case `options` does not hold its value. */
+  isDisabled: boolean;
 }
 
 /** The output button, with the reason when it is blocked. */
-export function ExportFooter({ options, planResult, problems, flow }: ExportFooterProps): ReactElement {
+export function ExportFooter({ options, planResult, problems, flow, isDisabled }: ExportFooterProps): ReactElement {
   const { t } = useTranslation();
   const plan = planResult.status === 'ok' ? planResult.plan : null;
   const errors = filterErrors(problems ?? []);
@@ -36,14 +38,14 @@ export function ExportFooter({ options, planResult, problems, flow }: ExportFoot
           <Button
             variant="secondary"
             title={t(`output.override.open.${getOutputVerb(options)}`)}
-            isDisabled={flow.step.name === 'delivering'}
+            isDisabled={isDisabled || flow.step.name === 'delivering'}
             onPress={() => flow.offerOverrides(overrides)}
           />
         )}
         <Button
           title={t(`output.actions.${options.format}`)}
           icon={overrides.length > 0 ? undefined : icon}
-          isDisabled={!plan || errors.length > 0}
+          isDisabled={isDisabled || !plan || errors.length > 0}
           isBusy={flow.step.name === 'exporting' || flow.step.name === 'delivering'}
           onPress={() => flow.requestOutput(options)}
         />

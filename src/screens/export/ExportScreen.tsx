@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen, ScreenBody } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -21,6 +21,7 @@ import { ZplPreview } from './ZplPreview';
 export function ExportScreen(): ReactElement {
   const { t } = useTranslation();
   const [job, changeOptions] = useExportJob();
+  const [isRangeValid, setIsRangeValid] = useState(true);
   const flow = useOutputFlow(job);
   const planResult = useMemo(() => planExport(job), [job]);
   const plan = planResult.status === 'ok' ? planResult.plan : null;
@@ -39,11 +40,19 @@ export function ExportScreen(): ReactElement {
     <Screen>
       <ScreenHeader title={t('output.title')} exit="close" />
       <ScreenBody
-        footer={<ExportFooter options={job.options} planResult={planResult} problems={check.problems} flow={flow} />}
+        footer={
+          <ExportFooter
+            options={job.options}
+            planResult={planResult}
+            problems={check.problems}
+            flow={flow}
+            isDisabled={!isRangeValid}
+          />
+        }
       >
         <FormatPicker job={job} onChange={changeOptions} />
         <FileOptions job={job} onChange={changeOptions} />
-        <RecordOptions job={job} onChange={changeOptions} />
+        <RecordOptions job={job} onChange={changeOptions} onRangeValidityChange={setIsRangeValid} />
         <StockOptions job={job} onChange={changeOptions} />
         {job.options.format === 'separations' && <StationList document={job.document} />}
         {plan && (

@@ -11,6 +11,10 @@ import type { OptionSectionProps } from './useExportJob';
 
 const SCOPE_KINDS = ['current', 'all', 'range'] as const;
 
+interface RecordOptionsProps extends OptionSectionProps {
+  onRangeValidityChange: (isValid: boolean) => void;
+}
+
 function ScopePicker({ job, onChange }: OptionSectionProps): ReactElement {
   const { t } = useTranslation();
   const { isLocked, runIfUnlocked } = useProGate();
@@ -37,7 +41,7 @@ function ScopePicker({ job, onChange }: OptionSectionProps): ReactElement {
 }
 
 /** Which records to output. It is absent when there is only one. */
-export function RecordOptions({ job, onChange }: OptionSectionProps): ReactElement | null {
+export function RecordOptions({ job, onChange, onRangeValidityChange }: RecordOptionsProps): ReactElement | null {
   const { t } = useTranslation();
   if (job.records.count < 2) return null;
 
@@ -56,6 +60,7 @@ export function RecordOptions({ job, onChange }: OptionSectionProps): ReactEleme
               min={1}
               max={job.records.count}
               isInteger
+              onValidityChange={onRangeValidityChange}
               onChange={(recordNumber) => onChange({ recordScope: { ...recordScope, [bound]: recordNumber - 1 } })}
             />
           ))}

@@ -9,6 +9,7 @@ import { hasExportOption } from '../../engine/export/exportOptions';
 import { getCellCount, getCellPosition } from '../../engine/export/imposition';
 import { findFillCopyCount } from '../../engine/export/sheetFill';
 import { useLocale } from '../../hooks/useLocale';
+import { usePrintJob } from '../../hooks/usePrintJob';
 import { useProGate } from '../../hooks/useProGate';
 import { getStockName } from '../../i18n/stockNames';
 import { copyCountChanged } from '../../store/editor/editorSlice';
@@ -22,13 +23,16 @@ export function StockOptions({ job, onChange }: OptionSectionProps): ReactElemen
   const dispatch = useAppDispatch();
   const { paper } = useLocale();
   const { isLocked } = useProGate();
+  const printJob = usePrintJob();
   const { options, stock } = job;
   if (!hasExportOption(options, 'copyCount')) return null;
 
   const { column, row } = getCellPosition(stock, options.skipCount, 0);
   const fillCopyCount = isLocked('sheets') ? null : findFillCopyCount(job);
-  const fillAction = fillCopyCount
-    ? { title: t('output.fillSheet'), onPress: () => dispatch(copyCountChanged(fillCopyCount)) }
+  // `fill` follows a later change of the start position, but ignores this screen's record scope and plain paper.
+  const fillValue = fillCopyCount && (findFillCopyCount(printJob) === fillCopyCount ? 'fill' : fillCopyCount);
+  const fillAction = fillValue
+    ? { title: t('output.fillSheet'), onPress: () => dispatch(copyCountChanged(fillValue)) }
     : undefined;
   return (
     <Section title={getStockName(t, stock)} action={fillAction}>

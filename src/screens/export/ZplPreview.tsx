@@ -1,8 +1,9 @@
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { RasterImage } from '../../components/RasterImage';
+import { useContentWidth } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import type { ExportPlan } from '../../engine/export/exportPlan';
 import type { SkiaApi } from '../../engine/export/raster/skiaApi';
@@ -11,7 +12,7 @@ import { createZplPreview } from '../../engine/export/zpl/zplPreview';
 import { getFitScale } from '../../engine/geometry/box';
 import type { DisplayList } from '../../engine/render/displayList';
 import { PAPER_COLORS } from '../../theme/colors';
-import { MAX_CONTENT_WIDTH, RADII, SHADOWS, SPACING } from '../../theme/metrics';
+import { RADII, SHADOWS, SPACING } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/ThemeProvider';
 
 /** Covers 4 × 12 in at 300 dpi. Dithering a larger label would block the screen for seconds. */
@@ -24,11 +25,11 @@ interface ZplPreviewProps {
   skia: SkiaApi;
 }
 
-/** The first label as the dots that the printer will burn. */
+/** The first label in one-bit colour at the printer's resolution. */
 export function ZplPreview({ plan, displayList, skia }: ZplPreviewProps): ReactElement | null {
   const styles = useStyles();
   const { t } = useTranslation();
-  const contentWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * SPACING.screen;
+  const contentWidth = useContentWidth();
   const { stock, pageSize } = plan;
   const dpi = plan.options.zplDpi;
   const createPng = useCallback(

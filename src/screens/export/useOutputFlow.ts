@@ -78,10 +78,5 @@ export function useOutputFlow(job: ExportJob): OutputFlow {
     setStep(IDLE);
   }
 
-  /** The progress sheet still takes presses while it closes, when the system already has the file. */
-  function cancelOutput(): void {
-    setStep((currentStep) => (currentStep.name === 'delivering' ? currentStep : IDLE));
-  }
-
-  return { step, attempt, requestOutput, offerOverrides, startExport, runExport, cancelOutput };
+  return { step, attempt, requestOutput, offerOverrides, startExport, runExport, cancelOutput: () => setStep(IDLE) };
 }

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { DieShadow } from '../../components/DieShadow';
 import { LoadingState } from '../../components/EmptyState';
 import { RasterImage } from '../../components/RasterImage';
+import { useContentWidth } from '../../components/Screen';
 import { encodeLabelImage } from '../../engine/export/raster/encodeLabelImage';
 import { getFitScale, type Size } from '../../engine/geometry/box';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
@@ -13,7 +14,7 @@ import { useCurrentRecord } from '../../hooks/useRecords';
 import { useRenderedLabel, type RenderedLabel } from '../../hooks/useRenderedLabel';
 import { selectDocument } from '../../store/editor/selectors';
 import { useAppSelector } from '../../store/hooks';
-import { MAX_CONTENT_WIDTH, RADII, SPACING } from '../../theme/metrics';
+import { RADII, SPACING } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/ThemeProvider';
 import { ProofMarks } from './ProofMarks';
 import { getProofDpi } from './proofResolution';
@@ -67,17 +68,14 @@ function ProofContent({ label, viewport }: { label: RenderedLabel; viewport: Siz
 /** The current record, rasterised with its spot layers as tints. */
 export const Proof = memo(function Proof(): ReactElement {
   const styles = useStyles();
-  const windowSize = useWindowDimensions();
+  const windowHeight = useWindowDimensions().height;
   const document = useAppSelector(selectDocument);
   const { records, record } = useCurrentRecord();
   const label = useRenderedLabel(document, record);
-  const [{ w }, handleLayout] = useLayoutSize({
-    w: Math.min(windowSize.width, MAX_CONTENT_WIDTH) - 2 * SPACING.screen,
-    h: MIN_HEIGHT,
-  });
+  const [{ w }, handleLayout] = useLayoutSize({ w: useContentWidth(), h: MIN_HEIGHT });
 
   const fullHeight = ((w - 2 * INSETS.side) * document.die.h) / document.die.w + INSETS.top + INSETS.bottom;
-  const maxHeight = windowSize.height * MAX_HEIGHT_FRACTIONS[records.count > 1 ? 'run' : 'singleLabel'];
+  const maxHeight = windowHeight * MAX_HEIGHT_FRACTIONS[records.count > 1 ? 'run' : 'singleLabel'];
   const h = Math.round(Math.max(MIN_HEIGHT, Math.min(fullHeight, maxHeight)));
   return (
     <View onLayout={handleLayout} style={[styles.viewport, { height: h }]}>
