@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { launchEditor, press } from './app';
+import { flushPromises, launchEditor, press } from './app';
 import { buildDocument } from './documents';
 import { extractPdfText } from './pdf';
 import { buildPickedFile } from './testServices';
@@ -11,8 +11,9 @@ export async function launchData(document) {
   return services;
 }
 
-export function waitUntilImported() {
-  return waitFor(() => expect(screen.queryAllByText('Reading your file…').length).toBe(0));
+/** Polls inside `act`, because `waitFor` would return while the new table still has a render scheduled. */
+export async function waitUntilImported() {
+  while (screen.queryByText('Reading your file…')) await flushPromises();
 }
 
 /** Presses the control that imports or replaces the data file, and picks a file with `content`. */
