@@ -1,10 +1,12 @@
-import { configure } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native/pure';
 import { TextDecoder } from 'node:util';
 
 // Expo's TextDecoder reads only UTF-8, and the WebAssembly test oracles need UTF-16.
 Object.defineProperty(globalThis, 'TextDecoder', { value: TextDecoder, writable: true, configurable: true });
 // The first render of a screen includes transforming its modules.
 configure({ asyncUtilTimeout: 30_000 });
+// The library's own cleanup yields to the event loop first, where a pending autosave would update outside `act`.
+afterEach(cleanup);
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({
