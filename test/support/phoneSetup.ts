@@ -1,4 +1,4 @@
-import { cleanup, configure } from '@testing-library/react-native/pure';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 import { TextDecoder } from 'node:util';
 
 // Expo's TextDecoder reads only UTF-8, and the WebAssembly test oracles need UTF-16.
@@ -6,7 +6,7 @@ Object.defineProperty(globalThis, 'TextDecoder', { value: TextDecoder, writable:
 // The first render of a screen includes transforming its modules.
 configure({ asyncUtilTimeout: 30_000 });
 // The library's own cleanup yields to the event loop first, where a pending autosave would update outside `act`.
-afterEach(cleanup);
+afterEach(cleanupAsync);
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({
