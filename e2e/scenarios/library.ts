@@ -2,9 +2,11 @@ import { getTemplate } from '../../src/catalog/templates/catalog';
 import type { TemplateId } from '../../src/catalog/templates/template';
 import { createTemplateDocument } from '../../src/catalog/templates/templateDocument';
 import { COLLAGE_LAYOUTS } from '../../src/components/collageLayouts';
+import { COLLAGE_LAYOUTS } from '../../src/components/collageLayouts';
 import { SCHEMA_VERSION, type LabelDocument } from '../../src/engine/document/schema';
 import { createSuccessor, EMPTY_RECORD } from '../../src/services/documents/documentRecord';
 import type { AppDriver, Scenario } from '../support/appDriver';
+import { waitForImages } from '../support/images';
 
 /** The minutes since each label's last edit. */
 const LABEL_AGES: [TemplateId, number][] = [
@@ -145,6 +147,8 @@ export const scenarios: Record<string, Scenario> = {
     await fillLibrary(app, 2);
     await app.runDevCommand('Drive: add a damaged file');
     await enableSync(app, 2);
+    // The browser preview fetches the collage's fonts, which would fail offline.
+    await waitForImages(app, COLLAGE_LAYOUTS.proCard.labels.length);
     await app.page.context().setOffline(true);
     await app.page
       .getByText(app.t('sync.failures.offline'))
