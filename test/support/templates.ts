@@ -7,4 +7,5 @@ export const TEMPLATE_CASES = Object.entries(TEMPLATES).flatMap(([category, temp
   templates.map((template) => [`${category}/${template.id}`, createEnglishTemplateDocument(template)]),
 );
 export const FREE_TEMPLATE_CASES = TEMPLATE_CASES.filter(([path]) => !path.startsWith('pro/'));
+export const PRO_TEMPLATE_CASES = TEMPLATE_CASES.filter(([path]) => path.startsWith('pro/'));
 export const ROLL_TEMPLATE_CASES = TEMPLATE_CASES.filter(([, document]) => getDocumentStock(document).kind === 'roll');
