@@ -4,6 +4,7 @@ import { useRef, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../theme/metrics';
 import { useBottomClearance } from './Screen';
+import { NO_SCROLL_ANCHORING } from './scrollAnchoring';
 
 interface CardGridProps<Item> extends Omit<FlashListProps<Item>, 'renderItem'> {
   renderCard: (item: Item, cardWidth: number) => ReactElement;
@@ -13,8 +14,6 @@ interface CardGridProps<Item> extends Omit<FlashListProps<Item>, 'renderItem'> {
 const CARD_GAP = 12;
 const MIN_COLUMN_COUNT = 2;
 const MIN_COLUMN_WIDTH = 180;
-/** FlashList would otherwise scroll past a card that moves to the top. */
-const SCROLL_ANCHORING = { disabled: true };
 
 /** The scrolling body of a tab that shows `GalleryCard`s. It gains columns as the window widens. */
 export function CardGrid<Item extends { id: string }>(props: CardGridProps<Item>): ReactElement {
@@ -34,7 +33,7 @@ export function CardGrid<Item extends { id: string }>(props: CardGridProps<Item>
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <View style={styles.cell}>{renderCard(item, cardWidth)}</View>}
       ListEmptyComponent={<View style={styles.cell}>{emptyState}</View>}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       contentContainerStyle={[styles.content, { paddingBottom }]}
     />
   );

@@ -1,13 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { LoadingState } from '../../components/EmptyState';
 import { LabelView } from '../../components/LabelView';
 import { Column, Row } from '../../components/Stack';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { RenderedLabel } from '../../hooks/useRenderedLabel';
 import { selectDocument } from '../../store/editor/selectors';
 import { useAppSelector } from '../../store/hooks';
-import { RADII, SPACING, TABLET_MIN_WIDTH } from '../../theme/metrics';
+import { RADII, SPACING } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/ThemeProvider';
 
 interface LabelStageProps {
@@ -26,7 +27,7 @@ export function LabelStage({ label, leading, trailing, children }: LabelStagePro
   const styles = useStyles();
   const { die } = useAppSelector(selectDocument);
   const proportion = die.w / die.h >= MIN_WIDE_ASPECT_RATIO ? 'wide' : 'tall';
-  const height = LABEL_HEIGHTS[useWindowDimensions().width >= TABLET_MIN_WIDTH ? 'tablet' : proportion];
+  const height = LABEL_HEIGHTS[useIsTablet() ? 'tablet' : proportion];
   const [size, handleLayout] = useLayoutSize({ w: 2 * height, h: height });
   return (
     <Column gap="small" style={styles.stage}>

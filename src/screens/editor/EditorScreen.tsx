@@ -5,11 +5,11 @@ import { LoadingState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { Column } from '../../components/Stack';
 import { getSeverity } from '../../engine/render/diagnostics';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { useCurrentRecord } from '../../hooks/useRecords';
 import { useRenderedLabel } from '../../hooks/useRenderedLabel';
 import { selectDocument, selectSelectedElement } from '../../store/editor/selectors';
 import { useAppSelector } from '../../store/hooks';
-import { TABLET_MIN_WIDTH } from '../../theme/metrics';
 import { Canvas } from './canvas/Canvas';
 import { BottomDock, SideDock } from './Dock';
 import { EditorHeader } from './EditorHeader';
@@ -30,8 +30,8 @@ export function EditorScreen(): ReactElement {
   const { panel, textFocusRequestCount, toggleLayers, editText } = useEditorPanel();
   const errorCount = label?.diagnostics.filter((diagnostic) => getSeverity(diagnostic) === 'error').length ?? 0;
 
-  const { width, height } = useWindowDimensions();
-  const isTablet = width >= TABLET_MIN_WIDTH;
+  const { height } = useWindowDimensions();
+  const isTablet = useIsTablet();
   // The layout changes once, not with each frame of the keyboard's animation, because every change redraws the canvas.
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const isTyping = keyboardHeight > 0 && panel === 'inspector';

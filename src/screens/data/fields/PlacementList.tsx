@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ELEMENT_ICONS } from '../../../components/elementIcons';
 import { FieldRow } from '../../../components/FieldRow';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
@@ -33,7 +34,6 @@ interface PlacementListProps {
 }
 
 const NEW_ELEMENT_TYPES = ['text', 'barcode', 'qr'] as const;
-const ELEMENT_ICONS = { text: 'text-outline', barcode: 'barcode-outline', qr: 'qr-code-outline' } as const;
 
 /** `changedElement` is the slot's element with the field in it. */
 function describeSlot(t: TFunction, { element, kind }: FieldSlot, changedElement: FieldElement): string {

@@ -4,17 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { useContentWidth } from '../../../components/Screen';
+import { NO_SCROLL_ANCHORING } from '../../../components/scrollAnchoring';
 import type { DataSource } from '../../../engine/document/dataSourceSchema';
+import { useIsTablet } from '../../../hooks/useIsTablet';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useCurrentRecord } from '../../../hooks/useRecords';
-import { SPACING, TABLET_MIN_WIDTH } from '../../../theme/metrics';
+import { SPACING } from '../../../theme/metrics';
 import { CHARACTER_WIDTH, COLUMN_GAP, getMountedColumns, layoutPreviewColumns } from './previewColumns';
 import { MAX_PREVIEW_FONT_SCALE, PreviewRow, type PreviewGrid } from './PreviewRow';
 
 const PREVIEW_ROW_COUNT = 50;
 const ROW_HEIGHT = 32;
 const VISIBLE_ROW_COUNTS = { phone: 4, tablet: 8 };
-const SCROLL_ANCHORING = { disabled: true };
 
 interface PreviewBodyProps {
   dataSource: DataSource;
@@ -27,7 +28,7 @@ function PreviewBody({ dataSource, rows, grid }: PreviewBodyProps): ReactElement
   const listRef = useRef<FlashListRef<string[]>>(null);
   const currentRowIndex = useCurrentRecord().record.rowIndex;
   const deselectedRows = useMemo(() => new Set(dataSource.deselectedRows), [dataSource.deselectedRows]);
-  const visibleRowCount = VISIBLE_ROW_COUNTS[useWindowDimensions().width >= TABLET_MIN_WIDTH ? 'tablet' : 'phone'];
+  const visibleRowCount = VISIBLE_ROW_COUNTS[useIsTablet() ? 'tablet' : 'phone'];
 
   const scrollToCurrentRow = useCallback(() => {
     if (currentRowIndex === null || currentRowIndex >= PREVIEW_ROW_COUNT) return;
@@ -56,7 +57,7 @@ function PreviewBody({ dataSource, rows, grid }: PreviewBodyProps): ReactElement
             </AppText>
           ) : null
         }
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         nestedScrollEnabled
         persistentScrollbar
         scrollEnabled={rows.length > visibleRowCount}

@@ -7,6 +7,7 @@ import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { EmptyState } from '../../../components/EmptyState';
 import { useBottomClearance } from '../../../components/Screen';
+import { NO_SCROLL_ANCHORING } from '../../../components/scrollAnchoring';
 import { SearchField } from '../../../components/SearchField';
 import { Column, Row } from '../../../components/Stack';
 import type { DataSource } from '../../../engine/document/dataSourceSchema';
@@ -19,8 +20,6 @@ import { MAX_CONTENT_WIDTH, SPACING, TOUCH_TARGET_SIZE } from '../../../theme/me
 import { ColumnEditReport, type ColumnEdit } from './ColumnEditReport';
 import { ColumnToolsSheet } from './ColumnToolsSheet';
 import { RowItem } from './RowItem';
-
-const SCROLL_ANCHORING = { disabled: true };
 
 interface SelectionBarProps {
   dataSource: DataSource;
@@ -125,7 +124,7 @@ export function RowList({ dataSource }: { dataSource: DataSource }): ReactElemen
             message={t('data.rows.noMatch.message')}
           />
         }
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.list, { paddingBottom }]}

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Icon, type IconName } from '../../../components/Icon';
+import { ELEMENT_ICONS } from '../../../components/elementIcons';
+import { Icon } from '../../../components/Icon';
 import { ProLock, useLockHint } from '../../../components/ProLock';
 import { useControlBackground } from '../../../components/Surface';
 import { Touchable } from '../../../components/Touchable';
@@ -16,15 +17,6 @@ interface InsertButtonProps {
   isBusy?: boolean;
   isLocked?: boolean;
 }
-
-const ICONS: Record<ElementType, IconName> = {
-  text: 'text-outline',
-  shape: 'shapes-outline',
-  image: 'image-outline',
-  barcode: 'barcode-outline',
-  qr: 'qr-code-outline',
-  table: 'table-large',
-};
 
 export function InsertButton({ type, onPress, isBusy, isLocked }: InsertButtonProps): ReactElement {
   const styles = useStyles();
@@ -41,7 +33,7 @@ export function InsertButton({ type, onPress, isBusy, isLocked }: InsertButtonPr
       style={styles.button}
     >
       <View style={[styles.tile, useControlBackground()]}>
-        {isBusy ? <ActivityIndicator color={colors.selection} /> : <Icon name={ICONS[type]} size="large" />}
+        {isBusy ? <ActivityIndicator color={colors.selection} /> : <Icon name={ELEMENT_ICONS[type]} size="large" />}
         {isLocked && <ProLock style={styles.lock} />}
       </View>
       <AppText variant="tile" align="center" numberOfLines={1} adjustsFontSizeToFit>

@@ -1,13 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { isHazardSymbol } from '../../../catalog/symbols/hazardPictograms';
 import type { SymbolId } from '../../../catalog/symbols/symbolIds';
 import { getSymbolVector } from '../../../catalog/symbols/symbolVectors';
 import { OptionTile } from '../../../components/OptionTile';
 import type { Vector } from '../../../engine/document/elementSchema';
-import { ICON_SIZES, SPACING, TABLET_MIN_WIDTH } from '../../../theme/metrics';
+import { useIsTablet } from '../../../hooks/useIsTablet';
+import { ICON_SIZES, SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/ThemeProvider';
 
 interface SymbolGridProps {
@@ -35,7 +36,7 @@ const SymbolPicture = memo(function SymbolPicture({ symbolId }: { symbolId: Symb
 
 export function SymbolGrid({ symbolIds, onSelect }: SymbolGridProps): ReactElement {
   const { t } = useTranslation();
-  const cellWidths = CELL_WIDTHS[useWindowDimensions().width >= TABLET_MIN_WIDTH ? 'tablet' : 'phone'];
+  const cellWidths = CELL_WIDTHS[useIsTablet() ? 'tablet' : 'phone'];
   const width = symbolIds.some(isHazardSymbol) ? cellWidths.hazard : cellWidths.regular;
   return (
     <View style={styles.grid}>

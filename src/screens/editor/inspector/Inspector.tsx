@@ -1,15 +1,15 @@
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { LabelElement } from '../../../engine/document/elementSchema';
 import type { ColorTarget } from '../../../engine/editing/elementColors';
 import type { RenderContext } from '../../../engine/render/elementRenderer';
+import { useIsTablet } from '../../../hooks/useIsTablet';
 import { useCurrentRecord } from '../../../hooks/useRecords';
 import type { RenderedLabel } from '../../../hooks/useRenderedLabel';
 import { selectDocument } from '../../../store/editor/selectors';
 import { selectIsPro } from '../../../store/entitlementSlice';
 import { useAppSelector } from '../../../store/hooks';
-import { TABLET_MIN_WIDTH } from '../../../theme/metrics';
 import { createStyleHook } from '../../../theme/ThemeProvider';
 import { ColorEditor } from './color/ColorEditor';
 import { ContentPanel } from './ContentPanel';
@@ -108,7 +108,7 @@ function ElementInspector({
 export function Inspector(props: InspectorProps): ReactElement {
   const { element, textFocusRequestCount } = props;
   const styles = useStyles();
-  const isDocked = useWindowDimensions().width < TABLET_MIN_WIDTH;
+  const isTablet = useIsTablet();
   const [tab, setTab] = useState<InspectorTab>('content');
 
   const focusRequestKey = `${element.id} ${textFocusRequestCount}`;
@@ -119,7 +119,7 @@ export function Inspector(props: InspectorProps): ReactElement {
   }
 
   return (
-    <View style={isDocked ? styles.docked : styles.fill}>
+    <View style={isTablet ? styles.fill : styles.docked}>
       <ElementInspector key={element.id} {...props} tab={tab} onTabChange={setTab} />
     </View>
   );
