@@ -2,7 +2,7 @@ import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createSheetStock } from '../../src/engine/document/customStock';
-import { fill, launchEditor, press } from '../support/app';
+import { fill, flushPromises, launchEditor, press } from '../support/app';
 import { getInkBounds } from '../support/bitmaps';
 import { buildDocument } from '../support/documents';
 import { rasterizePdf } from '../support/pdf';
@@ -36,6 +36,7 @@ describe('the start position', () => {
     await press('Print / Export');
     await press('Print');
     await waitFor(() => expect(printer.printPdf).toHaveBeenCalled());
+    await flushPromises();
     const page = await rasterizePdf(printer.printPdf.mock.lastCall[0].bytes, { dpi: 25.4 });
     expect(getInkBounds(page)).toMatchObject({ x: 78, y: 96 });
   });

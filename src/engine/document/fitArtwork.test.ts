@@ -45,6 +45,11 @@ it('extends only the three bleeding edges of a header band', () => {
   expect(fitElement({ ...BACKGROUND, h: 9.5 }, { h: 50 })).toMatchObject({ x: -1.5, y: -1.5, w: 53, h: 19.5 });
 });
 
+it('extends a curved band that runs off the bottom edge', () => {
+  const band = { type: 'shape', shape: 'ellipse', x: -10, y: 20, w: 70, h: 15 };
+  expect(fitElement(band, { h: 50 })).toMatchObject({ y: 30, h: 21.5 });
+});
+
 it('keeps the proportions of a circle that crosses a corner', () => {
   expect(fitElement({ type: 'shape', shape: 'ellipse', x: -5, y: -5, w: 10, h: 10 }, { w: 80 })).toMatchObject({
     w: 10,

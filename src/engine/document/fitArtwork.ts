@@ -20,19 +20,23 @@ function getArtworkScale(previousDie: Die, die: Die): number {
   return Math.min(getFitScale(previousDie, die), safeScale);
 }
 
+/** Returns how far the start and the end of `element` lie outside `die`. */
+function getOverhangs(element: LabelElement, die: Die, { position, size }: Axis): number[] {
+  return [-element[position], element[position] + element[size] - die[size]];
+}
+
 /** Returns whether the start and the end of `element` along `axis` are meant to run off the edge of `die`. */
-function findBleedingEdges(element: LabelElement, die: Die, { position, size }: Axis): boolean[] {
+function findBleedingEdges(element: LabelElement, die: Die, axis: Axis): boolean[] {
   const isGraphic = element.type === 'shape' || (element.type === 'image' && element.fit === 'cover');
   if (!isGraphic || element.rotation !== 0) return [false, false];
 
-  const overhangs = [-element[position], element[position] + element[size] - die[size]];
   // A stroke along the die line is a border, which would be cut off in the bleed.
-  const minOverhang = (element.stroke ? die.bleed : 0) - EDGE_TOLERANCE;
+  const doesReachEdge = (overhang: number): boolean => overhang >= (element.stroke ? die.bleed : 0) - EDGE_TOLERANCE;
+  const isOnBleedLine = (overhang: number): boolean => Math.abs(overhang - die.bleed) <= EDGE_TOLERANCE;
   const isRectangle = element.type === 'image' || element.shape === 'rect';
-  const doesSpanDie = overhangs.every((overhang) => overhang >= minOverhang);
-  if (isRectangle || doesSpanDie) return overhangs.map((overhang) => overhang >= minOverhang);
-  // Any other shape that crosses one edge is an ornament, which keeps its proportions unless it ends on the bleed line.
-  return overhangs.map((overhang) => Math.abs(overhang - die.bleed) <= EDGE_TOLERANCE);
+  const isBand = AXES.some((bandAxis) => getOverhangs(element, die, bandAxis).every(doesReachEdge));
+  // Any other shape that crosses an edge is an ornament, which keeps its proportions unless it ends on the bleed line.
+  return getOverhangs(element, die, axis).map(isRectangle || isBand ? doesReachEdge : isOnBleedLine);
 }
 
 /** Extends the edges of `element` that ran off `previousDie` in `original` to the bleed line of `die`. */

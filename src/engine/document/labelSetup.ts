@@ -22,7 +22,7 @@ const GEOMETRY_KEYS = [
 ] as const;
 
 /** A null `radius` or `holeDiameter` selects the default for the size. */
-export interface DieOutline extends Pick<Die, 'shape' | 'w' | 'h'> {
+interface DieOutline extends Pick<Die, 'shape' | 'w' | 'h'> {
   radius: number | null;
   holeDiameter: number | null;
 }

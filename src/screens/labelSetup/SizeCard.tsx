@@ -6,8 +6,8 @@ import { FieldRow } from '../../components/FieldRow';
 import { Notice } from '../../components/Notice';
 import { LengthField } from '../../components/NumberField';
 import { useContentWidth } from '../../components/Screen';
-import { SegmentedPicker } from '../../components/SegmentedPicker';
 import { Column, Row } from '../../components/Stack';
+import { UnitPicker } from '../../components/UnitPicker';
 import { findCellSize } from '../../engine/document/customStock';
 import { changeOutline } from '../../engine/document/labelSetup';
 import { convertToUnit } from '../../engine/geometry/units';
@@ -19,12 +19,8 @@ import { CardTitle } from './CardTitle';
 import { DimensionDrawing } from './DimensionDrawing';
 import type { SetupForm } from './useSetupForm';
 
-const UNIT_OPTIONS = [
-  { value: 'mm', label: 'mm' },
-  { value: 'in', label: 'in' },
-] as const;
 const FIELD_COLUMN_WIDTH = 112;
-/** That of two fields. */
+/** The height of the two fields beside it. */
 const DRAWING_HEIGHT = 146;
 
 function SizeHeader({ form }: { form: SetupForm }): ReactElement {
@@ -39,12 +35,10 @@ function SizeHeader({ form }: { form: SetupForm }): ReactElement {
       <Column grow>
         <CardTitle title={t('newLabel.size.title')} detail={t('newLabel.size.margins', { bleed, safeInset })} />
       </Column>
-      <SegmentedPicker
+      <UnitPicker
         label={t('newLabel.size.unit')}
-        options={UNIT_OPTIONS}
         value={setup.unit}
         onChange={(unit) => form.selectSetup({ ...setup, unit })}
-        style={styles.unitPicker}
       />
     </Row>
   );
@@ -103,7 +97,6 @@ export function SizeCard({ form, hasDrawing }: { form: SetupForm; hasDrawing?: b
 }
 
 const styles = StyleSheet.create({
-  unitPicker: { width: 108 },
   drawingRow: { alignItems: 'flex-start' },
   fieldColumn: { width: FIELD_COLUMN_WIDTH },
 });

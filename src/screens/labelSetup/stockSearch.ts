@@ -10,7 +10,7 @@ const UNITS: readonly Unit[] = ['mm', 'in'];
 /** Millimetres. Packets often round a size to whole millimetres. */
 const SIZE_TOLERANCE = 0.5;
 
-export interface StockGroup {
+interface StockGroup {
   media: MediaId;
   stocks: BuiltInStock[];
 }

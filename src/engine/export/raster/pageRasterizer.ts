@@ -2,7 +2,6 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 import { memoizeByValue } from '../../boundedCache';
 import type { LabelDocument, Stock } from '../../document/schema';
 import type { Point } from '../../geometry/box';
-import { getDieBox } from '../../geometry/die';
 import { MILLIMETERS_PER_INCH } from '../../geometry/units';
 import type { RecordSet } from '../../merge/records';
 import type { ImageAsset } from '../../render/displayList';
@@ -44,17 +43,22 @@ function createLabelImage(settings: PageSettings, recordIndex: number): ImageAss
   return { format: 'png', bytes, ...getRasterSize(die, dpi, false) };
 }
 
-function drawCell(
-  { document, resources, stock }: PageSettings,
-  canvas: SkCanvas,
-  origin: Point,
-  image: ImageAsset,
-): void {
+/** Aligns `image` with whole pixels, because a copy is sharper and much faster than resampling. */
+function drawCell(settings: PageSettings, canvas: SkCanvas, origin: Point, image: ImageAsset): void {
+  const { document, resources, stock, pixelsPerMillimeter: scale } = settings;
+  const [a, b, c, d, offsetX, offsetY] = getCellTransform(document.die, stock);
+  const [x, y] = [origin.x + offsetX, origin.y + offsetY].map((length) => Math.round(length * scale));
+  const cellRect = {
+    x: origin.x * scale,
+    y: origin.y * scale,
+    width: stock.labelW * scale,
+    height: stock.labelH * scale,
+  };
+  const { width, height } = getRasterSize(document.die, scale * MILLIMETERS_PER_INCH, false);
   canvas.save();
-  canvas.translate(origin.x, origin.y);
-  canvas.clipRect({ x: 0, y: 0, width: stock.labelW, height: stock.labelH }, CLIP_OP_INTERSECT, true);
-  canvas.concat(convertToSkiaMatrix(getCellTransform(document.die, stock)));
-  drawImage(resources.skia, canvas, image, getDieBox(document.die));
+  canvas.clipRect(cellRect, CLIP_OP_INTERSECT, false);
+  canvas.concat(convertToSkiaMatrix([a, b, c, d, x, y]));
+  drawImage(resources.skia, canvas, image, { x: 0, y: 0, w: width, h: height });
   canvas.restore();
 }
 
@@ -72,7 +76,6 @@ export function createPageRasterizer(settings: PageSettings): PageRasterizer {
     await runInSlices(cells.length, (index) => images.push(getLabelImage(cells[index].recordIndex)), { signal });
     return drawToImage(skia, { format: 'jpeg', width, height }, (canvas) => {
       canvas.clear(skia.Color(background));
-      canvas.scale(width / stock.pageW, height / stock.pageH);
       cells.forEach((cell, index) => drawCell(settings, canvas, cell, images[index]));
     });
   };
