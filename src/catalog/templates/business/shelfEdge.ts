@@ -19,9 +19,7 @@ export const shelfEdge: Template = {
     createText('Wildflower Honey', [3.5, 9.1, 56.5, 6.4], { ...SANS, size: 14.5, weight: 900, letterSpacing: -0.01 }),
     createText('340 g · Aisle 4', [3.5, 15.9, 32, 3.2], { ...SANS, size: 7, weight: 400, fill: '#3f6259' }),
     createBarcode('ean13', '2041735011044', [2.6, 21, 34, 14.4], { moduleWidth: 0.3 }),
-    createText('$', [40.8, 21, 3.2, 5.4], { ...PRICE, size: 14 }),
-    createText('6', [44, 19.8, 7.2, 12.6], { ...PRICE, size: 34, align: 'right' }),
-    createText('.80', [51.4, 20.6, 9.6, 6.6], { ...PRICE, size: 18 }),
-    createText('$2.00 per 100 g', [39.5, 32.8, 21.5, 2.8], { ...SANS, size: 6, align: 'center' }),
+    createText('$6.80', [39.6, 20.6, 21.8, 10.4], { ...PRICE, size: 25, align: 'center' }),
+    createText('$2.00 per 100 g', [39.6, 32.2, 21.8, 2.8], { ...SANS, size: 6, align: 'center' }),
   ],
 };
