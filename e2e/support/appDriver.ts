@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from 'playwright-core';
 
 const CONTROL_ROLES = ['button', 'tab', 'radio', 'switch', 'checkbox'] as const;
+const AUTOSAVE_WAIT_MS = 2000;
 
 /** Operates the browser preview as a user does: by role and accessible name. */
 export interface AppDriver {
@@ -19,12 +20,14 @@ export interface AppDriver {
   pickFile(controlName: string | RegExp, file: { name: string; content: string | Uint8Array }): Promise<void>;
   /** Presses a control that prints or shares, and returns the file. */
   receiveFile(controlName: string | RegExp): Promise<{ name: string; bytes: Uint8Array }>;
+  /** Closes the app once it has saved, and starts it again. */
+  restart(): Promise<void>;
   /** Marks a state of the screen. `capture-screenshots` saves a picture of it. */
   capture(stateName: string): Promise<void>;
 }
 
 /** Starts from a fresh installation. */
-export type Scenario = (app: AppDriver) => Promise<void>;
+export type Scenario = (app: AppDriver) => Promise<unknown>;
 
 export function createAppDriver(page: Page, t: TFunction, capture: AppDriver['capture']): AppDriver {
   function getControl(name: string | RegExp): Locator {
@@ -51,6 +54,11 @@ export function createAppDriver(page: Page, t: TFunction, capture: AppDriver['ca
     },
     waitForText: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
     runDevCommand: async (title) => void (await page.selectOption('#dev-menu', title)),
+    async restart() {
+      await page.waitForTimeout(AUTOSAVE_WAIT_MS);
+      await page.reload();
+      await page.getByRole('tablist').waitFor();
+    },
     async pickFile(controlName, { name, content }) {
       const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(controlName)]);
       await chooser.setFiles({ name, mimeType: '', buffer: Buffer.from(content) });

@@ -1,13 +1,12 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import * as recordChecks from '../../src/engine/render/checkRecords';
-import { fill, flushPromises, launchApp, launchEditor, press } from '../support/app';
-import { decodeBitmap, getInkBounds } from '../support/bitmaps';
+import { fill, launchApp, launchEditor, press, receiveFile } from '../support/app';
+import { decodeBitmap } from '../support/bitmaps';
 import { decodeBarcodes } from '../support/decodeBarcodes';
 import { buildDocument } from '../support/documents';
-import { extractPdfText, getPdfPageSizes, rasterizePdf } from '../support/pdf';
+import { extractPdfText, getPdfPageSizes, matchLengths, measureInk } from '../support/pdf';
 import { createTestServices } from '../support/testServices';
 
-const PIXELS_PER_MILLIMETER = 10;
 const SOLID_LABEL = buildDocument({
   die: { bleed: 0 },
   elements: [{ type: 'shape', x: 0, y: 0, w: 50, h: 30, ignoreSafeArea: true }],
@@ -26,27 +25,6 @@ async function launchExport(document, options = {}) {
   const services = await launchEditor(document, options);
   await press('Print');
   return services;
-}
-
-/** Presses a control, and returns the bytes of the file that `serviceMock` then receives. */
-async function receiveFile(serviceMock, controlName) {
-  serviceMock.mockClear();
-  await press(controlName);
-  await waitFor(() => expect(serviceMock).toHaveBeenCalledTimes(1));
-  await flushPromises();
-  return serviceMock.mock.lastCall[0].bytes;
-}
-
-/** Returns the bounds, in millimetres, of the ink on the first page above `maxY`. */
-async function measureInk(pdfBytes, maxY = 297) {
-  const page = await rasterizePdf(pdfBytes, { dpi: PIXELS_PER_MILLIMETER * 25.4 });
-  const bounds = getInkBounds({ ...page, height: Math.floor(maxY * PIXELS_PER_MILLIMETER) });
-  return Object.fromEntries(Object.entries(bounds).map(([name, pixels]) => [name, pixels / PIXELS_PER_MILLIMETER]));
-}
-
-/** Matches each length within 0.16 mm, because PDFium extends a rectangle to whole pixels. */
-function matchLengths(lengths) {
-  return Object.fromEntries(Object.entries(lengths).map(([name, length]) => [name, expect.closeTo(length, 0.5)]));
 }
 
 async function extractWords(pdfBytes) {
@@ -149,7 +127,9 @@ describe('sheets', () => {
     const pdf = await receiveFile(sharing.shareFile, 'Export batch PDF');
     const secondRowBottom = 91;
     expect(await getPdfPageSizes(pdf)).toHaveLength(2);
-    expect(await measureInk(pdf, secondRowBottom)).toMatchObject(matchLengths({ x: 139.29, y: 53.25, w: 63.5 }));
+    expect(await measureInk(pdf, { maxY: secondRowBottom })).toMatchObject(
+      matchLengths({ x: 139.29, y: 53.25, w: 63.5 }),
+    );
   });
 });
 

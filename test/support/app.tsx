@@ -34,8 +34,12 @@ export async function launchEditor(document, options = {}) {
   return services;
 }
 
+export function waitForDelay(delayMs) {
+  return act(() => new Promise((resolve) => setTimeout(resolve, delayMs)));
+}
+
 export function flushPromises() {
-  return act(() => new Promise((resolve) => setTimeout(resolve)));
+  return waitForDelay(0);
 }
 
 /** Presses the topmost enabled control with that accessible name, once it appears. */
@@ -48,7 +52,7 @@ export async function press(name) {
 /** Presses a tab of the tab bar, and waits for the state update with which the navigator ends the transition. */
 export async function openTab(name) {
   await press(name);
-  await act(() => new Promise((resolve) => setTimeout(resolve, TAB_TRANSITION_MS)));
+  await waitForDelay(TAB_TRANSITION_MS);
 }
 
 /** Replaces the text of the field with that label, and leaves the field. */
@@ -62,4 +66,13 @@ export async function fill(label, text) {
   fireEvent.changeText(field, text);
   fireEvent(field, 'blur');
   await flushPromises();
+}
+
+/** Presses a control, and returns the bytes of the file that `serviceMock` then receives. */
+export async function receiveFile(serviceMock, controlName) {
+  serviceMock.mockClear();
+  await press(controlName);
+  await waitFor(() => expect(serviceMock).toHaveBeenCalledTimes(1));
+  await flushPromises();
+  return serviceMock.mock.lastCall[0].bytes;
 }

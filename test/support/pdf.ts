@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { PDFiumLibrary } from '@hyzyla/pdfium';
+import { getInkBounds } from './bitmaps';
 
+const PIXELS_PER_MILLIMETER = 10;
 const POINTS_PER_INCH = 72;
 const MILLIMETERS_PER_POINT = 25.4 / POINTS_PER_INCH;
 
@@ -47,4 +49,16 @@ export function extractPdfText(bytes, { pageIndex = undefined } = {}) {
     const pages = pageIndex === undefined ? [...pdfDocument.pages()] : [pdfDocument.getPage(pageIndex)];
     return pages.map((page) => page.getText().replaceAll('\r\n', '\n')).join('\n');
   });
+}
+
+/** Returns the bounds, in millimetres, of the ink on one page above `maxY`. */
+export async function measureInk(pdfBytes, { pageIndex = 0, maxY = Infinity } = {}) {
+  const page = await rasterizePdf(pdfBytes, { dpi: PIXELS_PER_MILLIMETER * 25.4, pageIndex });
+  const bounds = getInkBounds({ ...page, height: Math.min(page.height, maxY * PIXELS_PER_MILLIMETER) });
+  return Object.fromEntries(Object.entries(bounds).map(([name, pixels]) => [name, pixels / PIXELS_PER_MILLIMETER]));
+}
+
+/** Matches each length within 0.16 mm, because PDFium extends a rectangle to whole pixels. */
+export function matchLengths(lengths) {
+  return Object.fromEntries(Object.entries(lengths).map(([name, length]) => [name, expect.closeTo(length, 0.5)]));
 }
