@@ -2,7 +2,7 @@ import { buildRecord } from '../../../test/support/dataFiles';
 import { buildDocument, buildElement } from '../../../test/support/documents';
 import { renderDocument } from '../../../test/support/render';
 import { addElement } from '../document/elementEdits';
-import { createFieldElement, insertFieldInSlot, listFieldSlots } from './fieldSlots';
+import { createFieldElement, insertFieldInSlot, listFieldSlots, placeField } from './fieldSlots';
 
 const document = buildDocument({ dataSource: { headers: ['SKU'], rows: [['AB-12']] } });
 const context = { document, record: buildRecord({ SKU: 'AB-12' }) };
@@ -63,6 +63,25 @@ describe('insertFieldInSlot', () => {
 
   it('clears the short-value fix of the previous column', () => {
     expect(insertSku({ type: 'barcode', shortValueFix: 'addCheckDigits' }, 0, 'replace').shortValueFix).toBeNull();
+  });
+});
+
+describe('a text that spells out the value of a code', () => {
+  const captionedDocument = buildDocument({ elements: [CARTON_CODE, { type: 'text', content: 'A1' }] });
+
+  it('has no slot of its own', () => {
+    expect(listSlotTexts(...captionedDocument.elements)).toEqual(['(01)09521234000013', '(10)A1']);
+  });
+
+  it.each([
+    ['replace', '{{SKU}}'],
+    ['append', 'A1{{SKU}}'],
+  ])('follows the code through %s', (operation, expectedValue) => {
+    const [, slot] = listFieldSlots(captionedDocument.elements);
+    expect(placeField(slot, 'SKU', operation, { ...context, document: captionedDocument }).elements).toMatchObject([
+      { payload: `(01)09521234000013(10)${expectedValue}` },
+      { content: expectedValue },
+    ]);
   });
 });
 

@@ -1,6 +1,8 @@
 import { parseGs1Payload } from '../barcode/gs1Syntax';
 import type { CodeElement } from '../barcode/symbologies';
+import { changeElement } from '../document/elementEdits';
 import type { BarcodeElement, LabelElement, SymbologyId, TextElement } from '../document/elementSchema';
+import type { LabelDocument } from '../document/schema';
 import { changeSymbology } from '../editing/codeEdits';
 import type { TextRange } from '../editing/insertToken';
 import { createNewBarcode, createNewQr } from '../insertion/newCodes';
@@ -55,12 +57,25 @@ function listElementSlots(element: LabelElement): FieldSlot[] {
   }));
 }
 
-/** Lists the slots of the visible, unlocked elements, largest element first. */
+function isEditable(element: LabelElement): boolean {
+  return !element.hidden && !element.locked;
+}
+
+/** Returns the texts that spell out the value in a code's slot, as an SSCC label's number does. */
+export function findCaptions({ element, start, end }: FieldSlot, elements: readonly LabelElement[]): TextElement[] {
+  if (element.type === 'text' || start === end) return [];
+  const value = element.payload.slice(start, end);
+  return elements.filter((other) => other.type === 'text').filter((text) => isEditable(text) && text.content === value);
+}
+
+/** Lists the slots of the visible, unlocked elements, largest element first. A caption belongs to its code's slot. */
 export function listFieldSlots(elements: readonly LabelElement[]): FieldSlot[] {
-  return elements
-    .filter((element) => !element.hidden && !element.locked)
+  const slots = elements
+    .filter(isEditable)
     .sort((first, second) => second.w * second.h - first.w * first.h)
     .flatMap(listElementSlots);
+  const captions = new Set<FieldElement>(slots.flatMap((slot) => findCaptions(slot, elements)));
+  return slots.filter((slot) => !captions.has(slot.element));
 }
 
 function chooseFieldSymbology(
@@ -91,6 +106,22 @@ export function insertFieldInSlot(
   if (element.type === 'qr') return { ...element, payload: text };
   const symbology = text === formatToken(field) ? chooseFieldSymbology(element, field, context) : element.symbology;
   return { ...element, payload: text, symbology, shortValueFix: null };
+}
+
+/** Puts `field` in the slot and in its captions, so that a code and its printed number cannot disagree. */
+export function placeField(
+  slot: FieldSlot,
+  field: string,
+  operation: SlotOperation,
+  context: RecordContext,
+): LabelDocument {
+  return findCaptions(slot, context.document.elements).reduce(
+    (document, caption) =>
+      changeElement(document, caption, {
+        content: (operation === 'append' ? caption.content : '') + formatToken(field),
+      }),
+    changeElement(context.document, slot.element, insertFieldInSlot(slot, field, operation, context)),
+  );
 }
 
 /** Returns a new element that shows only `field`, in free space on the label. */

@@ -14,8 +14,10 @@ import { SYMBOLOGIES } from '../../../engine/barcode/symbologies';
 import { addElement } from '../../../engine/document/elementEdits';
 import {
   createFieldElement,
+  findCaptions,
   insertFieldInSlot,
   listFieldSlots,
+  placeField,
   SLOT_OPERATIONS,
   type FieldElement,
   type FieldSlot,
@@ -24,7 +26,7 @@ import {
 import { useCurrentRecord } from '../../../hooks/useRecords';
 import type { RenderedLabel } from '../../../hooks/useRenderedLabel';
 import { getExcerpt } from '../../../i18n/elementNames';
-import { editDocument, updateElement } from '../../../store/editor/edits';
+import { editDocument } from '../../../store/editor/edits';
 import type { AppThunk } from '../../../store/store';
 
 interface PlacementListProps {
@@ -57,6 +59,10 @@ export function PlacementList({ field, label, onSelect }: PlacementListProps): R
     onSelect(editDocument((document) => addElement(document, createFieldElement(type, field, randomUUID(), context))));
   }
 
+  function fillSlot(slot: FieldSlot): void {
+    onSelect(editDocument((document) => placeField(slot, field, operation, { document, record })));
+  }
+
   return (
     <>
       <FieldRow>
@@ -76,15 +82,16 @@ export function PlacementList({ field, label, onSelect }: PlacementListProps): R
           />
           <Column gap="none">
             {slots.map((slot, index) => {
-              const changedElement = insertFieldInSlot(slot, field, operation, context);
+              const name = describeSlot(t, slot, insertFieldInSlot(slot, field, operation, context));
+              const hasCaption = findCaptions(slot, context.document.elements).length > 0;
               return (
                 <ListRow
                   key={index}
                   isFlush
                   icon={slot.kind === 'line' ? 'return-down-forward' : ELEMENT_ICONS[slot.element.type]}
                   title={getExcerpt(slot.text) || t('data.addField.empty')}
-                  subtitle={describeSlot(t, slot, changedElement)}
-                  onPress={() => onSelect(updateElement(slot.element, changedElement))}
+                  subtitle={hasCaption ? t('data.addField.withCaption', { name }) : name}
+                  onPress={() => fillSlot(slot)}
                 />
               );
             })}
