@@ -31,6 +31,9 @@ export function OutputNotices({
         <Notice tone="warning" message={t('output.notices.spotLayersOmitted', { names: layerNames })} />
       )}
       {options.colorMode === 'cmyk' && <Notice tone="info" message={t('output.notices.cmyk')} />}
+      {options.colorMode === 'cmyk' && spotLayers.some((layer) => layer.kind === 'white') && (
+        <Notice tone="warning" message={t('output.notices.whiteInk')} />
+      )}
       {(options.format === 'print' || options.format === 'batch-pdf') && (
         <Notice tone="info" message={t('output.notices.trueSize')} />
       )}
