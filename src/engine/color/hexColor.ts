@@ -9,3 +9,8 @@ export function parseHexColor(hex: string): Rgb {
 export function formatHexColor(rgb: Rgb): string {
   return `#${rgb.map((value) => Math.round(value).toString(16).padStart(2, '0')).join('')}`;
 }
+
+/** Doubles the digits of `#rgb` and `#rgba`. Returns any other text unchanged. */
+export function expandHexColor(text: string): string {
+  return /^#[0-9a-f]{3,4}$/i.test(text) ? text.replace(/[^#]/g, '$&$&') : text;
+}

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { expandHexColor } from '../color/hexColor';
 
 export const CJK_FONT_IDS = ['noto-sans-sc', 'noto-sans-tc', 'noto-sans-jp'] as const;
 export const FONT_IDS = [
@@ -31,7 +32,10 @@ export const SYMBOLOGY_IDS = [
 /** The `layer` of an element that prints in process colours. Any other value is the id of a spot layer. */
 export const ART_LAYER = 'art';
 
-const hexColorSchema = z.string().regex(/^#[0-9a-f]{6}$/i);
+const hexColorSchema = z
+  .string()
+  .overwrite(expandHexColor)
+  .regex(/^#[0-9a-f]{6}$/i);
 const fractionSchema = z.number().min(0).max(1);
 const percentageSchema = z.number().min(0).max(100);
 const cmykSchema = z.tuple([percentageSchema, percentageSchema, percentageSchema, percentageSchema]);
@@ -63,7 +67,10 @@ const shadowSchema = z.object({
   dy: z.number(),
   blur: z.number().min(0),
   /** `#rrggbb` or `#rrggbbaa`. */
-  color: z.string().regex(/^#[0-9a-f]{6}([0-9a-f]{2})?$/i),
+  color: z
+    .string()
+    .overwrite(expandHexColor)
+    .regex(/^#[0-9a-f]{6}([0-9a-f]{2})?$/i),
 });
 
 const ruleSchema = z.object({

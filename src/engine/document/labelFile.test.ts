@@ -57,6 +57,18 @@ describe('parseLabelFile', () => {
     });
   });
 
+  it('expands short hex colours', () => {
+    const element = {
+      ...imageDocument.elements[0],
+      stroke: { color: '#F80', width: 1 },
+      shadow: { dx: 1, dy: 1, blur: 1, color: '#0008' },
+    };
+
+    expect(parseFields({ elements: [element] }).document.elements).toMatchObject([
+      { stroke: { color: '#FF8800' }, shadow: { color: '#00000088' } },
+    ]);
+  });
+
   it('ignores a byte-order mark', () => {
     expect(parseLabelFile(`\uFEFF${JSON.stringify(imageDocument)}`).status).toBe('ok');
   });

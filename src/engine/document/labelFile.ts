@@ -2,6 +2,7 @@ import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { z } from 'zod';
 import { LIMITS } from '../limits';
+import { getAssetPaths } from './assetPaths';
 import { parseDocument, parseJson, type UnreadableStatus } from './parseDocument';
 import type { LabelDocument } from './schema';
 
@@ -28,10 +29,6 @@ const attachmentsSchema = z.object({
   preview: z.string().nullable().default(null),
 });
 
-export function getAssetPaths(document: LabelDocument): Set<string> {
-  return new Set(document.elements.flatMap((element) => (element.type === 'image' ? [element.assetPath] : [])));
-}
-
 export function isLabelFileTooLarge(text: string): boolean {
   const limit = LIMITS.documentFileBytes;
   // Encoding copies the text, so it is left for the lengths that cannot decide alone.
@@ -47,7 +44,7 @@ export function decodeLabelFile(value: unknown): ParsedLabelFile {
   const assetPaths = getAssetPaths(parsed.document);
   try {
     const { assets, preview } = attachmentsSchema.parse(value);
-    const referencedAssets = Object.entries(assets).filter(([assetPath]) => assetPaths.has(assetPath));
+    const referencedAssets = Object.entries(assets).filter(([assetPath]) => assetPaths.includes(assetPath));
     return {
       ...parsed,
       assets: Object.fromEntries(referencedAssets.map(([assetPath, base64]) => [assetPath, fromBase64(base64)])),

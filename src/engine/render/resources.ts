@@ -1,4 +1,5 @@
 import { memoizeByValue } from '../boundedCache';
+import { getAssetPaths } from '../document/assetPaths';
 import type { LabelDocument } from '../document/schema';
 import { decodeImageAsset } from '../export/raster/images';
 import type { SkiaApi } from '../export/raster/skiaApi';
@@ -37,11 +38,6 @@ export interface ResourceLoader {
 /** Fonts are shared and stay loaded. Images are kept for this many documents. */
 const MAX_CACHED_DOCUMENT_COUNT = 8;
 const NO_IMAGES: ImageMap = new Map();
-
-function getAssetPaths(document: LabelDocument): string[] {
-  const paths = document.elements.flatMap((element) => (element.type === 'image' ? [element.assetPath] : []));
-  return [...new Set(paths)];
-}
 
 export function createResourceLoader(sources: ResourceSources): ResourceLoader {
   const { skia } = sources;

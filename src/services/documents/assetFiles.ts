@@ -1,4 +1,5 @@
-import { getAssetPaths, type Assets } from '../../engine/document/labelFile';
+import { getAssetPaths } from '../../engine/document/assetPaths';
+import type { Assets } from '../../engine/document/labelFile';
 import type { LabelDocument } from '../../engine/document/schema';
 import type { FileStore } from '../files/fileStore';
 import { deleteObsoletePaths, getDocumentDirectory, writeFileAtomically } from './libraryFiles';
@@ -48,7 +49,7 @@ export async function copyAssets(files: FileStore, sourceId: string, targetId: s
 
 export async function removeUnreferencedAssets(files: FileStore, document: LabelDocument): Promise<void> {
   const directory = getAssetDirectory(document.id);
-  const referencedNames = [...getAssetPaths(document)].map(getAssetFileName);
+  const referencedNames = getAssetPaths(document).map(getAssetFileName);
   const names = await files.listDirectory(directory);
   const obsoletePaths = names.filter((name) => !referencedNames.includes(name)).map((name) => `${directory}/${name}`);
   await deleteObsoletePaths(files, obsoletePaths);
