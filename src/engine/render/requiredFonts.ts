@@ -4,7 +4,7 @@ import type { LabelDocument } from '../document/schema';
 import { resolveField } from '../merge/fields';
 import { getColumnValues } from '../merge/records';
 import { getElementFields, getMergeableTexts, parseTokens } from '../merge/tokens';
-import { getNonAsciiCharacters } from '../text/characters';
+import { getFallbackCharacters } from '../text/characters';
 import type { FontFileId } from '../text/fontFamilies';
 import { getFallbackFiles, type FontLibrary } from '../text/fontLibrary';
 import { LINE_CJK_FONT } from '../text/layoutLine';
@@ -47,17 +47,17 @@ export function getFontChains(element: LabelElement, cjkFont: CjkFontId): FontFi
 
 const getLiteralCharacters = memoizeByIdentity((element: LabelElement) => {
   const parts = getMergeableTexts(element).flatMap(parseTokens);
-  return getNonAsciiCharacters(parts.map((part) => (part.kind === 'literal' ? part.text : '')).join(' '));
+  return getFallbackCharacters(parts.map((part) => (part.kind === 'literal' ? part.text : '')).join(' '));
 });
 
-const getColumnCharacters = memoizeByIdentity((values: readonly string[]) => getNonAsciiCharacters(values.join(' ')));
+const getColumnCharacters = memoizeByIdentity((values: readonly string[]) => getFallbackCharacters(values.join(' ')));
 
 function getFieldCharacters({ dataSource }: LabelDocument, field: string, getDateSample: () => string): string[] {
   const columnValues = getColumnValues(dataSource, field);
   if (columnValues) return getColumnCharacters(columnValues);
   const source = resolveField(dataSource, field);
-  if (source?.kind === 'serial') return getNonAsciiCharacters(source.serial.prefix);
-  return source?.kind === 'date' ? getNonAsciiCharacters(getDateSample()) : [];
+  if (source?.kind === 'serial') return getFallbackCharacters(source.serial.prefix);
+  return source?.kind === 'date' ? getFallbackCharacters(getDateSample()) : [];
 }
 
 /** Returns the first file of the fallback chain that is needed for `characters` and is not in `fonts`. */
@@ -83,7 +83,7 @@ export function findMissingFontFiles(
 ): FontFileId[] {
   const layerNames = document.spotLayers.map((layer) => layer.name).join(' ');
   const files = [
-    findNextFile(PAGE_MARK_CHAIN, getNonAsciiCharacters(layerNames), fonts),
+    findNextFile(PAGE_MARK_CHAIN, getFallbackCharacters(layerNames), fonts),
     findNextFile(BARCODE_TEXT_CHAIN, [], fonts),
   ];
   for (const element of document.elements) {

@@ -38,6 +38,8 @@ describe('fonts', () => {
       buildTextFields('γ', { font: 'lora', weight: 700 }),
       ['Lora_700Bold', 'Roboto_700Bold'],
     ],
+    ['emoji', buildTextFields('🍓 ❤️ ⭐ 🇫🇷 👩‍🍳'), []],
+    ['scripts that no font has', buildTextFields('ש ع ก 한'), []],
     ['a hidden element', buildTextFields('茶', { hidden: true }), []],
     ["the document's CJK font", { ...buildTextFields('茶'), cjkFont: 'noto-sans-jp' }, ['NotoSansJP_400Regular']],
     [

@@ -31,6 +31,14 @@ const DECOMPOSED_PATTERN = new RegExp(`.${ACCENT_PATTERN.source}+`, 'g');
 const COMBINING_MARK_PATTERN = /^[\u0300-\u036f\u20d0-\u20ff\u3099\u309a]/;
 const VARIATION_SELECTOR_PATTERN = /^(?:[\ufe00-\ufe0f]|\udb40[\udd00-\uddef])/;
 
+/** Armenian to Ol Chiki, which covers Hebrew, Arabic, Indic scripts and Thai except the baht sign; Hangul syllables. */
+const UNSUPPORTED_SCRIPT_PATTERN = /^[\u0530-\u0e3e\u0e40-\u1c7f\uac00-\ud7ff]/;
+/** The gaps that the fonts leave in the symbol blocks, which hold emoji such as U+2764 and U+2B50. */
+const UNSUPPORTED_SYMBOL_PATTERN =
+  /^[\u2610-\u2615\u2618-\u261b\u2620-\u262e\u2630-\u263f\u2643-\u265f\u267e-\u269f\u26a1-\u26bc\u26bf-\u2701\u2703-\u2712\u2714-\u2719\u271b-\u273c\u2741-\u274b\u2757-\u2775\u2b1b-\u2b94]/;
+/** Flags, and the emoji from U+1F300 to U+1FBFF. */
+const UNSUPPORTED_EMOJI_PATTERN = /^(?:\ud83c[\udde6-\uddff\udf00-\udfff]|[\ud83d\ud83e])/;
+
 export function splitParagraphs(text: string): string[] {
   return text.replace(LAYOUT_CONTROL_PATTERN, (control) => LAYOUT_CONTROL_REPLACEMENTS[control] ?? '\n').split('\n');
 }
@@ -53,10 +61,20 @@ export function isVariationSelector(character: string): boolean {
   return VARIATION_SELECTOR_PATTERN.test(character);
 }
 
-/** Returns the distinct characters of `text` that need a glyph, except ASCII, which every font has. */
-export function getNonAsciiCharacters(text: string): string[] {
+/** Recognises common characters that no bundled font has, so that the CJK fonts are not loaded to look for them. */
+export function isUnsupportedCharacter(character: string): boolean {
+  return (
+    UNSUPPORTED_SCRIPT_PATTERN.test(character) ||
+    UNSUPPORTED_SYMBOL_PATTERN.test(character) ||
+    UNSUPPORTED_EMOJI_PATTERN.test(character)
+  );
+}
+
+/** Returns the distinct characters of `text` that may need a fallback font. Every font has ASCII. */
+export function getFallbackCharacters(text: string): string[] {
   const distinctCharacters = [...new Set(composeAccents(text).replace(/[ -~]+/g, ''))].join(' ');
   return [...normalizeCharacters(distinctCharacters)].filter(
-    (character) => !SPACE_WIDTHS.has(character) && !isVariationSelector(character),
+    (character) =>
+      !SPACE_WIDTHS.has(character) && !isVariationSelector(character) && !isUnsupportedCharacter(character),
   );
 }
