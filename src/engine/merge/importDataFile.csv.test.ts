@@ -86,8 +86,8 @@ describe('cells', () => {
     ]);
   });
 
-  it('reports a number that a spreadsheet saved in scientific notation', async () => {
-    expect((await importContent('Name,,EAN\n\nFig,,2.00123E+12')).notices).toEqual([
+  it.each(['2.00123E+12', '2.00123e+12'])('reports a number that was saved as %s', async (cell) => {
+    expect((await importContent(`Name,,EAN\n\nFig,,${cell}`)).notices).toEqual([
       { code: 'digitsLost', cellAddress: 'C3', rowIndex: 0, columnIndex: 1 },
     ]);
   });

@@ -45,7 +45,7 @@ function readRows(text: string, delimiter: Delimiter): SourceRow[] {
   if (rows.length === 0) throw new ImportError({ code: 'emptyFile' });
   if (rows.length > MAX_SOURCE_ROW_COUNT) throw createRowLimitError();
 
-  const hasExponent = text.includes('E+');
+  const hasExponent = text.includes('E+') || text.includes('e+');
   return rows.map(({ rowNumber, cells }) => ({
     rowNumber,
     cells,
