@@ -11,7 +11,13 @@ import { createRecordSet } from '../src/engine/merge/records';
 import { loadNodeResources } from './support/nodeResources';
 import { formatSystemDate, readDataFile } from './support/readDataFile';
 import { parseRenderArguments, RENDER_USAGE, type RenderArguments } from './support/renderArguments';
-import { describeDiagnosticGroup, describeRefusal, LABEL_FILE_PROBLEM_TEXTS } from './support/renderMessages';
+import {
+  describeDiagnosticGroup,
+  describeInvalidFields,
+  describeRefusal,
+  LABEL_FILE_PROBLEM_TEXTS,
+  listStockWarnings,
+} from './support/renderMessages';
 
 function readArguments(): RenderArguments {
   try {
@@ -27,7 +33,10 @@ async function readLabelFile(path: string): Promise<LabelFile> {
   if (stats.isDirectory()) throw new Error(`${path}: expected a file, found a directory`);
   if (stats.size > LIMITS.documentFileBytes) throw new Error(`${path}: ${LABEL_FILE_PROBLEM_TEXTS.tooLarge}`);
 
-  const file = parseLabelFile(await readFile(path, 'utf8'));
+  const text = await readFile(path, 'utf8');
+  const file = parseLabelFile(text);
+  if (file.status === 'damaged')
+    throw new Error(`${path}: ${LABEL_FILE_PROBLEM_TEXTS.damaged}${describeInvalidFields(text)}`);
   if (file.status !== 'ok') throw new Error(`${path}: ${LABEL_FILE_PROBLEM_TEXTS[file.status]}`);
   return file;
 }
@@ -53,6 +62,7 @@ async function renderDocument(): Promise<void> {
   const labelFile = await readLabelFile(documentPath);
   const document = dataPath === undefined ? labelFile.document : await replaceRows(labelFile.document, dataPath);
   const stock = getDocumentStock(document);
+  for (const warning of listStockWarnings(document)) console.error(`warning: ${warning}`);
   checkSkipCount(options, stock);
 
   const records = createRecordSet(document.dataSource, { outputDate: new Date(), formatDate: formatSystemDate });

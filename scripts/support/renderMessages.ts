@@ -1,5 +1,8 @@
+import { findBuiltInStock } from '../../src/catalog/stocks';
+import { findGridProblem } from '../../src/engine/document/gridProblem';
 import type { LabelFileProblem } from '../../src/engine/document/labelFile';
-import type { LabelDocument } from '../../src/engine/document/schema';
+import { parseJson } from '../../src/engine/document/parseDocument';
+import { CUSTOM_STOCK_ID, documentSchema, type LabelDocument } from '../../src/engine/document/schema';
 import type { ExportRefusal } from '../../src/engine/export/exportPlan';
 import { convertToMegabytes, LIMITS } from '../../src/engine/limits';
 import type { QuantityProblem } from '../../src/engine/merge/quantities';
@@ -23,6 +26,22 @@ function formatList<Item>(items: readonly Item[], describeItem: (item: Item) => 
   const lines = items.slice(0, MAX_LISTED_COUNT).map(describeItem);
   if (items.length > lines.length) lines.push(`and ${items.length - lines.length} more`);
   return lines.map((line) => `\n  ${line}`).join('');
+}
+
+/** Lists the fields that fail the document schema. Returns an empty string when `text` is not JSON. */
+export function describeInvalidFields(text: string): string {
+  const issues = documentSchema.safeParse(parseJson(text)).error?.issues ?? [];
+  const fieldIssues = issues.filter(({ path }) => path.length > 0);
+  return formatList(fieldIssues, ({ path, message }) => `${path.join('.')}: ${message}`);
+}
+
+/** Lists the faults of a hand-written stock, which the app's forms would not accept. */
+export function listStockWarnings({ stockId, customStock }: LabelDocument): string[] {
+  if (findBuiltInStock(stockId)) return [];
+  if (!customStock)
+    return stockId === CUSTOM_STOCK_ID ? [] : [`stockId "${stockId}" is unknown; using an automatic grid on A4`];
+  const problem = findGridProblem(customStock);
+  return problem ? [`the cells of customStock do not fit: ${JSON.stringify(problem)}`] : [];
 }
 
 function describeQuantityProblem({ code, rowIndex, value }: QuantityProblem): string {
