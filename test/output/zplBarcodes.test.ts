@@ -1,6 +1,7 @@
 import { decodeBarcodes } from '../support/decodeBarcodes';
 import { buildDocument, buildSolidFill } from '../support/documents';
 import { getInkBounds } from '../support/bitmaps';
+import { exportTestDocument } from '../support/export';
 import { countDifferingDots, exportZpl, renderZpl, renderZplPreview } from '../support/zpl';
 
 /** A 62 × 100 mm label whose barcode stays on it in every orientation. */
@@ -121,4 +122,13 @@ it.each(['A^B~C_D', '^FS^XZ^XA~JR', '_5EXZ', 'A\\&B, "C" '])('keeps the field da
   const zpl = await exportZpl(buildBarcodeDocument({ symbology: 'code128', payload }));
   expect(zpl.match(/\^X[AZ]|~/g)).toEqual(['^XA', '^XZ']);
   expect(await decodeTexts((await renderZpl(zpl))[0])).toEqual([payload]);
+});
+
+it.each([
+  ['a red background, which prints black', { background: '#ff2020' }],
+  ['cyan bars, which print white', { fill: buildSolidFill('#00c8ff') }],
+])('warns in ZPL but not in PDF about %s', async (_, fields) => {
+  const document = buildBarcodeDocument(fields);
+  expect((await exportTestDocument(document, { format: 'pdf' })).diagnostics).toEqual([]);
+  expect((await exportTestDocument(document, { format: 'zpl' })).diagnostics).toMatchObject([{ code: 'lowContrast' }]);
 });

@@ -174,6 +174,11 @@ describe('artwork', () => {
     expect(getInkBounds(label)).toEqual({ x: 40, y: 80, w: 160, h: 1 });
   });
 
+  it.each([5, 5.01, 5.04, 5.07, 5.09, 5.11])('prints a 0.05 mm rectangle at y = %d one dot thick', async (y) => {
+    const [label] = await renderZpl(await exportZpl(buildRun([{ type: 'shape', y, h: 0.05 }])));
+    expect(getInkBounds(label)).toMatchObject({ w: 160, h: 1 });
+  });
+
   it('leaves spot layers out', async () => {
     const spotLayers = [{ id: 'white', kind: 'white', name: 'White ink' }];
     const document = buildRun([BLACK_BAND, { ...BLACK_BAND, layer: 'white' }], ['Fig'], { spotLayers });

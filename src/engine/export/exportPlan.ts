@@ -128,6 +128,7 @@ function createPlan(job: ExportJob, options: ExportOptions): ExportPlan {
     options,
     renderOptions: {
       dotPitch: getDotPitch(options),
+      isMonochrome: options.format === 'zpl',
       validateGs1: job.isPro || !isProFeature('gs1Validation'),
       correctCheckDigits: options.correctCheckDigits,
     },

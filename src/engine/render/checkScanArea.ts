@@ -5,8 +5,9 @@ import { doBoxesOverlap, expandBox, type Box, type Point } from '../geometry/box
 import { invertMatrix, multiplyMatrices, transformBounds } from '../geometry/matrix';
 import { createDependencyCache } from './dependencyCache';
 import type { Diagnostic } from './diagnostics';
-import type { BarcodeNode, DisplayItem, DisplayNode } from './displayList';
-import { getLuminance, linearizeChannel } from './luminance';
+import { isBarcodeNode, type BarcodeNode, type DisplayItem } from './displayList';
+import type { RenderContext } from './elementRenderer';
+import { getLuminance, isBelowLumaThreshold, linearizeChannel } from './luminance';
 import { getSymbolBox } from './nodeBounds';
 import { findPaintedRegions, type PaintedRegion } from './paintedRegions';
 import type { RenderedElement } from './renderElement';
@@ -17,7 +18,11 @@ interface Inspection {
   codeItem: DisplayItem;
   area: Box;
   skia: SkiaApi;
+  isMonochrome: boolean;
 }
+
+/** Returns the fraction of a scanner's light that `color` reflects when printed. */
+type ReflectanceModel = (color: Rgb) => number;
 
 /** A symbol with what is painted under and over it, in the coordinates of its element. */
 interface SymbolStack {
@@ -25,6 +30,7 @@ interface SymbolStack {
   area: Box;
   regionsBelow: PaintedRegion[];
   regionsAbove: PaintedRegion[];
+  getReflectance: ReflectanceModel;
 }
 
 /** Reflectance of the spaces minus that of the bars: the lowest symbol contrast of ISO/IEC 15416 grade C. */
@@ -43,13 +49,21 @@ const NO_DIAGNOSTICS: readonly Diagnostic[] = [];
 const getCachedRegions = createDependencyCache<DisplayItem, PaintedRegion[]>(MAX_CACHED_RESULT_COUNT);
 const getCachedDiagnostics = createDependencyCache<LabelElement, Diagnostic[]>(MAX_CACHED_RESULT_COUNT);
 
-function isSymbol(node: DisplayNode): node is BarcodeNode {
-  return node.kind === 'bars' || node.kind === 'matrix';
+function getRedLightReflectance([red]: Rgb): number {
+  return linearizeChannel(red);
 }
 
-/** Bars are read under red light, so red bars are blank. Matrix codes are read by cameras. */
-function getReflectance(symbol: BarcodeNode, color: Rgb): number {
-  return symbol.kind === 'bars' ? linearizeChannel(color[0]) : getLuminance(color);
+function getMonochromeReflectance(color: Rgb): number {
+  return isBelowLumaThreshold(color) ? 0 : 1;
+}
+
+/**
+ * Bars are read under red light, so red bars are blank. Matrix codes are read by cameras. A monochrome printer turns
+ * solid colours black or white, but dithers photos and gradients, to which the scanner's model still applies.
+ */
+function listReflectanceModels(symbol: BarcodeNode, isMonochrome: boolean): ReflectanceModel[] {
+  const scannerModel = symbol.kind === 'bars' ? getRedLightReflectance : getLuminance;
+  return isMonochrome ? [scannerModel, getMonochromeReflectance] : [scannerModel];
 }
 
 function getGridPoints({ x, y, w, h }: Box): Point[] {
@@ -73,31 +87,42 @@ function getColorAt(point: Point, regions: readonly PaintedRegion[], backdrop: R
 }
 
 /** Returns the lower quartile, which ignores a thin line under the symbol but not the dark end of a gradient. */
-function getSpaceReflectance({ symbol, regionsBelow }: SymbolStack): number {
+function getSpaceReflectance({ symbol, regionsBelow, getReflectance }: SymbolStack): number {
   const reflectances = getGridPoints(expandBox(getSymbolBox(symbol), -EDGE_TOLERANCE))
-    .map((point) => getReflectance(symbol, getColorAt(point, regionsBelow, PAPER_COLOR)))
+    .map((point) => getReflectance(getColorAt(point, regionsBelow, PAPER_COLOR)))
     .sort((first, second) => first - second);
   return reflectances[reflectances.length / 4];
 }
 
-function hasDarkMark({ symbol, area, regionsBelow, regionsAbove }: SymbolStack, spaceReflectance: number): boolean {
+function hasDarkMark(
+  { area, regionsBelow, regionsAbove, getReflectance }: SymbolStack,
+  spaceReflectance: number,
+): boolean {
   const regions = [...regionsBelow, ...regionsAbove];
   const minReflectance = Math.min(spaceReflectance / 2, spaceReflectance - MIN_MARK_CONTRAST);
   return [...regions.flatMap(getEdgePoints), ...getGridPoints(area)].some(
-    (point) => getReflectance(symbol, getColorAt(point, regions, PAPER_COLOR)) < minReflectance,
+    (point) => getReflectance(getColorAt(point, regions, PAPER_COLOR)) < minReflectance,
   );
 }
 
-function hasHiddenBars({ symbol, regionsAbove }: SymbolStack): boolean {
+function hasHiddenBars({ symbol, regionsAbove, getReflectance }: SymbolStack): boolean {
   const box = expandBox(getSymbolBox(symbol), -EDGE_TOLERANCE);
   const barColor = getRgb(symbol.color);
-  const maxReflectance = getReflectance(symbol, barColor) + MIN_MARK_CONTRAST;
+  const maxReflectance = getReflectance(barColor) + MIN_MARK_CONTRAST;
   const edgePoints = regionsAbove
     .flatMap(getEdgePoints)
     .filter((point) => doBoxesOverlap(box, { ...point, w: 0, h: 0 }));
   return [...edgePoints, ...getGridPoints(box)].some(
-    (point) => getReflectance(symbol, getColorAt(point, regionsAbove, barColor)) > maxReflectance,
+    (point) => getReflectance(getColorAt(point, regionsAbove, barColor)) > maxReflectance,
   );
+}
+
+function inspectStack(stack: SymbolStack): { isCovered: boolean; hasLowContrast: boolean } {
+  const spaceReflectance = getSpaceReflectance(stack);
+  return {
+    isCovered: hasDarkMark(stack, spaceReflectance) || hasHiddenBars(stack),
+    hasLowContrast: spaceReflectance - stack.getReflectance(getRgb(stack.symbol.color)) < MIN_SYMBOL_CONTRAST,
+  };
 }
 
 function findItemRegions(item: DisplayItem, { codeItem, area, skia }: Inspection): PaintedRegion[] {
@@ -111,29 +136,24 @@ function findItemRegions(item: DisplayItem, { codeItem, area, skia }: Inspection
 function inspectSymbol(items: readonly DisplayItem[], inspection: Inspection): Diagnostic[] {
   const { codeItem, area } = inspection;
   const { elementId, nodes } = codeItem;
-  const symbol = nodes.find(isSymbol);
+  const symbol = nodes.find(isBarcodeNode);
   if (!symbol) return [];
 
   const codeIndex = items.indexOf(codeItem);
   const backgroundNodes = nodes.slice(0, nodes.indexOf(symbol));
   const itemsBelow = [...items.slice(0, codeIndex), { ...codeItem, nodes: backgroundNodes }];
-  const stack: SymbolStack = {
-    symbol,
-    area,
-    regionsBelow: itemsBelow.flatMap((item) => findItemRegions(item, inspection)),
-    regionsAbove: items.slice(codeIndex + 1).flatMap((item) => findItemRegions(item, inspection)),
-  };
+  const regionsBelow = itemsBelow.flatMap((item) => findItemRegions(item, inspection));
+  const regionsAbove = items.slice(codeIndex + 1).flatMap((item) => findItemRegions(item, inspection));
+  const results = listReflectanceModels(symbol, inspection.isMonochrome).map((getReflectance) =>
+    inspectStack({ symbol, area, regionsBelow, regionsAbove, getReflectance }),
+  );
   // Without a background, the element's shadow is that of the bars, and it falls into the spaces.
   const hasBarShadow = backgroundNodes.length > 0 && backgroundNodes.every((node) => node.kind === 'image');
-  const spaceReflectance = getSpaceReflectance(stack);
-
   const diagnostics: Diagnostic[] = [];
-  if (hasBarShadow || hasDarkMark(stack, spaceReflectance) || hasHiddenBars(stack)) {
+  if (hasBarShadow || results.some((result) => result.isCovered)) {
     diagnostics.push({ elementId, code: 'quietZoneCovered' });
   }
-  if (spaceReflectance - getReflectance(symbol, getRgb(symbol.color)) < MIN_SYMBOL_CONTRAST) {
-    diagnostics.push({ elementId, code: 'lowContrast' });
-  }
+  if (results.some((result) => result.hasLowContrast)) diagnostics.push({ elementId, code: 'lowContrast' });
   return diagnostics;
 }
 
@@ -141,12 +161,12 @@ function inspectSymbol(items: readonly DisplayItem[], inspection: Inspection): D
 export function checkScanArea(
   { element, item: codeItem, scanArea }: RenderedElement,
   labelItems: readonly DisplayItem[],
-  skia: SkiaApi,
+  { resources, options }: RenderContext,
 ): readonly Diagnostic[] {
   if (!codeItem || !scanArea || codeItem.spotLayer) return NO_DIAGNOSTICS;
 
   const area = expandBox(scanArea, -EDGE_TOLERANCE);
-  const inspection = { codeItem, area, skia };
+  const inspection = { codeItem, area, skia: resources.skia, isMonochrome: options.isMonochrome ?? false };
   const bounds = transformBounds(codeItem.transform, area);
   const items = labelItems.filter((item) => {
     if (item === codeItem) return true;
@@ -156,6 +176,6 @@ export function checkScanArea(
   });
   // The result does not depend on the encoded data, so the code's own item is represented by its transform.
   const dependencies: unknown[] = items.map((item) => (item === codeItem ? item.transform : item));
-  dependencies.push(area.x, area.y, area.w, area.h);
+  dependencies.push(area.x, area.y, area.w, area.h, inspection.isMonochrome);
   return getCachedDiagnostics(element, dependencies, () => inspectSymbol(items, inspection));
 }

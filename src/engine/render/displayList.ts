@@ -15,6 +15,8 @@ export interface Color {
   cmyk: Cmyk | null;
 }
 
+export const BLACK: Color = { hex: '#000000', cmyk: null };
+
 export interface GradientStop {
   color: Color;
   offset: number;
@@ -137,6 +139,10 @@ export interface MatrixBarcodeNode extends BaseBarcodeNode {
 
 export type BarcodeNode = LinearBarcodeNode | MatrixBarcodeNode;
 export type DisplayNode = PathNode | TextNode | ImageNode | BarcodeNode;
+
+export function isBarcodeNode(node: DisplayNode): node is BarcodeNode {
+  return node.kind === 'bars' || node.kind === 'matrix';
+}
 
 /** The drawing of one element. */
 export interface DisplayItem {

@@ -9,6 +9,8 @@ import type { RenderResources } from './resources';
 export interface RenderOptions {
   /** Size of one pixel or printer dot in millimetres. Barcode modules become whole multiples of it. */
   dotPitch?: number;
+  /** The printer has black dots only, so codes are also checked in black and white. The drawing does not change. */
+  isMonochrome?: boolean;
   validateGs1?: boolean;
   /** Encodes the correct check digit in place of a wrong one, instead of reporting an error. */
   correctCheckDigits?: boolean;

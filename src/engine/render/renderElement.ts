@@ -5,6 +5,7 @@ import type { Box } from '../geometry/box';
 import { getElementTransform, transformBounds, transformPoint, type Matrix } from '../geometry/matrix';
 import type { Polygon } from '../geometry/polygon';
 import { isInsideSafeArea } from '../geometry/safeArea';
+import { resolveField } from '../merge/fields';
 import { doRulesPass } from '../merge/rules';
 import { getElementFields } from '../merge/tokens';
 import type { Diagnostic } from './diagnostics';
@@ -81,11 +82,18 @@ function checkTokens(element: LabelElement, { document, record }: RenderContext)
   return diagnostics;
 }
 
-/** A rule on a column that no longer exists could otherwise hide an allergen line without a warning. */
-function checkRuleFields(element: LabelElement, { record }: RenderContext): Diagnostic[] {
+/**
+ * A rule on a column that no longer exists could otherwise hide an allergen line, or show "Nut free", without a warning.
+ * `tokenFields` are left to `checkTokens`.
+ */
+function checkRuleFields(
+  element: LabelElement,
+  { dataSource }: LabelDocument,
+  tokenFields: readonly string[],
+): Diagnostic[] {
   const fields = new Set(element.rules.map((rule) => rule.field));
   return [...fields]
-    .filter((field) => record.getValue(field) === undefined)
+    .filter((field) => !tokenFields.includes(field) && !resolveField(dataSource, field))
     .map((field) => ({ elementId: element.id, code: 'unknownToken', field }));
 }
 
@@ -126,6 +134,7 @@ export function createRecordRenderer(element: LabelElement, { document, options 
   }
 
   const boxDiagnostics = checkSafeArea([getBoxQuad(element)]);
+  const ruleDiagnostics = checkRuleFields(element, document, fields);
   const renderVisibleElement = memoizeByFieldValues(fields, (context) => {
     const drawing = drawElement(drawnElement, context);
     const nodes = applyEffects(drawing.nodes, context);
@@ -136,6 +145,7 @@ export function createRecordRenderer(element: LabelElement, { document, options 
       item: { elementId, spotLayer, isVariable, transform, bounds, nodes, quads },
       diagnostics: drawing.diagnostics.concat(
         checkTokens(element, context),
+        ruleDiagnostics,
         quads ? checkSafeArea(quads) : boxDiagnostics,
       ),
       scanArea: drawing.scanArea,
@@ -143,8 +153,11 @@ export function createRecordRenderer(element: LabelElement, { document, options 
   });
 
   if (element.rules.length === 0) return renderVisibleElement;
-  return (context) =>
-    doRulesPass(element.rules, context.record)
-      ? renderVisibleElement(context)
-      : { element, item: null, diagnostics: checkRuleFields(element, context), scanArea: undefined };
+  const hiddenElement = {
+    element,
+    item: null,
+    diagnostics: checkRuleFields(element, document, []),
+    scanArea: undefined,
+  };
+  return (context) => (doRulesPass(element.rules, context.record) ? renderVisibleElement(context) : hiddenElement);
 }

@@ -113,9 +113,21 @@ describe('fields', () => {
     expect(diagnostics).toEqual([{ elementId: 'element-0', code: 'unknownToken', field: 'Allergens' }]);
   });
 
-  it('reports the unknown field of a rule that hides its element', async () => {
-    expect(await getDiagnostics({ elements: [{ type: 'text', rules: [SHOW_ALLERGENS] }] })).toEqual([
+  it.each([
+    ['hides its element', { rules: [SHOW_ALLERGENS] }],
+    ['shows its element', { rules: [{ ...SHOW_ALLERGENS, action: 'hide' }] }],
+    ['shows a token of that field', { content: '{{Allergens}}', rules: [{ ...SHOW_ALLERGENS, action: 'hide' }] }],
+  ])('reports the unknown field of a rule that %s once', async (_, fields) => {
+    expect(await getDiagnostics({ elements: [{ type: 'text', ...fields }] })).toEqual([
       { elementId: 'element-0', code: 'unknownToken', field: 'Allergens' },
+    ]);
+  });
+
+  it('reports the field of an unchanged rule after its column is removed', async () => {
+    const document = buildDocument({ elements: [{ type: 'text', rules: [SHOW_ALLERGENS] }], dataSource: PRODUCTS });
+    await renderDocument(document);
+    expect((await renderDocument({ ...document, dataSource: null })).diagnostics).toMatchObject([
+      { code: 'unknownToken' },
     ]);
   });
 });

@@ -29,7 +29,7 @@ function listOptionValues({ dotPitch, validateGs1 = false, correctCheckDigits = 
 /** Lists everything besides the record that the drawing of `element` depends on. */
 function listDependencies(element: LabelElement, { document, resources, options }: RenderContext): unknown[] {
   const dependencies: unknown[] = [document.die, findSpotLayer(element, document)];
-  if (getElementFields(element).length > 0) dependencies.push(document.dataSource);
+  if (getElementFields(element).length > 0 || element.rules.length > 0) dependencies.push(document.dataSource);
   if (isCodeElement(element)) dependencies.push(...listOptionValues(options));
   if (element.type === 'image') dependencies.push(resources.images.get(element.assetPath));
   for (const chain of getFontChains(element, document.cjkFont)) {
@@ -69,7 +69,7 @@ export function renderLabel(
   const diagnostics: Diagnostic[] = [];
   for (const renderedElement of renderedElements) {
     for (const diagnostic of renderedElement.diagnostics) diagnostics.push(diagnostic);
-    for (const diagnostic of checkScanArea(renderedElement, items, resources.skia)) diagnostics.push(diagnostic);
+    for (const diagnostic of checkScanArea(renderedElement, items, context)) diagnostics.push(diagnostic);
   }
   return { displayList: { die: document.die, spotLayers: document.spotLayers, items }, diagnostics };
 }

@@ -10,8 +10,6 @@ import type { PdfFile } from './pdfFile';
 
 const MAX_CACHED_COLOR_COUNT = 1000;
 
-export const BLACK: Color = { hex: '#000000', cmyk: null };
-
 export interface ColorSpace {
   kind: ColorMode | 'spot';
   /** The value of a `ColorSpace` entry in an image or a shading. */

@@ -1,8 +1,8 @@
 import { formatHexColor, type Rgb } from '../../color/hexColor';
-import type { ImageAsset, ImageNode } from '../../render/displayList';
+import { BLACK, type ImageAsset, type ImageNode } from '../../render/displayList';
 import { readImagePixels } from '../raster/images';
 import type { SkiaApi } from '../raster/skiaApi';
-import { BLACK, type ColorSpace } from './colorSpaces';
+import type { ColorSpace } from './colorSpaces';
 import type { ImageEncoding } from './imageEncoding';
 import { areAllPixelsNeutral, extractAlpha, findMostOpaqueColor, isMaskOpaque } from './pixelChannels';
 

@@ -3,8 +3,7 @@ import { createDiePath, getDieBox } from '../../geometry/die';
 import { createTranslation } from '../../geometry/matrix';
 import type { Path } from '../../geometry/path';
 import { MILLIMETERS_PER_POINT } from '../../geometry/units';
-import type { DisplayItem, PathNode } from '../../render/displayList';
-import { BLACK } from './colorSpaces';
+import { BLACK, type DisplayItem, type PathNode } from '../../render/displayList';
 import type { ContentWriter } from './contentWriter';
 import { formatEvenOddClip, isolateState } from './operators';
 

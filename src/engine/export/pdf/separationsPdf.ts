@@ -3,10 +3,10 @@ import { getBoxCorners } from '../../geometry/box';
 import { getDieBox } from '../../geometry/die';
 import { createPolylinePath } from '../../geometry/path';
 import { MILLIMETERS_PER_POINT } from '../../geometry/units';
-import type { DisplayList, PathNode, TextNode } from '../../render/displayList';
+import { BLACK, type DisplayList, type PathNode, type TextNode } from '../../render/displayList';
 import type { FontLibrary } from '../../text/fontLibrary';
 import { layoutLine } from '../../text/layoutLine';
-import { BLACK, createSpotColorSpace } from './colorSpaces';
+import { createSpotColorSpace } from './colorSpaces';
 import { createContentWriter, type PdfSettings } from './contentWriter';
 import { createLineNode, formatArtwork, formatDieLines } from './labelContent';
 

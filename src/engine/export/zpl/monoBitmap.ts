@@ -1,4 +1,5 @@
 import type { Box } from '../../geometry/box';
+import { getLuma } from '../../render/luminance';
 import type { Bitmap } from '../raster/bitmap';
 
 export const DOTS_PER_BYTE = 8;
@@ -23,11 +24,6 @@ const BAYER_THRESHOLDS = [
   15, 47,  7, 39, 13, 45,  5, 37,
   63, 31, 55, 23, 61, 29, 53, 21,
 ].map((rank) => 4 * rank + 2);
-
-/** Returns the Rec. 601 luma. The channels and the result run from 0 to 255. */
-export function getLuma(red: number, green: number, blue: number): number {
-  return (77 * red + 150 * green + 29 * blue) >> 8;
-}
 
 export function getBytesPerRow(box: Box): number {
   return box.w / DOTS_PER_BYTE;

@@ -1,13 +1,21 @@
 import { parseHexColor } from '../../color/hexColor';
-import type { Color, DisplayItem, DisplayNode, Paint, StrokeStyle } from '../../render/displayList';
-import { getLuma } from './monoBitmap';
+import { getPathBounds } from '../../geometry/bounds';
+import {
+  BLACK,
+  isBarcodeNode,
+  type Color,
+  type DisplayItem,
+  type DisplayNode,
+  type Paint,
+  type PathNode,
+  type StrokeStyle,
+} from '../../render/displayList';
+import { isBelowLumaThreshold } from '../../render/luminance';
 
-const BLACK: Color = { hex: '#000000', cmyk: null };
 const WHITE: Color = { hex: '#ffffff', cmyk: null };
-const THRESHOLD_LUMA = 128;
 
 export function isPrintedBlack(color: Color): boolean {
-  return getLuma(...parseHexColor(color.hex)) < THRESHOLD_LUMA;
+  return isBelowLumaThreshold(parseHexColor(color.hex));
 }
 
 function convertColor(color: Color): Color {
@@ -23,10 +31,22 @@ function convertStroke(stroke: StrokeStyle | null, dotPitch: number): StrokeStyl
   return stroke && { ...stroke, color: convertColor(stroke.color), width: Math.max(stroke.width, dotPitch) };
 }
 
+/** Returns the stroke that widens a filled shape, such as a rule drawn as a rectangle, to one dot; null when it is wider. */
+function createWideningStroke({ path, fill }: PathNode, dotPitch: number): StrokeStyle | null {
+  const bounds = getPathBounds(path);
+  const thickness = bounds ? Math.min(bounds.w, bounds.h) : 0;
+  if (fill?.kind !== 'solid' || thickness === 0 || thickness >= dotPitch) return null;
+  return { color: convertColor(fill.color), width: dotPitch - thickness, dashes: [], cap: 'butt', join: 'round' };
+}
+
 function convertNode(node: DisplayNode, dotPitch: number): DisplayNode {
   switch (node.kind) {
     case 'path':
-      return { ...node, fill: node.fill && convertPaint(node.fill), stroke: convertStroke(node.stroke, dotPitch) };
+      return {
+        ...node,
+        fill: node.fill && convertPaint(node.fill),
+        stroke: convertStroke(node.stroke, dotPitch) ?? createWideningStroke(node, dotPitch),
+      };
     case 'text':
       return { ...node, fill: convertPaint(node.fill), stroke: convertStroke(node.stroke, dotPitch) };
     case 'bars':
@@ -46,7 +66,7 @@ export function convertToMonochrome(item: DisplayItem, dotPitch: number): Displa
 export function doesPaintOnlyBlack(item: DisplayItem): boolean {
   return item.nodes.every((node) => {
     if (node.kind === 'image') return false;
-    if (node.kind === 'bars' || node.kind === 'matrix') return isPrintedBlack(node.color);
+    if (isBarcodeNode(node)) return isPrintedBlack(node.color);
     const isFillBlack = !node.fill || (node.fill.kind === 'solid' && isPrintedBlack(node.fill.color));
     return isFillBlack && (!node.stroke || isPrintedBlack(node.stroke.color));
   });

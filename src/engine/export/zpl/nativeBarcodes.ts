@@ -1,7 +1,7 @@
 import { memoizeByIdentity } from '../../boundedCache';
 import { doBoxesOverlap } from '../../geometry/box';
 import { multiplyMatrices, transformBounds, type Matrix } from '../../geometry/matrix';
-import type { BarcodeNode, DisplayItem, DisplayNode } from '../../render/displayList';
+import { isBarcodeNode, type DisplayItem } from '../../render/displayList';
 import { getNodeBounds, getSymbolBox } from '../../render/nodeBounds';
 import { formatBarcodeCommand, type Orientation } from './barcodeCommands';
 import { doesPaintOnlyBlack, isPrintedBlack } from './monochromeItem';
@@ -12,10 +12,6 @@ interface SeparatedItems {
   nativeFields: string[];
   /** Everything else, from back to front. */
   rasterItems: DisplayItem[];
-}
-
-function isBarcodeNode(node: DisplayNode): node is BarcodeNode {
-  return node.kind === 'bars' || node.kind === 'matrix';
 }
 
 /** Returns null unless `transform` rotates by a multiple of 90°. */
