@@ -127,6 +127,8 @@ export function createAppConfig(repositoryRoot: string): ExpoConfig {
     ios: createIosConfig(),
     android: createAndroidConfig(repositoryRoot),
     plugins: [
+      // An app built with the iOS 27 SDK terminates at launch unless it uses the scene life cycle.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
       ['expo-image-picker', { microphonePermission: false }],
       ['expo-localization', { supportedLocales: LOCALES, supportsRTL: false }],

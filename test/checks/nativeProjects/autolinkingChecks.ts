@@ -1,14 +1,16 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { it } from 'node:test';
 import { resolveAutolinking } from './prebuild';
 
 const LOCAL_MODULES = ['cloud-drive', 'label-files', 'store-billing'];
 
-const PRINT_PATCHES = {
-  apple: { path: 'ios/ExpoPrintWithPrinter.swift', pattern: /Duplex\.none/ },
-  android: { path: 'android/src/main/java/expo/modules/print/PrintModule.kt', pattern: /DUPLEX_MODE_NONE/ },
+/** A text that only the patched file contains, by its path in node_modules. */
+const PATCH_PATTERNS = {
+  'expo-network/android/src/main/java/expo/modules/network/NetworkModule.kt': /callbackNetwork/,
+  'expo-print/android/src/main/java/expo/modules/print/PrintModule.kt': /DUPLEX_MODE_NONE/,
+  'expo-print/ios/ExpoPrintWithPrinter.swift': /Duplex\.none/,
 };
 
 const FILE_RECEIVERS = {
@@ -30,10 +32,15 @@ export function defineAutolinkingChecks(projectRoot: string): void {
       assert.deepEqual(receivers, [FILE_RECEIVERS[platform]]);
     });
 
-    it(`builds expo-print from its patched source on ${platform}`, () => {
-      const { path, pattern } = PRINT_PATCHES[platform];
-      assert.deepEqual(resolveAutolinking(projectRoot, platform).configuration.buildFromSource, ['expo-print']);
-      assert.match(readFileSync(join(projectRoot, 'node_modules/expo-print', path), 'utf8'), pattern);
+    it(`builds the patched packages from source on ${platform}`, () => {
+      const { buildFromSource } = resolveAutolinking(projectRoot, platform).configuration;
+      assert.deepEqual(buildFromSource, ['expo-network', 'expo-print']);
+    });
+  }
+
+  for (const [path, pattern] of Object.entries(PATCH_PATTERNS)) {
+    it(`uses the patched ${basename(path)}`, () => {
+      assert.match(readFileSync(join(projectRoot, 'node_modules', path), 'utf8'), pattern);
     });
   }
 }

@@ -126,6 +126,12 @@ export function defineIosChecks(projectRoot: string): void {
     assert.equal(getReleaseBuildSetting(projectRoot, 'Peelpress', 'TARGETED_DEVICE_FAMILY'), '1,2');
   });
 
+  it('uses the scene life cycle, which the iOS 27 SDK requires', () => {
+    const { UISceneConfigurations } = readPlist(join(appDirectory, 'Info.plist')).UIApplicationSceneManifest;
+    const [configuration] = UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+    assert.equal(configuration.UISceneDelegateClassName, 'EXExpoAppSceneDelegate');
+  });
+
   it('has an icon without an alpha channel', () => {
     const iconPath = join(appDirectory, 'Images.xcassets/AppIcon.appiconset/App-Icon-1024x1024@1x.png');
     assert.equal(PNG.sync.read(readFileSync(iconPath)).alpha, false);
