@@ -16,7 +16,7 @@ export interface AppRuntime {
   repository: DocumentRepository;
   i18n: i18n;
   templateThumbnails: TemplateThumbnailLoader;
-  /** Evaluates the rendering engine on first use. */
+  /** Evaluates the rendering engine on first use, and again after a failure. */
   loadRenderer(): Promise<LabelRenderer>;
   /** Returns undefined until `loadRenderer` has finished. */
   getLoadedRenderer(): LabelRenderer | undefined;
@@ -40,7 +40,11 @@ export function createRuntime(services: Services): AppRuntime {
   }
 
   function loadRenderer(): Promise<LabelRenderer> {
-    return (rendererPromise ??= importRenderer());
+    rendererPromise ??= importRenderer().catch((error: unknown) => {
+      rendererPromise = undefined;
+      throw error;
+    });
+    return rendererPromise;
   }
 
   const thumbnailCache = createThumbnailCache(services.files, services.appVersion);
