@@ -1,4 +1,5 @@
 import { createDirectoryDrive } from '../../src/services/drive/directoryDrive';
+import { guardDrive } from '../../src/services/drive/guardDrive';
 import { createNativeError } from './nodeCloudDrive';
 
 const REPLICA_PREFIX = 'replica/';
@@ -61,7 +62,7 @@ export function createLaggingDrive({ keepsConflictCopies }) {
       state: 'online',
       beforeTransfer: async () => {},
       openDrive: () =>
-        createDirectoryDrive({ cloudDrive, bookmark: null, files, isOnline: () => replica.state !== 'offline' }),
+        guardDrive(createDirectoryDrive({ cloudDrive, bookmark: null, files }), () => replica.state !== 'offline'),
       replicate() {
         const names = listNames();
         for (const name of new Set([...names, ...baseFiles.keys()])) {

@@ -1,17 +1,11 @@
 import { Platform } from 'react-native';
 import { getCloudDriveModule } from '../../../modules/cloud-drive';
 import { createDeviceFileStore } from '../files/deviceFileStore';
-import { createDeviceNetwork } from '../network/deviceNetwork';
 import { createDirectoryDrive } from './directoryDrive';
 import type { DriveProvider } from './driveProvider';
 import { throwDriveError } from './nativeErrors';
 
 export function createDeviceDriveProvider(): DriveProvider {
-  let isOnline = true;
-  createDeviceNetwork().subscribe((value) => {
-    isOnline = value;
-  });
-
   return {
     locationKinds: Platform.OS === 'ios' ? ['icloud', 'directory'] : ['directory'],
     async pickDirectory() {
@@ -23,7 +17,6 @@ export function createDeviceDriveProvider(): DriveProvider {
         cloudDrive: getCloudDriveModule(),
         bookmark: location.kind === 'directory' ? location.bookmark : null,
         files: createDeviceFileStore(),
-        isOnline: () => isOnline,
       }),
   };
 }

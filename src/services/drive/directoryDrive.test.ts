@@ -5,6 +5,7 @@ import { buildDocument } from '../../../test/support/documents';
 import { createNativeError, createNodeCloudDrive } from '../../../test/support/nodeCloudDrive';
 import { createSyncDevice } from '../../../test/support/syncDevice';
 import { createDirectoryDrive } from './directoryDrive';
+import { guardDrive } from './guardDrive';
 
 const JAM_FILE = 'Jam [id=jam].peelpress';
 const UPDATED_AT = '2027-01-01T09:00:00.000Z';
@@ -19,7 +20,7 @@ const writeText = (name, text) => writeFileSync(join(directory, name), text);
 
 function openDrive(device, options = {}) {
   const { files } = device;
-  device.drive = createDirectoryDrive({ cloudDrive, bookmark: directory, files, isOnline: () => true, ...options });
+  device.drive = createDirectoryDrive({ cloudDrive, bookmark: directory, files, ...options });
   return device.drive;
 }
 
@@ -215,7 +216,7 @@ describe('failures', () => {
   });
 
   it('reports offline although the directory is readable', async () => {
-    await expect(openDrive(phone, { isOnline: () => false }).list()).rejects.toMatchObject({ code: 'offline' });
+    await expect(guardDrive(phone.drive, () => false).list()).rejects.toMatchObject({ code: 'offline' });
   });
 
   it('returns a document to pending when iCloud has no quota for its upload', async () => {

@@ -7,7 +7,6 @@ import {
 } from './directoryScan';
 import { createDriveFileName, isSameFileName } from './driveFileName';
 import {
-  DriveError,
   isBaseCurrent,
   type DriveEntry,
   type DriveSync,
@@ -16,11 +15,6 @@ import {
 } from './driveSync';
 import { hasNativeCode, throwDriveError } from './nativeErrors';
 import { parseVersionHeader } from './versionFile';
-
-interface DirectoryDriveOptions extends DriveDirectory {
-  /** The directory is a local replica that accepts writes offline, which must not be shown as synced. */
-  isOnline(): boolean;
-}
 
 function hasContent({ header }: ScannedFile): boolean {
   return header.status !== 'empty';
@@ -40,14 +34,9 @@ function createEntry(id: string, scannedFiles: ScannedFile[]): DriveEntry | unde
 }
 
 /** Implements `DriveSync` with one file for each document. */
-export function createDirectoryDrive(options: DirectoryDriveOptions): DriveSync {
-  const { cloudDrive, bookmark, isOnline } = options;
+export function createDirectoryDrive(directory: DriveDirectory): DriveSync {
+  const { cloudDrive, bookmark } = directory;
   let lastScan: DirectoryScan | undefined;
-
-  async function runOnline<Result>(operation: () => Promise<Result>): Promise<Result> {
-    if (!isOnline()) throw new DriveError('offline');
-    return operation().catch(throwDriveError);
-  }
 
   async function readFingerprint(name: string): Promise<string | undefined> {
     const file = await cloudDrive.getFileInfo(bookmark, name);
@@ -55,12 +44,12 @@ export function createDirectoryDrive(options: DirectoryDriveOptions): DriveSync 
   }
 
   async function listEntries(): Promise<DriveEntry[]> {
-    lastScan = await scanDirectory(options);
+    lastScan = await scanDirectory(directory);
     return [...lastScan].flatMap(([id, scannedFiles]) => createEntry(id, scannedFiles) ?? []);
   }
 
   async function readVersions(id: string): Promise<string[]> {
-    lastScan ??= await scanDirectory(options);
+    lastScan ??= await scanDirectory(directory);
     const versionFiles = (lastScan.get(id) ?? []).filter(hasContent);
     try {
       return await Promise.all(versionFiles.map(({ name }) => cloudDrive.readFile(bookmark, name)));
@@ -71,7 +60,7 @@ export function createDirectoryDrive(options: DirectoryDriveOptions): DriveSync 
   }
 
   async function writeVersion(id: string, json: string, baseUpdatedAt: string | null): Promise<WriteOutcome> {
-    lastScan ??= await scanDirectory(options);
+    lastScan ??= await scanDirectory(directory);
     const scannedFiles = lastScan.get(id) ?? [];
     if (!isBaseCurrent(createEntry(id, scannedFiles), baseUpdatedAt)) return 'staleBase';
 
@@ -96,8 +85,8 @@ export function createDirectoryDrive(options: DirectoryDriveOptions): DriveSync 
   }
 
   return {
-    list: () => runOnline(listEntries),
-    read: (id) => runOnline(() => readVersions(id)),
-    write: (id, json, baseUpdatedAt) => runOnline(() => writeVersion(id, json, baseUpdatedAt)),
+    list: () => listEntries().catch(throwDriveError),
+    read: (id) => readVersions(id).catch(throwDriveError),
+    write: (id, json, baseUpdatedAt) => writeVersion(id, json, baseUpdatedAt).catch(throwDriveError),
   };
 }

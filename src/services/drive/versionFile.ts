@@ -31,7 +31,7 @@ export const versionHeaderSchema = z.discriminatedUnion('status', [
 ]);
 
 export type VersionHeader = z.infer<typeof versionHeaderSchema>;
-export type ParsedVersion = { status: 'ok'; version: Version } | { status: LabelFileProblem };
+type ParsedVersion = { status: 'ok'; version: Version } | { status: LabelFileProblem };
 
 /** Neither validates the document nor decodes its assets. */
 export function parseVersionHeader(json: string): VersionHeader {

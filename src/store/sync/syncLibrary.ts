@@ -1,4 +1,4 @@
-import { DriveError, type DriveSync } from '../../services/drive/driveSync';
+import { guardDrive } from '../../services/drive/guardDrive';
 import { runSyncPass, type SyncResult } from '../../services/sync/syncPass';
 import { saveOpenDocument } from '../editor/autosave';
 import { selectIsDocumentInUse } from '../editor/saveSlice';
@@ -11,19 +11,6 @@ import { librarySynced, selectSyncLocation } from './syncSettingsSlice';
 import { passFinished, passStarted } from './syncSlice';
 
 const UNEXPECTED_ERROR_RESULT: SyncResult = { failure: 'deviceFailure', problems: [], hasDeferredWork: false };
-
-/** While `isAllowed` is false, a call fails as `offline` without reaching `drive`, which ends the pass. */
-function guardDrive(drive: DriveSync, isAllowed: () => boolean): DriveSync {
-  async function runIfAllowed<Result>(operation: () => Promise<Result>): Promise<Result> {
-    if (!isAllowed()) throw new DriveError('offline');
-    return operation();
-  }
-  return {
-    list: () => runIfAllowed(() => drive.list()),
-    read: (id) => runIfAllowed(() => drive.read(id)),
-    write: (id, json, baseUpdatedAt) => runIfAllowed(() => drive.write(id, json, baseUpdatedAt)),
-  };
-}
 
 function reportResult(result: SyncResult): AppThunk {
   return (dispatch, getState, { i18n }) => {

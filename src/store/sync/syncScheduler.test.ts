@@ -100,6 +100,13 @@ describe('with sync on', () => {
     expect(drive.list).toHaveBeenCalledTimes(2);
   });
 
+  it('does not call the drive without a connection', async () => {
+    app.services.network.emit(false);
+    await app.dispatch(renameDocument('document-1', 'Plum'));
+    await advanceTime();
+    expect(drive.list).not.toHaveBeenCalled();
+  });
+
   it('does not retry without a connection', async () => {
     app.services.network.emit(false);
     await app.dispatch(renameDocument('document-1', 'Plum'));
