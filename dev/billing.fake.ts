@@ -8,12 +8,12 @@ import {
 } from '../src/services/billing/billing';
 
 export const FAKE_BILLING_MODES = ['ok', 'cancel', 'pending', 'offline', 'slow'] as const;
-export type FakeBillingMode = (typeof FAKE_BILLING_MODES)[number];
+type FakeBillingMode = (typeof FAKE_BILLING_MODES)[number];
 
 /** Longer than the Paywall's 15 s timeout, so that the `slow` mode shows both the timeout and a late result. */
 const SLOW_RESPONSE_DELAY_MS = 20_000;
 
-export interface FakeBilling extends Billing {
+interface FakeBilling extends Billing {
   getMode(): FakeBillingMode;
   setMode(mode: FakeBillingMode): void;
   /** Completes a purchase outside the app, as an Ask to Buy approval or another device does. */

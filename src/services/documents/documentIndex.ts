@@ -14,7 +14,7 @@ export interface IndexEntry {
 }
 
 /** A cache of the document directories, which remain the source of truth. */
-export interface DocumentIndex {
+interface DocumentIndex {
   listEntries(): IndexEntry[];
   getEntry(id: string): IndexEntry | undefined;
   /** Runs `changeFiles` and stores the entry that it returns. Null removes the entry. */

@@ -18,10 +18,10 @@ import type { DocumentStorage } from './documentStorage';
 import type { ReadableSummary } from './documentSummary';
 import { hasSameContent, includesSerials } from './documentComparison';
 
-export type LabelFileExport =
+type LabelFileExport =
   { status: 'ok'; file: { name: string; mimeType: string; bytes: Uint8Array } } | { status: 'tooLarge' };
 
-export type LabelFileImport =
+type LabelFileImport =
   /** `importedAsCopy`: the library holds a different version with the file's id, which is left as it is. */
   | { status: 'imported' | 'importedAsCopy' | 'alreadyInLibrary'; summary: ReadableSummary }
   | { status: LabelFileProblem | 'readFailed' };

@@ -12,7 +12,7 @@ import {
 import { deleteObsoletePaths, getDocumentDirectory, writeFileAtomically } from './libraryFiles';
 
 /** The `record.N.json` and `rows.N.json` files of each document. The record with the highest N is the current one. */
-export interface RecordFiles {
+interface RecordFiles {
   readRecordWithoutRows(documentId: string): Promise<ParsedRecord>;
   readRecord(documentId: string): Promise<ParsedRecord>;
   writeRecord(documentId: string, record: DocumentRecord): Promise<void>;

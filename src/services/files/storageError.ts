@@ -1,4 +1,4 @@
-export type StorageErrorCode =
+type StorageErrorCode =
   | 'diskFull'
   | 'ioFailure'
   /** The stored document is damaged or has a newer `schemaVersion`, so it is not overwritten. */

@@ -17,8 +17,8 @@ export interface SyncPassContext extends MergeContext {
   createPreview(document: LabelDocument): Promise<Uint8Array>;
 }
 
-export type PullResult = MergeResult | { status: LabelFileProblem };
-export type PushResult = 'ok' | 'staleBase' | 'tooLarge';
+type PullResult = MergeResult | { status: LabelFileProblem };
+type PushResult = 'ok' | 'staleBase' | 'tooLarge';
 
 async function isVersionKnown(storage: DocumentStorage, { id, versionId }: ReadableDriveEntry): Promise<boolean> {
   if (storage.getEntry(id)?.versionId === versionId) return true;

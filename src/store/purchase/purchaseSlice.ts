@@ -3,7 +3,7 @@ import type { BillingErrorCode } from '../../services/billing/billing';
 import { entitlementChanged } from '../entitlementSlice';
 
 export type StoreFailure = BillingErrorCode | 'timeout';
-export type TransactionKind = 'buy' | 'restore';
+type TransactionKind = 'buy' | 'restore';
 export type TransactionOutcome = 'granted' | 'pending' | 'cancelled' | 'nothingToRestore' | StoreFailure;
 
 /** A request that has timed out can still finish, so each result carries the `requestId` that it belongs to. */
