@@ -47,9 +47,9 @@ it('moves the rotation handle below a frame at the top of the canvas', () => {
 });
 
 it('leaves the middle of any frame, however small, for moving it', () => {
-  const miss = fc.integer({ min: -4, max: 4 });
+  const offsetArbitrary = fc.integer({ min: -4, max: 4 });
   fc.assert(
-    fc.property(frameArbitrary, typeArbitrary, miss, miss, (frame, type, x, y) => {
+    fc.property(frameArbitrary, typeArbitrary, offsetArbitrary, offsetArbitrary, (frame, type, x, y) => {
       expect(findHandle(frame, getFramePoint(frame, { x, y }), type)).toBeUndefined();
     }),
     { seed: 1, numRuns: 300 },

@@ -1,5 +1,5 @@
 import type { LabelElement } from '../document/elementSchema';
-import { doBoxesOverlap, type Box, type Point, type Size } from '../geometry/box';
+import { doBoxesOverlap, expandBox, type Box, type Point, type Size } from '../geometry/box';
 import type { RotatedBox } from '../geometry/matrix';
 import { getArcRadius, getFrameOffset, getFramePoint } from './scene';
 
@@ -21,6 +21,8 @@ const TOP = { x: 0, y: -1 };
 const BOTTOM = { x: 0, y: 1 };
 
 const TOUCH_RADIUS = 22;
+/** Half the side of the largest drawn handle. */
+const DRAWN_RADIUS = 12;
 /** Handles move out to a box of this side, which leaves room to drag a smaller element. */
 const MIN_BODY_SIDE = 24;
 /** A shorter side has no room for two corner handles and an edge handle. */
@@ -79,4 +81,10 @@ export function findHandleAtPoint(handles: readonly Handle[], frame: RotatedBox,
   return handles
     .filter((handle) => getDistance(handle) <= radius)
     .sort((first, second) => getDistance(first) - getDistance(second))[0];
+}
+
+export function doesBoxCoverHandle(box: Box, handles: readonly Handle[], frame: RotatedBox): boolean {
+  return handles.some(({ offset }) =>
+    doBoxesOverlap(box, expandBox({ ...getFramePoint(frame, offset), w: 0, h: 0 }, DRAWN_RADIUS)),
+  );
 }

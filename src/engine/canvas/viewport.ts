@@ -6,7 +6,7 @@ export interface Viewport extends Point {
   scale: number;
 }
 
-export function convertToScreenPoint(viewport: Viewport, { x, y }: Point): Point {
+function convertToScreenPoint(viewport: Viewport, { x, y }: Point): Point {
   return { x: viewport.x + x * viewport.scale, y: viewport.y + y * viewport.scale };
 }
 

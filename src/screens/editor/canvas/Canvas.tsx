@@ -2,7 +2,8 @@ import { useMemo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { RecordStepper } from '../../../components/RecordStepper';
 import { Row } from '../../../components/Stack';
-import { createScene, getFrameBounds } from '../../../engine/canvas/scene';
+import { doesBoxCoverHandle, listHandles } from '../../../engine/canvas/handles';
+import { createScene, getFrameBounds, type SceneElement } from '../../../engine/canvas/scene';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useCurrentRecord } from '../../../hooks/useRecords';
 import type { RenderedLabel } from '../../../hooks/useRenderedLabel';
@@ -11,7 +12,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { BORDER_WIDTHS, SPACING, TOUCH_TARGET_SIZE } from '../../../theme/metrics';
 import { createStyleHook } from '../../../theme/ThemeProvider';
 import { CanvasStage } from './CanvasStage';
-import { ACTION_BAR_HEIGHT, DOCK_OVERLAP, getContentArea } from './canvasView';
+import { ACTION_BAR_HEIGHT, DOCK_OVERLAP, getContentArea, getEditableFrame, type CanvasView } from './canvasView';
 import { ElementActionBar } from './ElementActionBar';
 import { EmptyLabelHint } from './EmptyLabelHint';
 import { Legend } from './Legend';
@@ -21,6 +22,7 @@ import { ZoomPicker } from './ZoomPicker';
 
 /** A shorter canvas has no room for controls above the label. */
 const MIN_TOP_ROW_HEIGHT = 300;
+const ESTIMATED_PICKER_SIZE = { w: 94, h: 36 };
 
 interface CanvasProps {
   label: RenderedLabel;
@@ -29,13 +31,21 @@ interface CanvasProps {
   onEditText: (elementId: string) => void;
 }
 
+/** Whether a control of `width` points at the end of the top row would cover a handle of `selection`. */
+function doesTopControlCoverHandle(view: CanvasView, selection: SceneElement, width: number): boolean {
+  const frame = getEditableFrame(view, selection);
+  if (!frame) return false;
+  const controlBox = { x: view.size.w - SPACING.small - width, y: SPACING.tiny, w: width, h: TOUCH_TARGET_SIZE };
+  return doesBoxCoverHandle(controlBox, listHandles(selection.element, frame, view.contentArea), frame);
+}
+
 export function Canvas({ label, isCompact, onEditText }: CanvasProps): ReactElement {
   const styles = useStyles();
   const { die, unit, elements } = label.document;
   const element = useAppSelector(selectSelectedElement);
   const hasRecordStepper = useCurrentRecord().records.count > 1;
   const scene = useMemo(() => createScene(elements, label.displayList.items), [elements, label.displayList]);
-  const selectedFrame = scene.find((sceneElement) => sceneElement.element.id === element?.id)?.frame;
+  const selection = scene.find((sceneElement) => sceneElement.element.id === element?.id);
 
   const { width, height } = useWindowDimensions();
   const [{ w, h }, handleLayout] = useLayoutSize({ w: width - RULER_THICKNESS, h: height * 0.65 });
@@ -47,13 +57,19 @@ export function Canvas({ label, isCompact, onEditText }: CanvasProps): ReactElem
   const { viewport, preset, selectPreset, panBy, zoomBy } = useViewport({
     die,
     area: contentArea,
-    selectionBounds: selectedFrame && getFrameBounds(selectedFrame),
+    selectionBounds: selection && getFrameBounds(selection.frame),
     isRefitRequired: isCompact,
   });
   const view = useMemo(() => ({ viewport, size, contentArea }), [viewport, size, contentArea]);
-  const zoomPicker = <ZoomPicker value={preset} onChange={selectPreset} />;
-  // Where the picker has no room of its own, it shows only while it has a better view to offer.
-  const isZoomPickerOnTop = isCompact ? !preset : element !== undefined && (hasTopRow || preset !== 'fit');
+  const [pickerSize, handlePickerLayout] = useLayoutSize(ESTIMATED_PICKER_SIZE);
+  const zoomPicker = <ZoomPicker value={preset} onChange={selectPreset} onLayout={handlePickerLayout} />;
+
+  /** Where the picker has no room of its own, it shows only while the label is not fitted. */
+  function isZoomPickerOnTop(): boolean {
+    if (isCompact) return preset === undefined;
+    if (!selection || doesTopControlCoverHandle(view, selection, pickerSize.w)) return false;
+    return hasTopRow || preset !== 'fit';
+  }
 
   return (
     <View style={styles.canvas}>
@@ -71,7 +87,7 @@ export function Canvas({ label, isCompact, onEditText }: CanvasProps): ReactElem
         {elements.length === 0 && !isCompact && <EmptyLabelHint view={view} die={die} />}
         <Row gap="tiny" style={[styles.controls, styles.topRow]}>
           <View style={styles.stepper}>{hasTopRow && <RecordStepper />}</View>
-          {isZoomPickerOnTop && zoomPicker}
+          {isZoomPickerOnTop() && zoomPicker}
         </Row>
         {!isCompact && (
           <Row gap="tiny" style={[styles.controls, styles.bottomRow]}>

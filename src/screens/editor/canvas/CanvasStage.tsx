@@ -6,12 +6,12 @@ import { startElementDrag, type ElementDrag } from '../../../engine/canvas/eleme
 import { findHandleAtPoint, isInsideBody, listHandles } from '../../../engine/canvas/handles';
 import { findElementAtPoint } from '../../../engine/canvas/hitTest';
 import type { SceneElement } from '../../../engine/canvas/scene';
-import { convertToLabelPoint, convertToScreenBox } from '../../../engine/canvas/viewport';
+import { convertToLabelPoint } from '../../../engine/canvas/viewport';
 import type { Point } from '../../../engine/geometry/box';
 import { useCurrentRecord } from '../../../hooks/useRecords';
 import type { RenderedLabel } from '../../../hooks/useRenderedLabel';
 import { CanvasLayers } from './CanvasLayers';
-import type { CanvasView } from './canvasView';
+import { getEditableFrame, type CanvasView } from './canvasView';
 import { useCanvasGesture } from './useCanvasGesture';
 import { useElementDrag } from './useElementDrag';
 import { useTapSelection } from './useTapSelection';
@@ -43,8 +43,7 @@ export function CanvasStage({
   const { document } = label;
   const { selectedElementId, selectByTap, cancelPendingTap } = useTapSelection(onEditText);
   const selection = scene.find(({ element }) => element.id === selectedElementId);
-  const editableFrame =
-    selection?.item && !selection.element.locked ? convertToScreenBox(viewport, selection.frame) : undefined;
+  const editableFrame = selection && getEditableFrame(view, selection);
   const handles =
     selection && editableFrame && hasHandles ? listHandles(selection.element, editableFrame, view.contentArea) : [];
 

@@ -25,6 +25,7 @@ function useReadout({ drag: { handle, document }, result: { element } }: DragSta
 /** The snap guides, and the value that the drag changes. */
 export function DragFeedback({ view: { viewport }, state }: { view: CanvasView; state: DragState }): ReactElement {
   const styles = useStyles();
+  const readout = useReadout(state);
   const hasRecordStepper = useCurrentRecord().records.count > 1;
   return (
     <>
@@ -39,7 +40,7 @@ export function DragFeedback({ view: { viewport }, state }: { view: CanvasView; 
       })}
       <View style={[styles.readout, hasRecordStepper && styles.loweredReadout]}>
         <AppText variant="mono" color="background">
-          {useReadout(state)}
+          {readout}
         </AppText>
       </View>
     </>

@@ -9,11 +9,21 @@ import { useTheme } from '../../../theme/ThemeProvider';
 import { useIsNarrowWindow } from '../useIsNarrowWindow';
 import { FloatingPill } from './FloatingPill';
 
-function LegendEntry({ text, color, isDashed }: { text: string; color: string; isDashed?: boolean }): ReactElement {
+/** Longer texts fit beside the zoom picker on a phone only with each line sample above its text. */
+const MAX_INLINE_CHARACTER_COUNT = 22;
+
+interface LegendEntryProps {
+  text: string;
+  color: string;
+  isDashed?: boolean;
+  isStacked: boolean;
+}
+
+function LegendEntry({ text, color, isDashed, isStacked }: LegendEntryProps): ReactElement {
   const dash = <View style={[styles.dash, { backgroundColor: color }]} />;
   return (
-    <Row gap="tiny">
-      <View style={styles.line}>
+    <Row gap="tiny" style={isStacked && styles.stackedEntry}>
+      <View style={[styles.line, isStacked && styles.stackedLine]}>
         {dash}
         {isDashed && dash}
       </View>
@@ -27,11 +37,17 @@ function LegendEntry({ text, color, isDashed }: { text: string; color: string; i
 export function Legend(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const entries = [
+    { text: t('editor.legend.die'), color: colors.text },
+    { text: t('editor.legend.bleed'), color: ACCENTS.primary },
+    { text: t('editor.legend.safe'), color: PAPER_COLORS.safeLine, isDashed: true },
+  ];
+  const isStacked = entries.map(({ text }) => text).join('').length > MAX_INLINE_CHARACTER_COUNT;
   return (
     <FloatingPill aria-hidden style={[styles.legend, useIsNarrowWindow() && styles.narrowLegend]}>
-      <LegendEntry text={t('editor.legend.die')} color={colors.text} />
-      <LegendEntry text={t('editor.legend.bleed')} color={ACCENTS.primary} />
-      <LegendEntry text={t('editor.legend.safe')} color={PAPER_COLORS.safeLine} isDashed />
+      {entries.map((entry) => (
+        <LegendEntry key={entry.text} {...entry} isStacked={isStacked} />
+      ))}
     </FloatingPill>
   );
 }
@@ -47,5 +63,7 @@ const styles = StyleSheet.create({
   },
   narrowLegend: { columnGap: 6, paddingHorizontal: SPACING.small },
   line: { width: 11, flexDirection: 'row', gap: 2 },
+  stackedEntry: { flexDirection: 'column', paddingTop: SPACING.tiny },
+  stackedLine: { width: 22 },
   dash: { flex: 1, height: 2 },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
 import { getAccentTint } from '../../../theme/colors';
@@ -10,16 +10,16 @@ import type { ZoomPreset } from './useViewport';
 
 const PRESETS: readonly ZoomPreset[] = ['fit', 'physical'];
 
-interface ZoomPickerProps {
+interface ZoomPickerProps extends Pick<ViewProps, 'onLayout'> {
   /** Undefined after a pinch. */
   value: ZoomPreset | undefined;
   onChange: (preset: ZoomPreset) => void;
 }
 
-export function ZoomPicker({ value, onChange }: ZoomPickerProps): ReactElement {
+export function ZoomPicker({ value, onChange, onLayout }: ZoomPickerProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <FloatingPill role="radiogroup" aria-label={t('editor.zoom.name')} style={styles.picker}>
+    <FloatingPill role="radiogroup" aria-label={t('editor.zoom.name')} onLayout={onLayout} style={styles.picker}>
       {PRESETS.map((preset) => (
         <Touchable
           key={preset}

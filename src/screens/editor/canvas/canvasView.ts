@@ -1,5 +1,7 @@
-import type { Viewport } from '../../../engine/canvas/viewport';
+import type { SceneElement } from '../../../engine/canvas/scene';
+import { convertToScreenBox, type Viewport } from '../../../engine/canvas/viewport';
 import type { Box, Size } from '../../../engine/geometry/box';
+import type { RotatedBox } from '../../../engine/geometry/matrix';
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../../../theme/metrics';
 
 export interface CanvasView {
@@ -19,4 +21,9 @@ export function getContentArea({ w, h }: Size, hasTopRow: boolean, hasBottomRow:
   const top = SPACING.gap + (hasTopRow ? TOUCH_TARGET_SIZE : 0);
   const bottom = DOCK_OVERLAP + SPACING.gap + (hasBottomRow ? ACTION_BAR_HEIGHT + SPACING.small : 0);
   return { x: SPACING.gap, y: top, w: w - 2 * SPACING.gap, h: Math.max(h - top - bottom, MIN_CONTENT_SIDE) };
+}
+
+/** Returns the frame of `selection` in screen points, or undefined when it is hidden or locked. */
+export function getEditableFrame({ viewport }: CanvasView, selection: SceneElement): RotatedBox | undefined {
+  return selection.item && !selection.element.locked ? convertToScreenBox(viewport, selection.frame) : undefined;
 }
