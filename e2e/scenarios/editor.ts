@@ -71,6 +71,9 @@ export const scenarios: Record<string, Scenario> = {
     await app.page.mouse.dblclick(x, y);
     await app.page.locator('textarea:focus, input:focus').waitFor();
     await app.capture('editing');
+    await app.page.keyboard.type(' can');
+    await app.press(app.t('editor.layers'));
+    await app.waitForText('330 ml can');
   },
 
   async empty(app) {

@@ -1,7 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Platform, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, type StyleProp, type ViewStyle } from 'react-native';
+import { useLiveRegion } from '../hooks/useLiveRegion';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectIsOnline } from '../store/networkSlice';
 import { restorePurchase } from '../store/purchase/purchaseActions';
@@ -43,12 +44,7 @@ export function PurchaseNotice({ priceFailure, style }: PurchaseNoticeProps): Re
   const message = status && t(`paywall.status.${status}`, { store: STORE_NAME });
 
   useFocusEffect(useCallback(() => () => dispatch(outcomeDismissed()), [dispatch]));
-  useFocusEffect(
-    useCallback(() => {
-      // iOS has no live regions.
-      if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
-    }, [message]),
-  );
+  useLiveRegion(message);
 
   if (!status || !message) return null;
   const canRetryRestore = isOnline && outcome === 'timeout';

@@ -41,7 +41,7 @@ export function RootNavigator(): ReactElement {
           layout={({ state, children }) => <DocumentRouter routes={state.routes}>{children}</DocumentRouter>}
           screenOptions={{
             headerShown: false,
-            // Screens under the top one do not render again on each edit.
+            // On Fabric this skips the screen directly under the top one, which still renders on each edit.
             freezeOnBlur: true,
             // iOS 26 would otherwise take a drag on a slider as a swipe back.
             fullScreenGestureEnabled: false,

@@ -1,9 +1,8 @@
 import { act, screen, within } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
-import { DeviceEventEmitter, Platform, StyleSheet, TextInput } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { DeviceEventEmitter, Platform, StyleSheet } from 'react-native';
 import { fill, launchEditor, press } from '../support/app';
-import { doubleTapCanvas, dragOnCanvas, getCanvasView, pinchCanvas, tapCanvas } from '../support/canvas';
+import { dragOnCanvas, getCanvasView, pinchCanvas, tapCanvas } from '../support/canvas';
 import { buildDocument } from '../support/documents';
 import { waitUntilSaved } from '../support/savedDocument';
 import { matchNumbers } from '../support/scene';
@@ -26,15 +25,9 @@ function getSelectionBox() {
   return { x: x + (left + 1) / scale, y: y + (top + 1) / scale, w: (width - 2) / scale, h: (height - 2) / scale };
 }
 
-function setKeyboardHeight(height) {
-  useKeyboardState.mockImplementation((select) => select({ height, isVisible: height > 0 }));
-}
-
 function pressAndroidBack() {
   return act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 }
-
-afterEach(() => setKeyboardHeight(0));
 
 describe('the canvas', () => {
   it('acceptance check 1: the rulers of a 50 × 30 mm label read 50 and 30 mm', async () => {
@@ -82,20 +75,16 @@ describe('the canvas', () => {
     expect(getCanvasView().scale).toBeCloseTo(Platform.OS === 'ios' ? 6.04 : 6.3, 2);
   });
 
-  it('focuses the text field on a double tap', async () => {
-    await openEditor({ elements: [TEXT] });
-    TextInput.prototype.focus.mockClear();
-    await doubleTapCanvas({ x: 15, y: 19 });
-    expect(TextInput.prototype.focus).toHaveBeenCalledTimes(1);
-  });
+  it.each([
+    ['shows the zoom picker beside a selection', { x: 10, y: 10, w: 20, h: 20 }, 1],
+    ['hides the zoom picker where it would cover a handle', { x: 10, y: -18, w: 30, h: 48 }, 0],
+  ])('%s', async (_name, box, expectedCount) => {
+    await openEditor({ die: { shape: 'circle', w: 40, h: 40 }, elements: [{ ...SHAPE, ...box }] });
 
-  it('zooms out to the whole label when the keyboard opens', async () => {
-    await openEditor({ elements: [TEXT] });
-    const { scale } = getCanvasView();
-    await pinchCanvas({ x: 15, y: 19 }, 4);
-    setKeyboardHeight(300);
-    await doubleTapCanvas({ x: 15, y: 19 });
-    expect(getCanvasView().scale).toBeCloseTo(scale, 6);
+    await tapCanvas({ x: 20, y: 20 });
+
+    expect(screen.getByRole('button', { name: 'Duplicate' })).toBeVisible();
+    expect(screen.queryAllByRole('radio', { name: 'Fit' })).toHaveLength(expectedCount);
   });
 });
 

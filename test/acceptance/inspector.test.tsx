@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { TextInput } from 'react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { fill, flushPromises, launchEditor, press } from '../support/app';
-import { doubleTapCanvas, tapCanvas } from '../support/canvas';
+import { tapCanvas } from '../support/canvas';
 import { decodeBarcodes } from '../support/decodeBarcodes';
 import { buildDocument } from '../support/documents';
 import { exportTestFile } from '../support/export';
@@ -41,8 +41,9 @@ async function typeText(label, text) {
 }
 
 async function dragSlider(label, values) {
-  for (const value of values) fireEvent(screen.getByLabelText(label), 'valueChange', value);
-  fireEvent(screen.getByLabelText(label), 'slidingComplete');
+  const slider = within(screen.getByLabelText(label)).getByTestId('slider', { includeHiddenElements: true });
+  for (const value of values) fireEvent(slider, 'valueChange', value);
+  fireEvent(slider, 'slidingComplete');
   await flushPromises();
 }
 
@@ -119,12 +120,37 @@ describe('undo', () => {
   });
 });
 
-it('focuses the text field on a double tap, also from another tab', async () => {
-  await inspectElement({ type: 'text' });
-  await press('Style');
-  TextInput.prototype.focus.mockClear();
-  await doubleTapCanvas({ x: 15, y: 7 });
-  expect(TextInput.prototype.focus.mock.contexts.map(({ props }) => props['aria-label'])).toEqual(['Text content']);
+describe('with a screen reader', () => {
+  it('announces the element that the inspector opens for', async () => {
+    await inspectElement({ type: 'shape', name: 'Panel' });
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Edit Panel');
+  });
+
+  it('adjusts a slider past its dead zone, and reads its value', async () => {
+    await inspectElement({ type: 'text' });
+
+    fireEvent(screen.getByRole('adjustable', { name: 'Arc' }), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
+
+    expect(screen.getByRole('adjustable', { name: 'Arc' })).toHaveAccessibilityValue({ text: '83.33 mm' });
+  });
+
+  if (Platform.OS === 'ios') {
+    it('announces a wrong check digit', async () => {
+      await inspectElement({ type: 'barcode', payload: '2001234567893' });
+
+      await fill('Barcode value', '4006381333932');
+
+      expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+        'Check digit should be 1',
+        {
+          queue: true,
+        },
+      );
+    });
+  }
 });
 
 it('keeps the precision of an untouched length field', async () => {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -34,7 +35,7 @@ export function EditorScreen(): ReactElement {
   const isTablet = useIsTablet();
   // The layout changes once, not with each frame of the keyboard's animation, because every change redraws the canvas.
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
-  const isTyping = keyboardHeight > 0 && panel === 'inspector';
+  const isTyping = useIsFocused() && keyboardHeight > 0 && panel === 'inspector';
 
   const panelContent =
     label &&

@@ -28,7 +28,7 @@ export function useEditorPanel(): EditorPanelState {
 
   if (focusRequest && (isLayersOpen || focusRequest.elementId !== selectedElementId)) setFocusRequest(undefined);
 
-  // A covered screen is frozen and cannot unsubscribe, so focus is checked at the time of the press.
+  // A frozen screen cannot unsubscribe, so focus is checked at the time of the press.
   useBackHandler(true, () => {
     if (!navigation.isFocused() || panel === 'insert') return false;
     if (isLayersOpen) setIsLayersOpen(false);

@@ -13,6 +13,7 @@ import type { RenderContext } from '../../../engine/render/elementRenderer';
 import { FIT_TOLERANCE } from '../../../engine/text/shrinkToFit';
 import { useDiagnosticDescriber } from '../../../hooks/useDiagnosticDescriber';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { useLiveRegion } from '../../../hooks/useLiveRegion';
 import { useFormatters } from '../../../hooks/useLocale';
 import { SPACING } from '../../../theme/metrics';
 import { useElementUpdate, type PanelProps } from './panel';
@@ -64,6 +65,7 @@ export function ElementNotices({ element, context, diagnostics, item }: ElementN
     const message = t('inspector.text.shrunk', { size: formatNumber(Math.floor(shrunkSize * 10) / 10) });
     notices.push({ tone: 'info', message, action: createEnlargeAction() });
   }
+  useLiveRegion(notices.map(({ message }) => message).join('\n'));
   if (notices.length === 0) return null;
 
   const width = notices.length > 1 ? size.w - SPACING.medium : size.w;

@@ -1,5 +1,6 @@
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { LabelElement } from '../../../engine/document/elementSchema';
 import type { ColorTarget } from '../../../engine/editing/elementColors';
@@ -7,6 +8,7 @@ import type { RenderContext } from '../../../engine/render/elementRenderer';
 import { useIsTablet } from '../../../hooks/useIsTablet';
 import { useCurrentRecord } from '../../../hooks/useRecords';
 import type { RenderedLabel } from '../../../hooks/useRenderedLabel';
+import { getElementName } from '../../../i18n/elementNames';
 import { selectDocument } from '../../../store/editor/selectors';
 import { selectIsPro } from '../../../store/entitlementSlice';
 import { useAppSelector } from '../../../store/hooks';
@@ -19,6 +21,7 @@ import { InspectorTabs, type InspectorTab } from './InspectorTabs';
 import { PositionPanel } from './PositionPanel';
 import { RulesPanel } from './rules/RulesPanel';
 import { StylePanel } from './style/StylePanel';
+import type { TextFocusHandle } from './text/useTextFocus';
 
 /** The same for every tab and element, so that the canvas above does not refit between them. */
 const DOCKED_HEIGHT = 278;
@@ -26,7 +29,7 @@ const DOCKED_HEIGHT = 278;
 interface InspectorProps {
   element: LabelElement;
   label: RenderedLabel;
-  /** Each new value above 0 focuses the element's text field. */
+  /** Each new value above 0 focuses the content of a text element. */
   textFocusRequestCount: number;
 }
 
@@ -45,6 +48,17 @@ function useRenderContext({ resources }: RenderedLabel): RenderContext {
   );
 }
 
+/** Only the canvas shows which element is selected, so a screen reader is told when its inspector opens. */
+function useOpeningAnnouncement(element: LabelElement): void {
+  const { t } = useTranslation();
+  const announceElement = useEffectEvent(() =>
+    AccessibilityInfo.announceForAccessibility(t('layers.row.edit', { name: getElementName(t, element) })),
+  );
+  useEffect(() => {
+    announceElement();
+  }, []);
+}
+
 function ElementInspector({
   element,
   label,
@@ -55,7 +69,7 @@ function ElementInspector({
   const styles = useStyles();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const [colorTarget, setColorTarget] = useState<ColorTarget | null>(null);
-  const inputRef = useRef<TextInput | undefined>(null);
+  const textFocusRef = useRef<TextFocusHandle>(null);
   const panelProps = { element, context: useRenderContext(label) };
   const item = label.displayList.items.find(({ elementId }) => elementId === element.id);
   const diagnostics = label.diagnostics.filter(({ elementId }) => elementId === element.id);
@@ -64,13 +78,10 @@ function ElementInspector({
   const [noticesAtTouchStart, setNoticesAtTouchStart] = useState<ReactElement | null>(null);
   if (colorTarget && tab !== 'style') setColorTarget(null);
 
+  useOpeningAnnouncement(element);
   useEffect(() => {
-    if (textFocusRequestCount > 0) inputRef.current?.focus();
+    if (textFocusRequestCount > 0) textFocusRef.current?.focusText();
   }, [textFocusRequestCount]);
-
-  function registerInput(input: TextInput | null | undefined): void {
-    inputRef.current = input;
-  }
 
   return (
     <>
@@ -88,7 +99,7 @@ function ElementInspector({
           isKeyboardVisible={isKeyboardVisible}
         />
         <PanelScrollView key={tab}>
-          {tab === 'content' && <ContentPanel {...panelProps} inputRef={registerInput} diagnostics={diagnostics} />}
+          {tab === 'content' && <ContentPanel {...panelProps} textFocusRef={textFocusRef} diagnostics={diagnostics} />}
           {tab === 'style' && <StylePanel {...panelProps} onEditColor={setColorTarget} />}
           {tab === 'position' && <PositionPanel {...panelProps} item={item} />}
           {tab === 'rules' && <RulesPanel {...panelProps} />}

@@ -1,4 +1,3 @@
-import type { TextFieldProps } from '../../../components/TextField';
 import type { LabelElement } from '../../../engine/document/elementSchema';
 import type { ColorTarget } from '../../../engine/editing/elementColors';
 import type { RenderContext } from '../../../engine/render/elementRenderer';
@@ -10,11 +9,6 @@ export interface PanelProps<Target extends LabelElement = LabelElement> {
   element: Target;
   /** What the canvas renders `element` with. */
   context: RenderContext;
-}
-
-export interface InputPanelProps<Target extends LabelElement = LabelElement> extends PanelProps<Target> {
-  /** Receives the input that a double tap on the canvas focuses. */
-  inputRef: TextFieldProps['inputRef'];
 }
 
 export interface StylePanelProps extends PanelProps {

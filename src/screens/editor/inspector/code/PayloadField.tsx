@@ -25,13 +25,13 @@ import type { RenderContext } from '../../../../engine/render/elementRenderer';
 import { SPACING } from '../../../../theme/metrics';
 import { createStyleHook } from '../../../../theme/ThemeProvider';
 import { MergeTextField } from '../fields/MergeTextField';
-import { useElementUpdate, type InputPanelProps } from '../panel';
+import { useElementUpdate, type PanelProps } from '../panel';
 import { CharacterMark, MAX_INLINE_LENGTH, PayloadExcerpt } from './CharacterMark';
 import { PayloadStatus } from './PayloadStatus';
 import { ShortValueFixes } from './ShortValueFixes';
 import { useDeferredText } from './useDeferredText';
 
-export interface CodePanelProps<Target extends CodeElement = CodeElement> extends InputPanelProps<Target> {
+export interface CodePanelProps<Target extends CodeElement = CodeElement> extends PanelProps<Target> {
   diagnostics: readonly Diagnostic[];
 }
 
@@ -53,7 +53,7 @@ function formatCounter(element: CodeElement, result: PayloadResult, { record }: 
 }
 
 /** Edits the payload of a barcode or QR element, and validates it as it is typed. */
-export function PayloadField({ element, context, inputRef, diagnostics }: CodePanelProps): ReactElement {
+export function PayloadField({ element, context, diagnostics }: CodePanelProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const applyChanges = useElementUpdate(element);
@@ -104,7 +104,6 @@ export function PayloadField({ element, context, inputRef, diagnostics }: CodePa
           error={problem ? '' : undefined}
           context={context}
           replaceableRange={findReplaceableRange(element)}
-          inputRef={inputRef}
           inputStyle={element.type === 'barcode' && styles.codeInput}
           trailing={
             <>

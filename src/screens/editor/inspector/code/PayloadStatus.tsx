@@ -7,6 +7,7 @@ import type { CodeElement } from '../../../../engine/barcode/symbologies';
 import { getPayloadChanges, enlargeCode, findAppendedDigit } from '../../../../engine/editing/codeEdits';
 import type { Diagnostic } from '../../../../engine/render/diagnostics';
 import { useDiagnosticDescriber } from '../../../../hooks/useDiagnosticDescriber';
+import { useLiveRegion } from '../../../../hooks/useLiveRegion';
 import { describePayloadProblem } from '../../../../i18n/diagnosticMessages';
 import { getAccentTint } from '../../../../theme/colors';
 import { RADII } from '../../../../theme/metrics';
@@ -51,6 +52,7 @@ export function PayloadStatus({ element, context, result, diagnostics, children 
   }
 
   const notice = describeResult();
+  useLiveRegion(notice?.message);
   return (
     <View style={[styles.frame, notice && { backgroundColor: getAccentTint(TONES[notice.tone].accent) }]}>
       {children}

@@ -57,7 +57,10 @@ export function MergeTextField(props: MergeTextFieldProps): ReactElement {
         multiline
         editable={!isReadOnly}
         error={unknownField === undefined ? error : t('inspector.fields.unknown', { token: formatToken(unknownField) })}
-        onSelectionChange={({ nativeEvent }) => (selectionRef.current = nativeEvent.selection)}
+        onSelectionChange={(event) => {
+          selectionRef.current = event.nativeEvent.selection;
+          fieldProps.onSelectionChange?.(event);
+        }}
         inputStyle={[styles.input, hasPicker && styles.inputBesidePicker, inputStyle]}
         trailing={
           <>

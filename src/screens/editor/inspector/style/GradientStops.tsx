@@ -50,7 +50,7 @@ export function GradientStops({ fill, selectedIndex, onSelect, onChange }: Gradi
         </Svg>
         {stops.map(({ pos, color }, index) => (
           // The selected handle lies lowest, so that a handle at the same position stays reachable.
-          <Row key={index} gap="none" style={[styles.lane, index !== selectedIndex && styles.raisedLane]}>
+          <Row key={index} gap="none" style={[styles.track, index !== selectedIndex && styles.raisedTrack]}>
             <View style={{ flexGrow: pos }} />
             <Swatch
               hex={color}
@@ -83,7 +83,7 @@ export function GradientStops({ fill, selectedIndex, onSelect, onChange }: Gradi
 
 const useStyles = createStyleHook(({ colors }) => ({
   frame: { flex: 1, height: TOUCH_TARGET_SIZE, justifyContent: 'center', paddingHorizontal: TOUCH_TARGET_SIZE / 2 },
-  lane: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
-  raisedLane: { zIndex: 1 },
+  track: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+  raisedTrack: { zIndex: 1 },
   handle: { backgroundColor: colors.surface },
 }));

@@ -11,16 +11,16 @@ import type { ChangeHandler } from '../../../../hooks/useInteraction';
 import { useLayoutSize } from '../../../../hooks/useLayoutSize';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../../../theme/metrics';
 import { MergeTextField } from '../fields/MergeTextField';
-import type { InputPanelProps } from '../panel';
+import type { PanelProps } from '../panel';
 
 const MIN_CELL_WIDTH = 132;
 
-interface CellGridProps extends InputPanelProps<TableElement> {
+interface CellGridProps extends PanelProps<TableElement> {
   onChange: ChangeHandler<TableElement>;
 }
 
 /** One field per cell. The cell that was focused last has the field picker, and a new row goes below it. */
-export function CellGrid({ element, context, inputRef, onChange }: CellGridProps): ReactElement {
+export function CellGrid({ element, context, onChange }: CellGridProps): ReactElement {
   const { t } = useTranslation();
   const [activeCell, setActiveCell] = useState<{ rowIndex: number; columnIndex: number } | null>(null);
   const [viewportSize, handleLayout] = useLayoutSize({ w: 0, h: 0 });
@@ -51,7 +51,6 @@ export function CellGrid({ element, context, inputRef, onChange }: CellGridProps
                   onFocus={() => setActiveCell({ rowIndex, columnIndex })}
                   isPickerHidden={activeCell?.rowIndex !== rowIndex || activeCell.columnIndex !== columnIndex}
                   context={context}
-                  inputRef={rowIndex === 0 && columnIndex === 0 ? inputRef : undefined}
                   inputStyle={element.headerRow && rowIndex === 0 && styles.headerInput}
                   style={styles.cell}
                 />

@@ -12,14 +12,14 @@ import { FontSizeStepper } from '../controls/FontSizeStepper';
 import { FontStrip } from '../controls/FontStrip';
 import { LockedFeatureRow } from '../controls/LockedFeatureRow';
 import { LengthSlider } from '../controls/sliders';
-import { useElementUpdate, type InputPanelProps } from '../panel';
+import { useElementUpdate, type PanelProps } from '../panel';
 import { CellGrid } from './CellGrid';
 import { ColumnList } from './ColumnList';
 
 const ROW_HEIGHT_MODES = ['auto', 'fixed'] as const;
 const GRID_OPTIONS = ['all', 'rows', 'none'] as const;
 
-export function TablePanel(props: InputPanelProps<TableElement>): ReactElement {
+export function TablePanel(props: PanelProps<TableElement>): ReactElement {
   const { element, context } = props;
   const { t } = useTranslation();
   const { isLocked } = useProGate();

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -18,17 +18,27 @@ import { FontStrip } from '../controls/FontStrip';
 import { LockedFeatureRow } from '../controls/LockedFeatureRow';
 import { PercentSlider } from '../controls/sliders';
 import { MergeTextField } from '../fields/MergeTextField';
-import { useElementUpdate, type InputPanelProps } from '../panel';
+import { useElementUpdate, type PanelProps } from '../panel';
 import { ArcControls } from './ArcControls';
 import { TextFormatRow } from './TextFormatRow';
+import { useTextFocus, type TextFocusHandle } from './useTextFocus';
 
-export function TextPanel({ element, context, inputRef }: InputPanelProps<TextElement>): ReactElement {
+interface TextPanelProps extends PanelProps<TextElement> {
+  textFocusRef: Ref<TextFocusHandle>;
+}
+
+export function TextPanel({ element, context, textFocusRef }: TextPanelProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const applyChanges = useElementUpdate(element);
   const [isContentFocused, setIsContentFocused] = useState(false);
   const isTypingContent = useKeyboardState((keyboard) => keyboard.isVisible) && isContentFocused;
   const weights = getFontWeights(element.font);
+  const isSampleText = element.content === t('layers.sample.text');
+  const { inputRef, selection, releaseSelection } = useTextFocus(textFocusRef, {
+    start: isSampleText ? 0 : element.content.length,
+    end: element.content.length,
+  });
 
   function updateText(changes: Partial<TextElement>, interactionId?: number): void {
     applyChanges(changeText(element, changes, context), interactionId);
@@ -41,10 +51,15 @@ export function TextPanel({ element, context, inputRef }: InputPanelProps<TextEl
           label={t('inspector.text.content')}
           placeholder={t('inspector.text.placeholder')}
           value={element.content}
-          onChange={(content, interactionId) => updateText({ content }, interactionId)}
+          onChange={(content, interactionId) => {
+            releaseSelection();
+            updateText({ content }, interactionId);
+          }}
+          selection={selection}
+          onSelectionChange={releaseSelection}
           onFocus={() => setIsContentFocused(true)}
           onBlur={() => setIsContentFocused(false)}
-          selectTextOnFocus={element.content === t('layers.sample.text')}
+          selectTextOnFocus={isSampleText}
           context={context}
           inputRef={inputRef}
           style={styles.content}
