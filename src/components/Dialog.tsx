@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import type { ReactElement, ReactNode } from 'react';
+import { useId, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -34,11 +34,14 @@ interface DialogProps {
 export function Dialog({ title, message, actions = [], dismissTitle, onClose, children }: DialogProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  // The portal host renders its dialogs as an array, in which one without a key would inherit another's state.
+  const portalKey = useId();
   useModalOverlay(true, onClose);
 
   return (
     <Portal hostName={DIALOG_HOST}>
       <Animated.View
+        key={portalKey}
         entering={FadeIn.duration(FADE_DURATION_MS)}
         aria-modal
         onAccessibilityEscape={onClose}

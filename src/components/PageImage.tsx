@@ -5,8 +5,8 @@ import type { Stock } from '../engine/document/schema';
 import { formatDataUri } from '../engine/export/raster/dataUri';
 import { createPageRasterizer, type PageRasterizer } from '../engine/export/raster/pageRasterizer';
 import type { LabelCell } from '../engine/export/runLayout';
-import { isAbortError } from '../engine/timeSlices';
 import { useCurrentRecord } from '../hooks/useRecords';
+import { useRejectionHandler } from '../hooks/useRejectionHandler';
 import { useRenderResources } from '../hooks/useRenderedLabel';
 import { selectDocument } from '../store/editor/selectors';
 import { useAppSelector } from '../store/hooks';
@@ -23,7 +23,7 @@ interface PageImageProps {
 /** While new `cells` are rasterised, it keeps returning the previous page of the same `rasterize`. */
 function usePageUri(rasterize: PageRasterizer | null, cells: readonly LabelCell[]): string | null {
   const [page, setPage] = useState<{ rasterize: PageRasterizer; uri: string } | null>(null);
-  const [failure, setFailure] = useState<{ error: unknown } | null>(null);
+  const handleRejection = useRejectionHandler();
 
   useEffect(() => {
     if (!rasterize) return;
@@ -32,16 +32,15 @@ function usePageUri(rasterize: PageRasterizer | null, cells: readonly LabelCell[
     const timer = setTimeout(() => {
       rasterize(cells, controller.signal).then(
         (image) => setPage({ rasterize, uri: formatDataUri(image) }),
-        (error: unknown) => isAbortError(error) || setFailure({ error }),
+        handleRejection,
       );
     }, 0);
     return () => {
       clearTimeout(timer);
       controller.abort();
     };
-  }, [rasterize, cells]);
+  }, [rasterize, cells, handleRejection]);
 
-  if (failure) throw failure.error;
   return page?.rasterize === rasterize ? page.uri : null;
 }
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isProFeature, type Feature } from '../engine/features';
+import { isProFeature, type Feature, type ProFeature } from '../engine/features';
 import { selectIsPro } from '../store/entitlementSlice';
 import { useAppSelector } from '../store/hooks';
 
@@ -12,10 +12,11 @@ interface ProGate {
 export function useProGate(): ProGate {
   const navigation = useNavigation();
   const isPro = useAppSelector(selectIsPro);
+  const isLocked = (feature: Feature): feature is ProFeature => !isPro && isProFeature(feature);
   return {
-    isLocked: (feature) => !isPro && isProFeature(feature),
+    isLocked,
     runIfUnlocked(feature, action) {
-      if (!isPro && isProFeature(feature)) navigation.navigate('Paywall', { feature });
+      if (isLocked(feature)) navigation.navigate('Paywall', { feature });
       else action();
     },
   };

@@ -6,7 +6,7 @@ import type { RecordSet } from '../engine/merge/records';
 import { checkRecords } from '../engine/render/checkRecords';
 import type { RenderOptions } from '../engine/render/elementRenderer';
 import { listProblems, type Problem } from '../engine/render/problems';
-import { isAbortError } from '../engine/timeSlices';
+import { useRejectionHandler } from './useRejectionHandler';
 import { useRenderResources } from './useRenderedLabel';
 
 interface RecordCheckInput {
@@ -46,7 +46,7 @@ export function useRecordCheck(nextInput: RecordCheckInput, isPaused = false): R
   const resources = useRenderResources(input.document);
   const [result, setResult] = useState<{ input: RecordCheckInput; problems: Problem[] } | null>(null);
   const [completedFraction, setCompletedFraction] = useState(0);
-  const [failure, setFailure] = useState<{ error: unknown } | null>(null);
+  const handleRejection = useRejectionHandler();
   const shouldCheck = useIsFocused() && !isPaused && result?.input !== input;
 
   useEffect(() => {
@@ -62,11 +62,10 @@ export function useRecordCheck(nextInput: RecordCheckInput, isPaused = false): R
 
     checkRecords({ ...input, resources, signal: controller.signal, onProgress: reportProgress }).then(
       (groups) => setResult({ input, problems: listProblems(input.document, groups, recordCount) }),
-      (error: unknown) => isAbortError(error) || setFailure({ error }),
+      handleRejection,
     );
     return () => controller.abort();
-  }, [input, resources, shouldCheck]);
+  }, [input, resources, shouldCheck, handleRejection]);
 
-  if (failure) throw failure.error;
   return { problems: result?.problems ?? null, completedFraction };
 }

@@ -9,7 +9,7 @@ function estimatePointsPerInch(): number {
   return PixelRatio.get() >= 3 ? 460 / 3 : 326 / 2;
 }
 
-export function estimateScreenScale(): number {
+function estimateScreenScale(): number {
   return estimatePointsPerInch() / MILLIMETERS_PER_INCH;
 }
 

@@ -4,7 +4,7 @@ import { memoizeByIdentity } from '../engine/boundedCache';
 import { PALETTES, type ColorScheme, type Palette } from './colors';
 import { createTypography, type Typography } from './typography';
 
-export interface Theme {
+interface Theme {
   scheme: ColorScheme;
   colors: Palette;
   typography: Typography;

@@ -9,7 +9,7 @@ import { isInsideSafeArea } from '../geometry/safeArea';
 import { getBoxQuad } from '../render/elementQuads';
 
 /** `factor` is the share of the free space that lies before the element: 0, 0.5 or 1. */
-export interface LabelAlignment {
+interface LabelAlignment {
   axis: 'x' | 'y';
   factor: number;
 }

@@ -77,25 +77,25 @@ export function enlargeTextBox(element: TextElement, context: LayoutContext): Te
  */
 export function changeText(element: TextElement, changes: Partial<TextElement>, context: LayoutContext): TextElement {
   const changed = { ...element, ...changes };
-  const needsRoom =
+  const requiresLargerBox =
     changed.size > element.size ||
     changed.lineHeight > element.lineHeight ||
     changed.letterSpacing > element.letterSpacing ||
     changed.arcRadius !== element.arcRadius ||
     changed.content.split('\n').length > element.content.split('\n').length;
-  return needsRoom ? growBox(changed, doesTextWrap(element, context), context) : changed;
+  return requiresLargerBox ? growBox(changed, doesTextWrap(element, context), context) : changed;
 }
 
 /** Switches between lines and columns. The box's sides and the alignments turn with the text. */
 export function toggleVerticalText(element: TextElement, context: LayoutContext): TextElement {
   const vertical = !element.vertical;
   const alignments = vertical ? COLUMN_ALIGNMENTS : LINE_ALIGNMENTS;
-  const turned: TextElement = {
+  const transposed: TextElement = {
     ...resizeWithinDie(element, { w: element.h, h: element.w }, CENTER_ANCHOR, context.document.die),
     vertical,
     arcRadius: null,
     align: alignments[element.verticalAlign],
     verticalAlign: alignments[element.align],
   };
-  return enlargeTextBox(turned, context);
+  return enlargeTextBox(transposed, context);
 }

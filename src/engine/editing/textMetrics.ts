@@ -9,7 +9,7 @@ import { getTypesetter, shapeParagraphs } from '../text/typesetter';
 import { measureLine } from '../text/wrapLines';
 
 /** Lengths in millimetres, at the element's full font size and without wrapping. */
-export interface TextMetrics {
+interface TextMetrics {
   fontSize: number;
   linePitch: number;
   paragraphCount: number;

@@ -3,9 +3,9 @@ import { getBoxCenter, getBoxCorners, getFitScale, type Box, type Size } from '.
 import { isInsideSafeArea } from '../geometry/safeArea';
 import { getContentArea, getSafeBounds } from './contentArea';
 import type { InsertionTarget } from './newElement';
-import { createOccupancyMeter } from './occupancy';
+import { createOccupancyQuery } from './occupancy';
 
-export interface BoxRequest {
+interface BoxRequest {
   size: Size;
   /** The box shrinks as far as this to fit the safe area or a gap. */
   minSize: Size;
@@ -44,7 +44,7 @@ export function findSafeBox(
   const bounds = getSafeBounds(die);
   if (bounds.w === 0 || bounds.h === 0) return null;
   const area = getContentArea(die);
-  const measureOccupancy = createOccupancyMeter(target, bounds);
+  const measureOccupancy = createOccupancyQuery(target, bounds);
 
   function getCost(box: Box, shrinkFraction: number): number {
     const horizontalOffset = Math.abs(area.x + (area.w - box.w) / 2 - box.x) / bounds.w;

@@ -75,7 +75,7 @@ function createSummedAreaTable(weights: readonly number[]): number[][] {
 }
 
 /** Returns the function that rates a box inside `area`: 0 in free space, and 1 or more on top of other content. */
-export function createOccupancyMeter(target: InsertionTarget, area: Box): (box: Box) => number {
+export function createOccupancyQuery(target: InsertionTarget, area: Box): (box: Box) => number {
   const table = createSummedAreaTable(getCellWeights(target, area));
   return (box) => {
     const { left, top, right, bottom } = getCellRange(area, box);

@@ -53,6 +53,7 @@ function ElementSummary(props: ElementSummaryProps): ReactElement {
   const { sceneElement, spotLayer, diagnostic, thumbnail, isSelected, onPress, onMove } = props;
   const styles = useStyles();
   const { t } = useTranslation();
+  const startDrag = useDragStart();
   const name = getElementName(t, sceneElement.element);
   const details = describeElement(t, sceneElement, useFormatters());
   const severity = diagnostic && getSeverity(diagnostic);
@@ -70,7 +71,7 @@ function ElementSummary(props: ElementSummaryProps): ReactElement {
       ]}
       onAccessibilityAction={({ nativeEvent }) => onMove(nativeEvent.actionName === 'moveForward' ? 1 : -1)}
       onPress={onPress}
-      onLongPress={useDragStart()}
+      onLongPress={startDrag}
       style={styles.summary}
     >
       <View style={!sceneElement.item && styles.hiddenThumbnail}>{thumbnail}</View>
@@ -108,13 +109,14 @@ export function ElementRow({ onOpenMenu, ...summaryProps }: ElementRowProps): Re
   const styles = useStyles();
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const startDrag = useDragStart();
   const name = getElementName(t, element);
   const buttonProps = { variant: 'plain', color: isSelected ? 'selection' : 'textSecondary' } as const;
 
   return (
     <View style={styles.cell}>
       <Row gap="none" style={[styles.row, isSelected && styles.selectedRow]}>
-        <Pressable aria-hidden delayLongPress={HANDLE_DRAG_DELAY_MS} onLongPress={useDragStart()} style={styles.handle}>
+        <Pressable aria-hidden delayLongPress={HANDLE_DRAG_DELAY_MS} onLongPress={startDrag} style={styles.handle}>
           <Icon name="reorder-two-outline" color="textSecondary" />
         </Pressable>
         <ElementSummary {...summaryProps} />
