@@ -14,24 +14,32 @@ import { useBackHandler } from '../hooks/useBackHandler';
 
 export const DIALOG_HOST = 'dialogs';
 
+interface Overlay {
+  close(): void;
+  setIsCovered(isCovered: boolean): void;
+}
+
 interface OverlayRegistry {
   /** Returns the function that unregisters the overlay. */
-  register(close: () => void): () => void;
+  register(overlay: Overlay): () => void;
   closeAll(): void;
 }
 
 function createOverlayRegistry(onCountChange: (overlayCount: number) => void): OverlayRegistry {
-  const closeHandlers = new Set<() => void>();
+  let overlays: readonly Overlay[] = [];
+
+  function setOverlays(nextOverlays: readonly Overlay[]): void {
+    overlays = nextOverlays;
+    overlays.forEach((overlay, index) => overlay.setIsCovered(index < overlays.length - 1));
+    onCountChange(overlays.length);
+  }
+
   return {
-    register(close) {
-      closeHandlers.add(close);
-      onCountChange(closeHandlers.size);
-      return () => {
-        closeHandlers.delete(close);
-        onCountChange(closeHandlers.size);
-      };
+    register(overlay) {
+      setOverlays([...overlays, overlay]);
+      return () => setOverlays(overlays.filter((other) => other !== overlay));
     },
-    closeAll: () => closeHandlers.forEach((close) => close()),
+    closeAll: () => overlays.forEach((overlay) => overlay.close()),
   };
 }
 
@@ -53,12 +61,20 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
   );
 }
 
-/** While `isOpen`, Android's back button calls `onClose` and the screens are hidden from screen readers. */
-export function useModalOverlay(isOpen: boolean, onClose: () => void): void {
+/**
+ * While `isOpen`, Android's back button calls `onClose` and the screens are hidden from screen readers. `isCovered` is
+ * true while a later overlay is open.
+ */
+export function useModalOverlay(isOpen: boolean, onClose: () => void): { isCovered: boolean } {
   const registry = useContext(OverlayRegistryContext);
+  const [isCovered, setIsCovered] = useState(false);
   const closeOverlay = useEffectEvent(onClose);
   useBackHandler(isOpen, onClose);
-  useEffect(() => (isOpen ? registry.register(() => closeOverlay()) : undefined), [isOpen, registry]);
+  useEffect(
+    () => (isOpen ? registry.register({ close: () => closeOverlay(), setIsCovered }) : undefined),
+    [isOpen, registry],
+  );
+  return { isCovered };
 }
 
 /** Returns the function that closes every sheet and dialog. One whose screen is covered could no longer close. */

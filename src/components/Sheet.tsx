@@ -72,7 +72,7 @@ export function Sheet({
   const { width } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
-  useModalOverlay(isOpen, onClose);
+  const { isCovered } = useModalOverlay(isOpen, onClose);
 
   useEffect(() => {
     if (isOpen === isPresentedRef.current) return;
@@ -129,6 +129,8 @@ export function Sheet({
         <Surface
           role="dialog"
           aria-label={title}
+          // Android ignores the `aria-modal` of a dialog above the sheet.
+          aria-hidden={isCovered}
           onAccessibilityEscape={onClose}
           style={[styles.content, !isOpen && styles.closingContent, { paddingBottom: insets.bottom + SPACING.screen }]}
         >

@@ -137,6 +137,17 @@ describe('with a screen reader', () => {
     expect(screen.getByRole('adjustable', { name: 'Arc' })).toHaveAccessibilityValue({ text: '83.33 mm' });
   });
 
+  it('hides a sheet for as long as a dialog covers it', async () => {
+    await inspectElement({ type: 'text' }, { isPro: true });
+    await press('Insert a field');
+
+    await press('Days after printing');
+    expect(screen.queryByRole('heading', { name: 'Insert a field' })).toBeNull();
+
+    await press('Done');
+    expect(screen.getByRole('heading', { name: 'Insert a field' })).toBeVisible();
+  });
+
   if (Platform.OS === 'ios') {
     it('announces a wrong check digit', async () => {
       await inspectElement({ type: 'barcode', payload: '2001234567893' });
