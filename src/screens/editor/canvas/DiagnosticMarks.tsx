@@ -125,7 +125,10 @@ export const DiagnosticMarks = memo(function DiagnosticMarks(props: DiagnosticMa
     .filter(({ id, errorText, isOutside }) => id !== draggedElementId && (errorText !== undefined || isOutside))
     .filter(({ target }) => doBoxesOverlap(getFrameBounds(target.frame), visibleBox));
   const outsideMarks = marks.filter(({ isOutside }) => isOutside);
-  const calloutMark = outsideMarks.find(({ id }) => id === selectedElementId) ?? outsideMarks.at(-1);
+  // Another element's chip could cover the selection's error chip.
+  const hasSelectionError = marks.some(({ id, errorText }) => id === selectedElementId && errorText !== undefined);
+  const defaultCalloutMark = hasSelectionError ? undefined : outsideMarks.at(-1);
+  const calloutMark = outsideMarks.find(({ id }) => id === selectedElementId) ?? defaultCalloutMark;
   // The selection's chip lies over its neighbours, so they keep only their outlines.
   const isSelectionOutside = calloutMark !== undefined && calloutMark.id === selectedElementId;
 

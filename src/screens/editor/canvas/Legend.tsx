@@ -44,7 +44,10 @@ export function Legend(): ReactElement {
   ];
   const isStacked = entries.map(({ text }) => text).join('').length > MAX_INLINE_CHARACTER_COUNT;
   return (
-    <FloatingPill aria-hidden style={[styles.legend, useIsNarrowWindow() && styles.narrowLegend]}>
+    <FloatingPill
+      aria-hidden
+      style={[styles.legend, useIsNarrowWindow() && styles.narrowLegend, isStacked && styles.stackedLegend]}
+    >
       {entries.map((entry) => (
         <LegendEntry key={entry.text} {...entry} isStacked={isStacked} />
       ))}
@@ -63,6 +66,7 @@ const styles = StyleSheet.create({
   },
   narrowLegend: { columnGap: 6, paddingHorizontal: SPACING.small },
   line: { width: 11, flexDirection: 'row', gap: 2 },
+  stackedLegend: { columnGap: SPACING.gap },
   stackedEntry: { flexDirection: 'column', paddingTop: SPACING.tiny },
   stackedLine: { width: 22 },
   dash: { flex: 1, height: 2 },
