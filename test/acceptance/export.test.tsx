@@ -2,6 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import * as recordChecks from '../../src/engine/render/checkRecords';
 import { fill, launchApp, launchEditor, press, receiveFile } from '../support/app';
 import { decodeBitmap } from '../support/bitmaps';
+import * as bottomSheet from '../support/bottomSheetMock';
 import { decodeBarcodes } from '../support/decodeBarcodes';
 import { buildDocument } from '../support/documents';
 import { extractPdfText, getPdfPageSizes, matchLengths, measureInk } from '../support/pdf';
@@ -191,6 +192,37 @@ describe('runs', () => {
     await press('Range');
     fireEvent.changeText(screen.getByLabelText('To'), '4');
     expect(screen.getByRole('button', { name: 'Print' })).toBeDisabled();
+  });
+
+  it('lets the user leave a range after the run has shrunk to one record', async () => {
+    const document = buildDocument({
+      elements: [{ type: 'barcode', payload: '{{EAN}}' }],
+      dataSource: {
+        headers: ['EAN', 'Qty'],
+        rows: [
+          ['4006381333931', '1'],
+          ['4006381333932', '1'],
+        ],
+        quantityColumn: 'Qty',
+      },
+    });
+    await launchExport(document, { isPro: true });
+    for (const name of ['Range', 'Fix', 'Fix record 2']) await press(name);
+    await fill('Qty', '0');
+    for (const name of ['Save', 'Print / Export', 'All']) await press(name);
+    expect(await screen.findByRole('button', { name: 'Print', disabled: false })).toBeVisible();
+  });
+
+  it('prints when the progress sheet never reports that it has opened', async () => {
+    const { BottomSheetModal } = bottomSheet;
+    const sheetSpy = jest
+      .spyOn(bottomSheet, 'BottomSheetModal')
+      .mockImplementation((props) => <BottomSheetModal {...props} onChange={undefined} />);
+    const { printer } = await launchExport(SOLID_LABEL);
+    const pdf = await receiveFile(printer.printPdf, 'Print');
+    screen.unmount();
+    sheetSpy.mockRestore();
+    expect(await getPdfPageSizes(pdf)).toHaveLength(1);
   });
 
   it('cannot be closed while the print dialog is open', async () => {

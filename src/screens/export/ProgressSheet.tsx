@@ -14,6 +14,9 @@ import { SPACING } from '../../theme/metrics';
 import { getOutputVerb, isSheetOutput, joinFacts, listSettings } from './outputDescriptions';
 import { ProgressPicture } from './ProgressPicture';
 
+/** The sheet may never call `onOpened` when a drag interrupts its opening animation. */
+const OPEN_TIMEOUT_MS = 1000;
+
 interface ProgressSheetProps {
   isOpen: boolean;
   plan: ExportPlan;
@@ -63,6 +66,12 @@ export function ProgressSheet({ isOpen, plan, displayList, runExport, onCancel }
   const startExport = useEffectEvent((signal: AbortSignal) =>
     runExport(plan, { signal, onProgress: setCompletedCount }),
   );
+
+  useEffect(() => {
+    if (hasOpened) return;
+    const timer = setTimeout(() => setHasOpened(true), OPEN_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [hasOpened]);
 
   useEffect(() => {
     if (!isOpen || !hasOpened) return;

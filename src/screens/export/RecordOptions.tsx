@@ -40,12 +40,12 @@ function ScopePicker({ job, onChange }: OptionSectionProps): ReactElement {
   );
 }
 
-/** Which records to output. It is absent when there is only one. */
+/** Which records to output. It is absent when there is only one, unless a range from a longer run needs correcting. */
 export function RecordOptions({ job, onChange, onRangeValidityChange }: RecordOptionsProps): ReactElement | null {
   const { t } = useTranslation();
-  if (job.records.count < 2) return null;
-
   const { recordScope } = resolveExportOptions(job.options);
+  if (job.records.count < 2 && recordScope.kind !== 'range') return null;
+
   return (
     <Section title={t('output.records.title')}>
       {hasExportOption(job.options, 'recordScope') && <ScopePicker job={job} onChange={onChange} />}
