@@ -19,8 +19,10 @@ function convertToScreenPoint(point) {
   return { x: (point.x - x) * scale, y: (point.y - y) * scale };
 }
 
-function fireGesture(testId, events) {
-  return act(async () => fireGestureHandler(getByGestureTestId(testId), events));
+async function fireGesture(testId, events) {
+  // Under Jest a gesture registers in a passive effect, which can still be pending.
+  await act(async () => undefined);
+  await act(async () => fireGestureHandler(getByGestureTestId(testId), events));
 }
 
 /** Taps once, and waits until the tap can no longer become a double tap. */
