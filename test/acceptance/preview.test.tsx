@@ -69,7 +69,7 @@ it('checks again after a failing record is edited', async () => {
   await launchPreview([VALID_ROW, MISTYPED_ROW]);
   await press('Fix record 2');
   await fill('Code', '4006381333931');
-  await press(/^(Save|Done)$/);
+  await press('Save');
   expect(await screen.findByText('Ready to print')).toBeVisible();
 });
 

@@ -1,6 +1,6 @@
 import type { ComparedValue } from '../barcode/compareScan';
 
-export interface ValueSegment {
+interface ValueSegment {
   text: string;
   isDifferent: boolean;
 }

@@ -10,6 +10,7 @@ import { useDiagnosticDescriber } from '../../hooks/useDiagnosticDescriber';
 import { useFixNavigation } from '../../hooks/useFixNavigation';
 import { useCurrentRecord } from '../../hooks/useRecords';
 import type { RenderedLabel } from '../../hooks/useRenderedLabel';
+import { joinDetails } from '../../i18n/joinDetails';
 import { selectDocument } from '../../store/editor/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { LabelStage } from './LabelStage';
@@ -56,7 +57,7 @@ export function RecordPreview({
       trailing={<RecordStepButton direction="next" variant="surface" />}
     >
       <AppText variant="mono" align="center" aria-live="polite">
-        {isDeselected ? `${position} · ${t('data.record.skipped')}` : position}
+        {joinDetails([position, isDeselected && t('data.record.skipped')])}
       </AppText>
       {error && !isDeselected && <ErrorNotice diagnostic={error} />}
     </LabelStage>

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
+import { ChipList } from '../../components/ChipList';
 import { Notice, TONES, type NoticeProps } from '../../components/Notice';
 import { getAccentTint } from '../../theme/colors';
 import { ICON_SIZES, RADII, SPACING } from '../../theme/metrics';
 import { useRowOpener } from './useRowOpener';
 
 interface RowNoticeProps<Cell> extends NoticeProps {
-  /** There can be thousands, so only the visible chips are mounted. */
   cells: readonly Cell[];
   getLabel: (cell: Cell) => string;
 }
@@ -22,14 +22,10 @@ export function RowNotice<Cell extends { rowIndex: number }>({
   return (
     <View style={[styles.container, { backgroundColor: getAccentTint(TONES[noticeProps.tone].accent) }]}>
       <Notice {...noticeProps} style={styles.notice} />
-      <FlatList
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
+      <ChipList
         data={cells}
         keyExtractor={(cell) => getLabel(cell)}
         renderItem={({ item }) => <Chip label={getLabel(item)} onPress={() => openRow(item.rowIndex)} />}
-        windowSize={5}
         contentContainerStyle={styles.chips}
       />
     </View>
@@ -39,5 +35,5 @@ export function RowNotice<Cell extends { rowIndex: number }>({
 const styles = StyleSheet.create({
   container: { paddingVertical: SPACING.tiny, borderRadius: RADII.input, overflow: 'hidden' },
   notice: { minHeight: 0, paddingVertical: 2, backgroundColor: 'transparent' },
-  chips: { gap: 6, paddingLeft: SPACING.gap + ICON_SIZES.medium + SPACING.small, paddingRight: SPACING.gap },
+  chips: { paddingLeft: SPACING.gap + ICON_SIZES.medium + SPACING.small, paddingRight: SPACING.gap },
 });

@@ -1,5 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -15,6 +14,7 @@ import { TextField } from '../../components/TextField';
 import { UnappliedChangesDialog } from '../../components/UnappliedChangesDialog';
 import { CJK_FONT_IDS } from '../../engine/document/elementSchema';
 import { isEditedGridReplaced } from '../../engine/document/labelSetup';
+import { useExitGuard } from '../../hooks/useExitGuard';
 import { editDocument } from '../../store/editor/edits';
 import { useAppDispatch } from '../../store/hooks';
 import { SPACING } from '../../theme/metrics';
@@ -98,26 +98,13 @@ function SettingsFooter({ draft, onApply }: { draft: LabelDraft; onApply: () => 
 
 export function LabelSettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const draft = useLabelDraft();
-  const [status, setStatus] = useState<'editing' | 'confirming' | 'closing'>('editing');
+  const { isExitPending, exitScreen, cancelExit } = useExitGuard(draft.isChanged);
   const isPicturePinned = useWindowDimensions().height >= MIN_PINNED_WINDOW_HEIGHT;
 
-  usePreventRemove(draft.isChanged && status !== 'closing', ({ data: { action } }) => {
-    // An incoming label file pops to the Library and replaces the open document, which a dialog could not delay.
-    if (action.type === 'POP_TO') navigation.dispatch(action);
-    else setStatus('confirming');
-  });
-
-  // Going back waits for the render in which `usePreventRemove` no longer prevents it.
-  useEffect(() => {
-    if (status === 'closing') navigation.goBack();
-  }, [status, navigation]);
-
   function applyChanges(): void {
-    if (draft.isChanged) dispatch(editDocument(() => draft.document));
-    setStatus('closing');
+    exitScreen(() => dispatch(editDocument((document) => (draft.isChanged ? draft.document : document))));
   }
 
   return (
@@ -139,12 +126,12 @@ export function LabelSettingsScreen(): ReactElement {
         <EdgeCard form={draft.form} />
         <CjkFontCard draft={draft} />
       </ScreenBody>
-      {status === 'confirming' && (
+      {isExitPending && (
         <UnappliedChangesDialog
           canApply={draft.canApply}
           onApply={applyChanges}
-          onDiscard={() => setStatus('closing')}
-          onClose={() => setStatus('editing')}
+          onDiscard={() => exitScreen()}
+          onClose={cancelExit}
         />
       )}
     </Screen>

@@ -7,6 +7,7 @@ import { SegmentedPicker } from '../../components/SegmentedPicker';
 import { Column } from '../../components/Stack';
 import { MEDIA_IDS } from '../../engine/document/customStock';
 import { useFormatters } from '../../hooks/useLocale';
+import { joinDetails } from '../../i18n/joinDetails';
 import { describeStockCapacity } from '../../i18n/stockNames';
 import { CardTitle } from './CardTitle';
 import type { SetupForm } from './useSetupForm';
@@ -44,7 +45,7 @@ export function MediaCard({ form }: { form: SetupForm }): ReactElement | null {
   if (setup.builtInStock) return null;
 
   const pageSize = formatSize({ w: stock.pageW, h: stock.pageH }, setup.unit);
-  const detail = stock.kind === 'sheet' ? `${pageSize} · ${describeStockCapacity(t, stock)}` : pageSize;
+  const detail = joinDetails([pageSize, stock.kind === 'sheet' && describeStockCapacity(t, stock)]);
   return (
     <Card>
       <CardTitle title={t('newLabel.media.title')} detail={detail} />

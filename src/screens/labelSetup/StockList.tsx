@@ -13,6 +13,7 @@ import { StockDiagram } from '../../components/StockDiagram';
 import { Touchable } from '../../components/Touchable';
 import type { LabelSetup } from '../../engine/document/labelSetup';
 import { useFormatters, useLocale } from '../../hooks/useLocale';
+import { joinDetails } from '../../i18n/joinDetails';
 import { describeStockCapacity, getStockName } from '../../i18n/stockNames';
 import { SPACING } from '../../theme/metrics';
 import { searchStocks } from './stockSearch';
@@ -30,7 +31,7 @@ function StockRow({ stock, setup, onSelect }: StockListProps & { stock: BuiltInS
   const die = getDefaultDie(stock);
   const size = useFormatters().formatSize(die, setup.unit);
   const name = getStockName(t, stock);
-  const detail = stock.kind === 'sheet' ? `${size} · ${describeStockCapacity(t, stock)}` : size;
+  const detail = joinDetails([size, stock.kind === 'sheet' && describeStockCapacity(t, stock)]);
   const isSelected = stock === setup.builtInStock;
   return (
     <Touchable

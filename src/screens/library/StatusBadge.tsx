@@ -10,7 +10,7 @@ import { ACCENTS, applyOpacity, type Palette } from '../../theme/colors';
 import { RADII } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/ThemeProvider';
 
-export type DocumentStatus = SyncState | 'unsaved';
+type DocumentStatus = SyncState | 'unsaved';
 
 const BADGES: Record<DocumentStatus, { icon: IconName; color: keyof Palette }> = {
   local: { icon: 'phone-portrait-outline', color: 'textSecondary' },

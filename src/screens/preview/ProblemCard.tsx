@@ -1,8 +1,9 @@
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { CHIP_GAP, ChipList } from '../../components/ChipList';
 import { Icon } from '../../components/Icon';
 import { TONES } from '../../components/Notice';
 import { Row } from '../../components/Stack';
@@ -22,7 +23,7 @@ interface ProblemCardProps {
   source: string;
   accessibilityHint: string;
   onPress: () => void;
-  /** The records or rows at fault. There can be thousands, so only the visible chips are mounted. */
+  /** The records or rows at fault. */
   chipIndexes: readonly number[];
   renderChip: (index: number) => ReactElement;
   /** Buttons that solve the problem. */
@@ -66,7 +67,7 @@ export function ProblemCard(props: ProblemCardProps): ReactElement {
       <View>
         <ProblemSummary {...props} trailingWidth={hasInlineChips ? inlineChipsSize.w : 0} />
         {hasInlineChips && (
-          <Row onLayout={handleInlineChipsLayout} style={[styles.chips, styles.inlineChips]}>
+          <Row onLayout={handleInlineChipsLayout} style={styles.inlineChips}>
             {chipIndexes.map((index) => (
               <Fragment key={index}>{renderChip(index)}</Fragment>
             ))}
@@ -74,14 +75,11 @@ export function ProblemCard(props: ProblemCardProps): ReactElement {
         )}
       </View>
       {hasChipList && (
-        <FlatList
-          horizontal
-          showsHorizontalScrollIndicator={false}
+        <ChipList
           data={chipIndexes}
           keyExtractor={String}
           renderItem={({ item }) => renderChip(item)}
-          windowSize={5}
-          contentContainerStyle={[styles.indented, styles.chips]}
+          contentContainerStyle={styles.indented}
         />
       )}
       <Row gap="none" style={[styles.indented, styles.actions]}>
@@ -98,8 +96,7 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   indented: { paddingLeft: TEXT_INDENT, paddingRight: SPACING.medium },
   source: { flexShrink: 1, paddingVertical: 2 },
-  chips: { gap: 6 },
   // They lie over the summary instead of inside it, because a screen reader does not reach nested buttons.
-  inlineChips: { position: 'absolute', right: SPACING.gap, bottom: 0 },
+  inlineChips: { position: 'absolute', right: SPACING.gap, bottom: 0, gap: CHIP_GAP },
   actions: { flexWrap: 'wrap', columnGap: SPACING.screen },
 });

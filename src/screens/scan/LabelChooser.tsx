@@ -10,6 +10,7 @@ import { DocumentThumbnail } from '../../components/DocumentThumbnail';
 import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { Screen, useBottomClearance } from '../../components/Screen';
+import { NO_SCROLL_ANCHORING } from '../../components/scrollAnchoring';
 import { Column } from '../../components/Stack';
 import { Touchable } from '../../components/Touchable';
 import { useFormatters } from '../../hooks/useLocale';
@@ -97,7 +98,7 @@ export function LabelChooser({ onSelect }: { onSelect: (documentId: string) => v
         keyExtractor={({ id }) => id}
         ListHeaderComponent={Introduction}
         renderItem={({ item }) => <LabelRow summary={item} onPress={() => onSelect(item.id)} />}
-        maintainVisibleContentPosition={{ disabled: true }}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         contentContainerStyle={{ paddingBottom }}
       />
     </Screen>

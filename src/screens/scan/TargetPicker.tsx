@@ -13,7 +13,8 @@ import { getCodeType, isLinearSymbology } from '../../engine/barcode/symbologies
 import { substituteTokens } from '../../engine/merge/tokens';
 import { getRecordTitle } from '../../engine/scan/labelCodes';
 import { getElementName, getExcerpt } from '../../i18n/elementNames';
-import { joinDetails, type ScanSelection, type ScanTarget } from './scanTarget';
+import { joinDetails } from '../../i18n/joinDetails';
+import type { ScanSelection, ScanTarget } from './scanTarget';
 
 interface TargetSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
   target: ScanTarget;

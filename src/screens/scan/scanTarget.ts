@@ -3,6 +3,7 @@ import type { CodeElement } from '../../engine/barcode/symbologies';
 import type { LabelDocument } from '../../engine/document/schema';
 import type { MergeRecord, RecordSet } from '../../engine/merge/records';
 import { getRecordTitle } from '../../engine/scan/labelCodes';
+import { joinDetails } from '../../i18n/joinDetails';
 
 /** What the user chose to check. A `codeId` that names none of the label's codes means its first. */
 export interface ScanSelection {
@@ -18,10 +19,6 @@ export interface ScanTarget {
   code: CodeElement;
   records: RecordSet;
   record: MergeRecord;
-}
-
-export function joinDetails(details: readonly (string | false | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
 }
 
 /** `Record 3 · Smoked Paprika` */

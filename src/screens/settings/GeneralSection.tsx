@@ -1,9 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/Card';
-import type { IconName } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import { OptionSheet, type SheetOption } from '../../components/OptionSheet';
+import { OptionRow } from '../../components/OptionRow';
 import { Section } from '../../components/Section';
 import { UnitPicker } from '../../components/UnitPicker';
 import { useLocale } from '../../hooks/useLocale';
@@ -11,26 +10,7 @@ import { LANGUAGE_NAMES, LANGUAGES } from '../../i18n/languages';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { settingsChanged } from '../../store/settingsSlice';
 
-interface OptionRowProps<Value> {
-  icon: IconName;
-  title: string;
-  options: readonly SheetOption<Value>[];
-  value: Value;
-  onChange: (value: Value) => void;
-}
-
 const APPEARANCES = [null, 'light', 'dark'] as const;
-
-function OptionRow<Value>({ icon, ...sheetProps }: OptionRowProps<Value>): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
-  const selectedOption = sheetProps.options.find(({ value }) => value === sheetProps.value);
-  return (
-    <>
-      <ListRow icon={icon} title={sheetProps.title} value={selectedOption?.title} onPress={() => setIsOpen(true)} />
-      <OptionSheet {...sheetProps} isOpen={isOpen} onClose={() => setIsOpen(false)} />
-    </>
-  );
-}
 
 export function GeneralSection(): ReactElement {
   const { t } = useTranslation();

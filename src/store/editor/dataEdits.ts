@@ -1,4 +1,5 @@
 import type { DataSource } from '../../engine/document/dataSourceSchema';
+import { setRowsSelected } from '../../engine/merge/dataSourceEdits';
 import { selectIsPro } from '../entitlementSlice';
 import type { AppThunk, RootState } from '../store';
 import { editDocument } from './edits';
@@ -22,4 +23,8 @@ export function editDataSource(edit: (dataSource: DataSource) => DataSource | nu
     const dataSource = selectDataSource(getState());
     if (dataSource) dispatch(replaceDataSource(edit(dataSource), interactionId));
   };
+}
+
+export function changeRowSelection(rowIndexes: readonly number[], isSelected: boolean): AppThunk {
+  return editDataSource((dataSource) => setRowsSelected(dataSource, rowIndexes, isSelected));
 }

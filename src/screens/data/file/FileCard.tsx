@@ -11,6 +11,7 @@ import { Touchable } from '../../../components/Touchable';
 import type { DataSource } from '../../../engine/document/dataSourceSchema';
 import { removeDataFile } from '../../../engine/merge/dataSourceEdits';
 import { useFixNavigation } from '../../../hooks/useFixNavigation';
+import { joinDetails } from '../../../i18n/joinDetails';
 import { editDataSource } from '../../../store/editor/dataEdits';
 import { getImportedFile, type ImportedFile } from '../../../store/editor/dataImport';
 import { useAppDispatch } from '../../../store/hooks';
@@ -52,7 +53,7 @@ function FileSummary({ dataSource, dataImport: { step, pickFile } }: FileCardPro
           {isReading ? step.file.name : dataSource.fileName}
         </AppText>
         <AppText variant="monoSmall" color="textSecondary">
-          {isReading ? t('data.reading.title') : counts.join(' · ')}
+          {isReading ? t('data.reading.title') : joinDetails(counts)}
         </AppText>
       </Column>
       <Button variant="secondary" isCompact title={t('data.file.replace')} isDisabled={isReading} onPress={pickFile} />

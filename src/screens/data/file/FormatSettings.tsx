@@ -1,10 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Divider } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
-import { OptionSheet, type SheetOption } from '../../../components/OptionSheet';
+import { OptionRow, type OptionRowProps } from '../../../components/OptionRow';
 import { DELIMITERS, listEncodings } from '../../../engine/merge/importResult';
 import { getExcerpt } from '../../../i18n/elementNames';
 import type { ImportedFile } from '../../../store/editor/dataImport';
@@ -12,31 +12,11 @@ import { SPACING } from '../../../theme/metrics';
 import { summarizeCells } from '../cellText';
 import type { DataImport } from './useDataImport';
 
-interface SettingRowProps<Value> {
-  title: string;
-  options: readonly SheetOption<Value>[];
-  value: Value;
-  onChange: (value: Value) => void;
-}
-
-function SettingRow<Value>({ title, options, value, onChange }: SettingRowProps<Value>): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+function SettingRow<Value>(props: OptionRowProps<Value>): ReactElement {
   return (
     <>
       <Divider />
-      <ListRow
-        title={title}
-        value={options.find((option) => option.value === value)?.title}
-        onPress={options.length > 1 ? () => setIsOpen(true) : undefined}
-      />
-      <OptionSheet
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        title={title}
-        options={options}
-        value={value}
-        onChange={(nextValue) => nextValue !== value && onChange(nextValue)}
-      />
+      <OptionRow {...props} onChange={(value) => value !== props.value && props.onChange(value)} />
     </>
   );
 }

@@ -9,12 +9,11 @@ import { Column, Row } from '../../../components/Stack';
 import { Touchable } from '../../../components/Touchable';
 import type { DataSource } from '../../../engine/document/dataSourceSchema';
 import type { LabelDocument } from '../../../engine/document/schema';
-import { setRowsSelected } from '../../../engine/merge/dataSourceEdits';
 import type { RecordSet } from '../../../engine/merge/records';
 import { findRowPayloadProblem } from '../../../engine/merge/rowProblems';
 import { useRecordSet } from '../../../hooks/useRecords';
 import { describePayloadProblem } from '../../../i18n/diagnosticMessages';
-import { editDataSource } from '../../../store/editor/dataEdits';
+import { changeRowSelection } from '../../../store/editor/dataEdits';
 import { selectDocument } from '../../../store/editor/selectors';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { SPACING } from '../../../theme/metrics';
@@ -51,7 +50,7 @@ export function RowItem({ dataSource, rowIndex, isSelected }: RowItemProps): Rea
         role="checkbox"
         aria-label={t('data.rows.include', { number: rowIndex + 1, title })}
         aria-checked={isSelected}
-        onPress={() => dispatch(editDataSource((source) => setRowsSelected(source, [rowIndex], !isSelected)))}
+        onPress={() => dispatch(changeRowSelection([rowIndex], !isSelected))}
         style={styles.checkbox}
       >
         <Icon

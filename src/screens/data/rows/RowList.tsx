@@ -11,10 +11,9 @@ import { NO_SCROLL_ANCHORING } from '../../../components/scrollAnchoring';
 import { SearchField } from '../../../components/SearchField';
 import { Column, Row } from '../../../components/Stack';
 import type { DataSource } from '../../../engine/document/dataSourceSchema';
-import { setRowsSelected } from '../../../engine/merge/dataSourceEdits';
 import { expandRows } from '../../../engine/merge/quantities';
 import { findMatchingRows } from '../../../i18n/search';
-import { editDataSource, replaceDataSource } from '../../../store/editor/dataEdits';
+import { changeRowSelection, replaceDataSource } from '../../../store/editor/dataEdits';
 import { useAppDispatch } from '../../../store/hooks';
 import { MAX_CONTENT_WIDTH, SPACING, TOUCH_TARGET_SIZE } from '../../../theme/metrics';
 import { ColumnEditReport, type ColumnEdit } from './ColumnEditReport';
@@ -79,7 +78,7 @@ export function RowList({ dataSource }: { dataSource: DataSource }): ReactElemen
 
   function selectMatches(isSelected: boolean): void {
     // `rowIndexes` can still hold the matches of an earlier query.
-    dispatch(editDataSource((source) => setRowsSelected(source, findMatchingRows(source.rows, query), isSelected)));
+    dispatch(changeRowSelection(findMatchingRows(dataSource.rows, query), isSelected));
   }
 
   function applyColumnEdit(edit: ColumnEdit): void {

@@ -7,12 +7,11 @@ import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
 import type { DataSource } from '../../../engine/document/dataSourceSchema';
-import { setRowsSelected } from '../../../engine/merge/dataSourceEdits';
 import type { QuantityProblem } from '../../../engine/merge/quantities';
 import { suggestQuantityHeaders } from '../../../engine/merge/suggestHeaders';
 import { useRecordSet } from '../../../hooks/useRecords';
 import { describeQuantityProblem } from '../../../i18n/diagnosticMessages';
-import { editDataSource } from '../../../store/editor/dataEdits';
+import { changeRowSelection, editDataSource } from '../../../store/editor/dataEdits';
 import { useAppDispatch } from '../../../store/hooks';
 import { SPACING } from '../../../theme/metrics';
 import { ColumnList, isColumnListSearchable } from '../ColumnList';
@@ -24,7 +23,7 @@ function QuantityProblemNotice({ problems }: { problems: readonly QuantityProble
 
   function skipRows(): void {
     const rowIndexes = problems.map((problem) => problem.rowIndex);
-    dispatch(editDataSource((source) => setRowsSelected(source, rowIndexes, false)));
+    dispatch(changeRowSelection(rowIndexes, false));
   }
 
   return (
