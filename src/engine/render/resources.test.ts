@@ -119,6 +119,18 @@ describe('images', () => {
     ]);
   });
 
+  it('keeps the image of a newer version when an earlier load finishes last', async () => {
+    const { loadResources, getLoadedResources, readAsset } = await createLoader();
+    const newerDocument = buildDocument({ elements: [{ type: 'image', assetPath: 'newer.png' }] });
+    let resolveRead;
+    readAsset.mockReturnValueOnce(new Promise((resolve) => (resolveRead = resolve)));
+    const earlierLoad = loadResources(IMAGE_DOCUMENT);
+    await loadResources(newerDocument);
+    resolveRead(PNG_BYTES);
+    await earlierLoad;
+    expect(getLoadedResources(newerDocument)).not.toBeNull();
+  });
+
   it('treats an unreadable file as missing', async () => {
     const { loadResources } = await createLoader({ readAsset: () => Promise.reject(new Error('Read failed')) });
     expect((await loadResources(IMAGE_DOCUMENT)).images.get('assets/photo.png')).toBeNull();

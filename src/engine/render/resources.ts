@@ -85,7 +85,9 @@ export function createResourceLoader(sources: ResourceSources): ResourceLoader {
     const cachedImages = getImageCache(document.id).images;
     const images = new Map<string, ImageAsset | null>();
     for (const path of assetPaths) images.set(path, cachedImages.get(path) ?? (await readImage(document.id, path)));
-    getImageCache(document.id).images = images;
+    // A load that finished meanwhile may be that of a newer version, whose images must stay loaded.
+    const cache = getImageCache(document.id);
+    cache.images = cache.images === cachedImages ? images : new Map([...cache.images, ...images]);
     return images;
   }
 
