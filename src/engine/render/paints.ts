@@ -6,7 +6,10 @@ import type { Color, GradientStop, Paint, StrokeStyle } from './displayList';
 /** Dash and gap lengths in stroke widths. A dot is not exactly 0 long, because PDF viewers lengthen such a dash. */
 const DASH_PATTERNS: Record<Stroke['dash'], readonly number[]> = { solid: [], dashed: [4, 3], dotted: [0.01, 2] };
 
-function getColor({ color, cmyk }: Pick<Stroke, 'color' | 'cmyk'>): Color {
+/** Millimetres. A thinner stroke rounds to a hairline in some back ends, and its dashes to an invalid PDF pattern. */
+const MIN_STROKE_WIDTH = 0.001;
+
+export function getColor({ color, cmyk }: Pick<Stroke, 'color' | 'cmyk'>): Color {
   return { hex: color, cmyk };
 }
 
@@ -40,9 +43,9 @@ export function createPaint(fill: Fill, box: Box | null): Paint {
   return { kind: 'linear', start, end, stops };
 }
 
-/** Returns null for a width of 0, which some back ends would draw as a hairline. */
+/** Returns null for a width under `MIN_STROKE_WIDTH`. */
 export function createStrokeStyle(stroke: Stroke | null, join: StrokeStyle['join'] = 'miter'): StrokeStyle | null {
-  if (!stroke || stroke.width === 0) return null;
+  if (!stroke || stroke.width < MIN_STROKE_WIDTH) return null;
   const { width, dash } = stroke;
   const dashes = DASH_PATTERNS[dash].map((length) => length * width);
   return { color: getColor(stroke), width, dashes, cap: dash === 'dotted' ? 'round' : 'butt', join };

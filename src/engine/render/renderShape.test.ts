@@ -28,6 +28,10 @@ describe('outlines', () => {
     ['no artwork', { shape: 'path' }],
     ['invalid path data', { shape: 'path', vector: { width: 1, height: 1, paths: [{ data: 'x' }] } }],
     ['no fill and a stroke of width 0', { filled: false, stroke: { color: '#000000', width: 0 } }],
+    [
+      'no fill and dashes that round to 0',
+      { filled: false, stroke: { color: '#000000', width: 1e-5, dash: 'dashed' } },
+    ],
   ])('draws nothing for a shape with %s', (_, fields) => {
     expect(getNodes(fields)).toEqual([]);
   });
