@@ -5,7 +5,7 @@ import { getPdfPageSizes, rasterizePdf } from '../support/pdf';
 
 const exportPdf = (fields) => exportTestFile(buildDocument({ stockId: 'avery-l7160', ...fields }), { format: 'pdf' });
 
-/** Returns the width in pixels of each horizontal stretch of ink. */
+/** Returns the width in pixels of each horizontal run of ink. */
 function measureInkWidths(bitmap) {
   const columns = Array.from({ length: bitmap.width }, (_, x) =>
     getInkBounds(buildBitmap(1, bitmap.height, (_x, y) => getPixel(bitmap, x, y))) ? '#' : ' ',
@@ -13,7 +13,7 @@ function measureInkWidths(bitmap) {
   return columns
     .join('')
     .match(/#+/g)
-    .map((stretch) => stretch.length);
+    .map((run) => run.length);
 }
 
 it('draws every glyph of `Tea 茶` in a Latin font', async () => {

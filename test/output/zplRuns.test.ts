@@ -134,7 +134,7 @@ describe('runs', () => {
 });
 
 describe('artwork', () => {
-  it('turns an 89 × 28 mm design once onto DYMO 99010', async () => {
+  it('rotates an 89 × 28 mm design once onto DYMO 99010', async () => {
     const elements = [{ type: 'shape', x: 2, y: 3, w: 20, h: 5 }];
     const [label] = await renderZpl(
       await exportZpl(buildDocument({ stockId: 'dymo-99010', die: { w: 89, h: 28 }, elements })),

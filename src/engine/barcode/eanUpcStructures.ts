@@ -9,7 +9,7 @@ interface DigitGroup {
   scale: number;
 }
 
-export interface EanUpcStructure {
+interface EanUpcStructure {
   /** Indexes, among the bar and space widths, of the bars that extend between the digits. */
   guardIndexes: ReadonlySet<number>;
   digitGroups: readonly DigitGroup[];

@@ -3,7 +3,7 @@ import { memoizeByValue } from '../boundedCache';
 import { getTokenNames } from '../merge/tokens';
 import { GROUP_SEPARATOR, type CodeSettings, type LinearSymbologyId } from './symbologies';
 
-export interface ModuleMatrix {
+interface ModuleMatrix {
   columnCount: number;
   rowCount: number;
   /** Row by row from the top; 1 is a dark module. */

@@ -1,6 +1,6 @@
 import type { DataSource } from '../document/dataSourceSchema';
 import type { SymbologyId } from '../document/elementSchema';
-import { getColumnValues, type MergeRecord } from '../merge/records';
+import { EMPTY_RECORD, getColumnValues, type MergeRecord } from '../merge/records';
 import { isRoundedNumber } from '../merge/roundedNumber';
 import { getTokenNames, parseTokens, substituteTokens } from '../merge/tokens';
 import { findInvalidCharacter } from './characterSets';
@@ -93,10 +93,9 @@ export function validatePayload(
   payload: string,
   options: PayloadOptions = {},
 ): PayloadProblem | null {
-  const record = { index: 0, rowIndex: null, getValue: (): undefined => undefined };
   const result = resolvePayload(
     { type: 'barcode', symbology, payload, shortValueFix: null },
-    { document: { dataSource: null }, record, options },
+    { document: { dataSource: null }, record: EMPTY_RECORD, options },
   );
   return result.status === 'invalid' ? result.problem : null;
 }

@@ -1,5 +1,6 @@
 import type { Box, Size } from '../geometry/box';
 import type { BarcodeNode, Color } from '../render/displayList';
+import { getColor } from '../render/paints';
 import type { CodeElement, Symbology } from './symbologies';
 
 /** Human-readable text, centred on `centerX`. */
@@ -32,7 +33,7 @@ export const LENGTH_TOLERANCE = 1e-6;
 export const CAPTION_METRICS = { baseline: 0.95, height: 1.2 };
 
 export function getSymbolColor({ fill }: CodeElement): Color {
-  return { hex: fill.stops[0].color, cmyk: fill.stops[0].cmyk };
+  return getColor(fill.stops[0]);
 }
 
 export function roundToDots(length: number, dotPitch: number | undefined): number {

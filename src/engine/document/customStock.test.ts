@@ -12,7 +12,7 @@ it('centres a grid of 3 × 8 labels of 50 × 30 mm on A4', () => {
   });
 });
 
-it('turns a label that fits the paper only sideways', () => {
+it('rotates a label that fits the paper only in the other orientation', () => {
   expect(createSheetStock({ w: 250, h: 80 }, 'a4')).toMatchObject({ pageW: 210, labelW: 80, labelH: 250 });
 });
 

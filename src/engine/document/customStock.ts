@@ -45,7 +45,7 @@ export function createRollStock({ w, h }: Size): Stock {
   };
 }
 
-function layOutAxis(pageLength: number, labelLength: number): { count: number; pitch: number; margin: number } {
+function layoutAxis(pageLength: number, labelLength: number): { count: number; pitch: number; margin: number } {
   const pitch = labelLength + GUTTER;
   const count = Math.max(1, Math.floor((pageLength - 2 * MIN_PAGE_MARGIN + GUTTER) / pitch));
   return { count, pitch, margin: Math.max(0, (pageLength - count * pitch + GUTTER) / 2) };
@@ -55,7 +55,7 @@ function doesSizeFit(label: Size, page: Size): boolean {
   return label.w <= page.w && label.h <= page.h;
 }
 
-/** Returns the size of the label's cell on `paper`, turned when it fits only that way, or undefined when it never fits. */
+/** Returns the size of the label's cell on `paper`, rotated when it fits only that way, or undefined when it never fits. */
 export function findCellSize({ w, h }: Size, paper: PaperId): Size | undefined {
   return [
     { w, h },
@@ -65,8 +65,8 @@ export function findCellSize({ w, h }: Size, paper: PaperId): Size | undefined {
 
 /** Centres as many labels as fit on the page of `stock`. */
 export function applyAutomaticGrid(stock: Stock): Stock {
-  const horizontal = layOutAxis(stock.pageW, stock.labelW);
-  const vertical = layOutAxis(stock.pageH, stock.labelH);
+  const horizontal = layoutAxis(stock.pageW, stock.labelW);
+  const vertical = layoutAxis(stock.pageH, stock.labelH);
   return {
     ...stock,
     cols: horizontal.count,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { documentSchema, SCHEMA_VERSION, type LabelDocument } from './schema';
 
 export type UnreadableStatus = 'damaged' | 'newerVersion';
-export type ParsedDocument = { status: 'ok'; document: LabelDocument } | { status: UnreadableStatus };
+type ParsedDocument = { status: 'ok'; document: LabelDocument } | { status: UnreadableStatus };
 
 const BYTE_ORDER_MARK = '\uFEFF';
 const newerVersionSchema = z.object({ schemaVersion: z.int().gt(SCHEMA_VERSION) });

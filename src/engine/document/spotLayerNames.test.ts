@@ -8,7 +8,7 @@ describe('findInkNameProblem', () => {
     ['FOIL', 'duplicate'],
     ['金'.repeat(42), null],
     ['金'.repeat(43), 'tooLong'],
-  ])('rates %s as %s', (name, expectedProblem) => {
+  ])('returns for the name %s the problem %s', (name, expectedProblem) => {
     expect(findInkNameProblem(name, ['Foil'])).toBe(expectedProblem);
   });
 });

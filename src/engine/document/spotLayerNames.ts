@@ -3,7 +3,7 @@ const RESERVED_INK_NAMES = ['Cyan', 'Magenta', 'Yellow', 'Black', 'All', 'None']
 /** The limit of a PDF name object. */
 const MAX_INK_NAME_BYTES = 127;
 
-export type InkNameProblem = 'reserved' | 'duplicate' | 'tooLong';
+type InkNameProblem = 'reserved' | 'duplicate' | 'tooLong';
 
 function includesName(names: readonly string[], name: string): boolean {
   return names.some((otherName) => otherName.trim().toLowerCase() === name.toLowerCase());

@@ -1,3 +1,4 @@
+import { expandHexColor } from '../color/hexColor';
 import type { LabelElement } from '../document/elementSchema';
 import type { Color } from '../render/displayList';
 import { changeStop } from './fillEdits';
@@ -113,6 +114,5 @@ export function listLabelColors(elements: readonly LabelElement[]): Color[] {
 /** Parses three or six hex digits, with or without `#`, to `#rrggbb`. Returns null for any other `text`. */
 export function parseHexInput(text: string): string | null {
   const digits = /^#?([0-9a-f]{3}|[0-9a-f]{6})$/.exec(text.normalize('NFKC').trim().toLowerCase())?.[1];
-  if (!digits) return null;
-  return `#${digits.length === 3 ? digits.replace(/./g, '$&$&') : digits}`;
+  return digits ? expandHexColor(`#${digits}`) : null;
 }

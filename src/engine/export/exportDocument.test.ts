@@ -82,7 +82,7 @@ describe('diagnostics', () => {
     });
   });
 
-  it('give way to the override, which outputs the right check digit', async () => {
+  it('do not block with the override, which outputs the right check digit', async () => {
     const png = await exportTestFile(buildDocument({ elements: [WRONG_EAN] }), {
       format: 'png',
       correctCheckDigits: true,

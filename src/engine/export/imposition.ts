@@ -8,7 +8,7 @@ import { transformPath, type Path } from '../geometry/path';
 const FIT_TOLERANCE = 0.5;
 
 /** `x` and `y` are the cell's top-left corner, in millimetres from the page's. The indexes are zero-based. */
-export interface CellPosition extends Point {
+interface CellPosition extends Point {
   pageIndex: number;
   column: number;
   row: number;
@@ -19,7 +19,7 @@ export function getCellCount(stock: Stock): number {
 }
 
 /** Limits `skipCount` so that the first label is on the first page. On a roll the result is always 0. */
-export function clampSkipCount(stock: Stock, skipCount: number): number {
+function clampSkipCount(stock: Stock, skipCount: number): number {
   return clamp(skipCount, 0, getCellCount(stock) - 1);
 }
 
@@ -61,7 +61,7 @@ export function doesDesignFitCell(die: Size, stock: Stock): boolean {
 
 /**
  * Maps label coordinates to cell coordinates, whose origin is the cell's top-left corner. The design is centred,
- * and turned 90° clockwise when `isDesignRotated`.
+ * and rotated 90° clockwise when `isDesignRotated`.
  */
 export function getCellTransform(die: Size, stock: Stock): Matrix {
   return getElementTransform({

@@ -2,7 +2,7 @@ import type { Die } from '../document/schema';
 import { expandBox, type Box, type Point } from './box';
 import { createEllipsePath, createPolygonPath, createRectanglePath, type Path } from './path';
 
-export interface Circle {
+interface Circle {
   center: Point;
   radius: number;
 }

@@ -6,7 +6,7 @@ const DATE_FIELD = 'date';
 const DATE_FIELD_PATTERN = /^date(?: *([+-]) *(\d{1,5}))?$/;
 
 /** Where the values of a field come from. */
-export type FieldSource =
+type FieldSource =
   { kind: 'serial'; serial: Serial } | { kind: 'column'; columnIndex: number } | { kind: 'date'; dayOffset: number };
 
 /** A Map, because a header may be named like a property of `Object.prototype`. */

@@ -31,12 +31,15 @@ export interface RecordSet {
   getRowRecord(rowIndex: number): MergeRecord;
 }
 
-export interface RecordDates {
+interface RecordDates {
   outputDate: Date;
   formatDate(date: Date): string;
 }
 
 type RecordFactory = (index: number, rowIndex: number | null) => MergeRecord;
+
+/** A record in which every field is unknown. */
+export const EMPTY_RECORD: MergeRecord = { index: 0, rowIndex: null, getValue: () => undefined };
 
 const MAX_CACHED_DATE_COUNT = 100;
 

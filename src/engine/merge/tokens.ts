@@ -3,7 +3,7 @@ import type { LabelElement } from '../document/elementSchema';
 import type { MergeRecord } from './records';
 
 /** `text` is the part's source text, so the parts of a string concatenate to that string. */
-export type TokenPart = { kind: 'literal'; text: string } | { kind: 'token'; text: string; field: string };
+type TokenPart = { kind: 'literal'; text: string } | { kind: 'token'; text: string; field: string };
 
 const MAX_CACHED_TEXT_COUNT = 2000;
 const TOKEN_PATTERN = /(\{\{ *[^{}\s][^{}\n]*\}\})/;

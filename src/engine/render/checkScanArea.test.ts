@@ -20,7 +20,7 @@ const WHOLE_LABEL = { x: 2, y: 2, w: 96, h: 96 };
 const buildPanel = (color, fields = WHOLE_LABEL) => ({ type: 'shape', fill: buildSolidFill(color), ...fields });
 const buildLabel = (elements, fields = {}) => buildDocument({ die: { w: 100, h: 100 }, elements, ...fields });
 
-async function getCodes(document, options) {
+async function getDiagnosticCodes(document, options) {
   return (await renderDocument(document, options)).diagnostics.map(({ code }) => code);
 }
 
@@ -57,7 +57,7 @@ it.each([
   ['black bars on red, which a scanner sees as white', [buildPanel('#ff2020'), CODE]],
   ['a dark red QR code', [{ type: 'qr', fill: buildSolidFill('#e01010') }]],
 ])('accepts %s', async (_, elements) => {
-  expect(await getCodes(buildLabel(elements))).toEqual([]);
+  expect(await getDiagnosticCodes(buildLabel(elements))).toEqual([]);
 });
 
 it.each([
@@ -84,7 +84,7 @@ it.each([
   ],
   ['a shadow of the bars', [{ ...CODE, shadow: { dx: 0.3, dy: 0.3, blur: 0.3, color: '#000000' } }]],
 ])('reports a covered quiet zone for %s', async (_, elements) => {
-  expect(await getCodes(buildLabel(elements))).toEqual(['quietZoneCovered']);
+  expect(await getDiagnosticCodes(buildLabel(elements))).toEqual(['quietZoneCovered']);
 });
 
 it.each([
@@ -96,7 +96,7 @@ it.each([
   ['a gradient that darkens under the bars', [buildGradient(0.51), CODE]],
   ['a path whose inner contour is no hole', [buildRing('nonzero'), CODE]],
 ])('reports low contrast for %s', async (_, elements) => {
-  expect(await getCodes(buildLabel(elements))).toEqual(['lowContrast']);
+  expect(await getDiagnosticCodes(buildLabel(elements))).toEqual(['lowContrast']);
 });
 
 it.each([
@@ -106,14 +106,14 @@ it.each([
 ])('judges a %s image behind the code by its pixels', async (_, color, expectedCodes) => {
   const assets = { 'assets/photo.png': encodePng(buildBitmap(200, 200, (x) => (x < 20 ? [0, 0, 0, 255] : color))) };
   const document = buildLabel([{ type: 'image', x: 35, y: 30, w: 30, h: 30 }, CODE]);
-  expect(await getCodes(document, { assets })).toEqual(expectedCodes);
+  expect(await getDiagnosticCodes(document, { assets })).toEqual(expectedCodes);
 });
 
 it('ignores varnish over the code', async () => {
   const spotLayers = [{ id: 'varnish-1', kind: 'varnish', name: 'Gloss' }];
-  expect(await getCodes(buildLabel([CODE, { ...buildPanel('#000000'), layer: 'varnish-1' }], { spotLayers }))).toEqual(
-    [],
-  );
+  expect(
+    await getDiagnosticCodes(buildLabel([CODE, { ...buildPanel('#000000'), layer: 'varnish-1' }], { spotLayers })),
+  ).toEqual([]);
 });
 
 describe('in a run', () => {
@@ -135,8 +135,8 @@ describe('in a run', () => {
   );
 
   it('reports only the records whose text reaches the code', async () => {
-    expect(await getCodes(document, { recordIndex: 1 })).toEqual(['quietZoneCovered']);
-    expect(await getCodes(document, { recordIndex: 0 })).toEqual([]);
+    expect(await getDiagnosticCodes(document, { recordIndex: 1 })).toEqual(['quietZoneCovered']);
+    expect(await getDiagnosticCodes(document, { recordIndex: 0 })).toEqual([]);
   });
 
   it('reuses the result when only the encoded data changes', async () => {

@@ -13,7 +13,7 @@ export interface DiagnosticGroup {
   occurrences: DiagnosticOccurrence[];
 }
 
-export interface DiagnosticCollector {
+interface DiagnosticCollector {
   addRecord(recordIndex: number, diagnostics: readonly Diagnostic[]): void;
   /** Returns the errors and then the warnings, each in the order of their first occurrence. */
   getGroups(): DiagnosticGroup[];

@@ -71,10 +71,10 @@ function clampPoint({ x, y }: Point, area: Box): Point {
 
 /** A dashed stroke counts as solid. */
 function findStrokeRegions(polylines: readonly Polygon[], area: Box, { width, color }: StrokeStyle): PaintedRegion[] {
-  const reach = expandBox(area, width / 2);
+  const expandedArea = expandBox(area, width / 2);
   const edges = polylines
     .flatMap((polyline) => getPolygonEdges(polyline).slice(0, -1))
-    .flatMap((edge) => clipEdge(edge, reach) ?? []);
+    .flatMap((edge) => clipEdge(edge, expandedArea) ?? []);
   if (edges.length === 0) return [];
   return [
     {
@@ -107,24 +107,26 @@ function getWordQuads({ runs, stroke }: TextNode, transform: Matrix): Polygon[] 
  */
 export function findPaintedRegions(node: DisplayNode, transform: Matrix, area: Box, skia: SkiaApi): PaintedRegion[] {
   const inverse = invertMatrix(transform);
-  const toNodePoint = (point: Point): Point => transformPoint(inverse, point);
+  const convertToNodePoint = (point: Point): Point => transformPoint(inverse, point);
   switch (node.kind) {
     case 'path': {
       const { fill, fillRule, stroke } = node;
       const polylines = flattenPath(transformPath(transform, node.path));
       return [
-        ...(fill ? findFillRegions(polylines, area, (point) => samplePaint(fill, toNodePoint(point)), fillRule) : []),
+        ...(fill
+          ? findFillRegions(polylines, area, (point) => samplePaint(fill, convertToNodePoint(point)), fillRule)
+          : []),
         ...(stroke ? findStrokeRegions(polylines, area, stroke) : []),
       ];
     }
     case 'text':
       return findFillRegions(getWordQuads(node, transform), area, (point) =>
-        node.stroke ? getRgb(node.stroke.color) : samplePaint(node.fill, toNodePoint(point)),
+        node.stroke ? getRgb(node.stroke.color) : samplePaint(node.fill, convertToNodePoint(point)),
       );
     case 'image':
       if (node.isShadow) return [];
       return findFillRegions([transformCorners(transform, node.clip ?? node.box)], area, (point, backdrop) =>
-        sampleImage(skia, node, toNodePoint(point), backdrop),
+        sampleImage(skia, node, convertToNodePoint(point), backdrop),
       );
     case 'bars':
     case 'matrix':

@@ -2,14 +2,14 @@ import { layoutLinearSymbol } from '../barcode/linearLayout';
 import { layoutMatrixSymbol } from '../barcode/matrixLayout';
 import type { BarcodeElement } from '../document/elementSchema';
 import type { ElementDrawing, RenderContext } from './elementRenderer';
-import { findMissingCharacter } from './renderBarcodeCaptions';
+import { findMissingCaptionCharacter } from './renderBarcodeCaptions';
 import { renderSymbol } from './renderBarcodeSymbol';
 
 /** The only symbology whose human-readable text can go beyond ASCII. */
 function renderDataMatrix(element: BarcodeElement, context: RenderContext): ElementDrawing {
   const { dotPitch } = context.options;
   const drawing = renderSymbol(element, context, (content) => layoutMatrixSymbol(element, content, dotPitch));
-  const character = findMissingCharacter(drawing.nodes);
+  const character = findMissingCaptionCharacter(drawing.nodes);
   if (character) drawing.diagnostics.push({ elementId: element.id, code: 'missingGlyph', character });
   return drawing;
 }

@@ -35,7 +35,7 @@ export function renderCaptions(
 }
 
 /** Returns the first character of the captions in `nodes` that no font has. */
-export function findMissingCharacter(nodes: readonly DisplayNode[]): string | undefined {
+export function findMissingCaptionCharacter(nodes: readonly DisplayNode[]): string | undefined {
   const runs = nodes.flatMap((node) => (node.kind === 'text' ? node.runs : []));
   const glyphs = runs.flatMap((run) => run.sequences).flatMap((sequence) => sequence.glyphs);
   return glyphs.find((glyph) => glyph.id === MISSING_GLYPH_ID)?.text;

@@ -112,7 +112,7 @@ const FAMILY_DEFINITIONS = {
 /** The name of a `.ttf` file in its `@expo-google-fonts` package, without the extension. */
 export type FontFileId = (typeof FAMILY_DEFINITIONS)[FontId]['styles'][number]['file'];
 
-export interface FontFamily {
+interface FontFamily {
   name: string;
   styles: readonly { weight: FontWeight; italic: boolean; file: FontFileId }[];
 }

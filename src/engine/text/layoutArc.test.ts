@@ -31,7 +31,7 @@ describe.each([
 it.each([
   [40, 8.88],
   [-40, -8.33],
-])('turns the glyphs along the tangent at radius %d', async (arcRadius, expectedRotation) => {
+])('rotates the glyphs along the tangent at radius %d', async (arcRadius, expectedRotation) => {
   expect((await renderArc('ABC', arcRadius)).node.runs[2].rotation).toBeCloseTo(expectedRotation);
 });
 

@@ -47,7 +47,7 @@ it.each([
   ['2027', 90],
   ['80g', 90],
   ['3.5', 90],
-])('sets %s as one piece turned by %d°', async (text, expectedRotation) => {
+])('sets %s as one run rotated by %d°', async (text, expectedRotation) => {
   const { item, node } = await renderVertical(`茶${text}茶`, { h: 80 });
   expect(getRunTexts(item)).toEqual(['茶', text, '茶']);
   expect(node.runs[1].rotation).toBe(expectedRotation);
@@ -56,7 +56,7 @@ it.each([
 it.each([
   ['noto-sans-sc', 0],
   ['lora', 90],
-])('turns a quotation mark in %s by %d°', async (font, expectedRotation) => {
+])('rotates a quotation mark in %s by %d°', async (font, expectedRotation) => {
   expect((await renderVertical('“茶”', { font })).node.runs[0].rotation).toBe(expectedRotation);
 });
 

@@ -23,7 +23,7 @@ export interface WrappedText<Item> {
 }
 
 /** Millimetres. For vertical text, `lineLength` is the box's height and `blockLength` its width. */
-export interface TextFrame {
+interface TextFrame {
   lineLength: number;
   blockLength: number;
 }

@@ -2,7 +2,7 @@ import { PAPER_SIZES, type PaperId } from '../../document/customStock';
 import type { CjkFontId, ElementInput } from '../../document/elementSchema';
 import { CUSTOM_STOCK_ID, documentSchema, SCHEMA_VERSION, type LabelDocument, type Unit } from '../../document/schema';
 import type { Box, Point } from '../../geometry/box';
-import type { MergeRecord } from '../../merge/records';
+import { EMPTY_RECORD } from '../../merge/records';
 import { renderLabel } from '../../render/renderLabel';
 import type { ResourceLoader } from '../../render/resources';
 import { CALIBRATION_FRAMES } from '../calibration';
@@ -15,7 +15,6 @@ const ARROW = { headLength: 3, headWidth: 1.8, shaftWidth: 0.2 };
 const ARROW_INSET = 25;
 const CAPTION_HEIGHT = 12;
 const TEXT_MARGIN = 12;
-const EMPTY_RECORD: MergeRecord = { index: 0, rowIndex: null, getValue: () => undefined };
 
 export interface CalibrationPage {
   paper: PaperId;

@@ -4,7 +4,7 @@ import { Deflate } from 'pako';
 const DEFLATE_OPTIONS = { level: 1, memLevel: 6 } as const;
 
 /** Compresses a stream for the `FlateDecode` filter, one chunk at a time. */
-export interface Compressor {
+interface Compressor {
   addChunk(bytes: Uint8Array): void;
   finish(): Uint8Array;
 }

@@ -16,7 +16,7 @@ const CUT_LINE_COLOR = { hex: '#808080', cmyk: null };
 /** Millimetres around the die that hold the outer half of an outline's stroke. */
 const OUTLINE_MARGIN = 1;
 
-export interface SheetLayout {
+interface SheetLayout {
   die: Die;
   stock: Stock;
   skipCount: number;

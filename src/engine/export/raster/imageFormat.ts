@@ -1,13 +1,13 @@
 import type { ImageAsset } from '../../render/displayList';
+import { PNG_SIGNATURE } from './pngChunk';
 
-const PNG_SIGNATURE = [0x89, 0x50, 0x4e, 0x47];
 const JPEG_START_OF_IMAGE = [0xff, 0xd8];
 const JPEG_START_OF_SCAN = [0xff, 0xda];
 const JPEG_END_OF_IMAGE = [0xff, 0xd9];
 const JPEG_PADDING = [0xff, 0xff];
 const JPEG_MARKER_LENGTH = 2;
 
-function hasBytesAt(bytes: Uint8Array, offset: number, expectedBytes: readonly number[]): boolean {
+function hasBytesAt(bytes: Uint8Array, offset: number, expectedBytes: readonly number[] | Uint8Array): boolean {
   return expectedBytes.every((byte, index) => bytes[offset + index] === byte);
 }
 

@@ -1,6 +1,6 @@
 import { MILLIMETERS_PER_INCH } from '../../geometry/units';
 import type { ImageAsset } from '../../render/displayList';
-import { createPngChunk } from './pngChunk';
+import { concatenateBytes, createPngChunk } from './pngChunk';
 
 /** The signature and the IHDR chunk, which start every PNG file. */
 const PNG_HEADER_LENGTH = 33;
@@ -19,11 +19,7 @@ function addPngResolution(png: Uint8Array, dpi: number): Uint8Array {
   density.setUint8(8, PNG_UNIT_METER);
   const chunk = createPngChunk('pHYs', new Uint8Array(density.buffer));
 
-  const bytes = new Uint8Array(png.length + chunk.length);
-  bytes.set(png.subarray(0, PNG_HEADER_LENGTH));
-  bytes.set(chunk, PNG_HEADER_LENGTH);
-  bytes.set(png.subarray(PNG_HEADER_LENGTH), PNG_HEADER_LENGTH + chunk.length);
-  return bytes;
+  return concatenateBytes([png.subarray(0, PNG_HEADER_LENGTH), chunk, png.subarray(PNG_HEADER_LENGTH)]);
 }
 
 function addJpegResolution(jpeg: Uint8Array, dpi: number): Uint8Array {

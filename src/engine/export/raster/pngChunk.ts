@@ -1,5 +1,7 @@
 import { buf as computeCrc32 } from 'crc-32';
 
+export const PNG_SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
+
 const TYPE_OFFSET = 4;
 const DATA_OFFSET = 8;
 const CHECKSUM_LENGTH = 4;
@@ -14,4 +16,14 @@ export function createPngChunk(type: string, data: Uint8Array): Uint8Array {
   chunk.set(data, DATA_OFFSET);
   view.setInt32(checksumOffset, computeCrc32(chunk.subarray(TYPE_OFFSET, checksumOffset)));
   return chunk;
+}
+
+export function concatenateBytes(parts: readonly Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
+  let offset = 0;
+  for (const part of parts) {
+    bytes.set(part, offset);
+    offset += part.length;
+  }
+  return bytes;
 }

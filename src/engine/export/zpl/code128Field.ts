@@ -3,7 +3,7 @@ import type { LinearBarcodeNode } from '../../render/displayList';
 
 type Subset = 'A' | 'B' | 'C';
 
-export interface Code128Field {
+interface Code128Field {
   /** The mode parameter of `^BC`: with `N` the data selects the subsets, and with `A` the printer does. */
   mode: 'N' | 'A';
   data: string;

@@ -1,10 +1,9 @@
 import { deflate } from 'pako';
 import type { DisplayList } from '../../render/displayList';
-import { createPngChunk } from '../raster/pngChunk';
+import { concatenateBytes, createPngChunk, PNG_SIGNATURE } from '../raster/pngChunk';
 import { getBytesPerRow, getRegionRow, type MonoBitmap } from './monoBitmap';
 import { createZplPage, getPageRegion, getProcessItems, rasterizeRegion, type ZplSettings } from './zplPage';
 
-const PNG_SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
 const HEADER_LENGTH = 13;
 const BIT_DEPTH = 1;
 const INDEXED_COLOR_TYPE = 3;
@@ -38,14 +37,4 @@ export function createZplPreview(settings: ZplSettings, displayList: DisplayList
     createPngChunk('IDAT', deflate(createScanlines(bitmap), { level: 1 })),
     createPngChunk('IEND', new Uint8Array(0)),
   ]);
-}
-
-function concatenateBytes(parts: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
-  let offset = 0;
-  for (const part of parts) {
-    bytes.set(part, offset);
-    offset += part.length;
-  }
-  return bytes;
 }

@@ -3,7 +3,7 @@ import { unzipSync, zipSync, type Unzipped, type UnzipFileInfo } from 'fflate';
 import { convertToMegabytes, LIMITS } from '../../limits';
 import { ImportError } from './importError';
 
-export interface WorkbookArchive {
+interface WorkbookArchive {
   /** An uncompressed archive of the verified entries. */
   bytes: Uint8Array;
   /** Row elements in the longest worksheet. Formatted blank rows count too. */
