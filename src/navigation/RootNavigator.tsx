@@ -25,6 +25,11 @@ const PUSHED_ROUTES = [
 ] as const;
 /** These slide up like modals but are pushed, because a native modal would cover the sheets, dialogs and snackbar. */
 const MODAL_ROUTES = ['NewLabel', 'LabelSettings', 'Export', 'Paywall'] as const;
+/**
+ * Only one screen may freeze, because React 19.2 retries two suspended screens in turn without end. On Fabric, the
+ * Editor still renders on each edit while it is directly under the top screen.
+ */
+const EDITOR_OPTIONS = { gestureEnabled: false, freezeOnBlur: true };
 
 export function RootNavigator(): ReactElement {
   const { scheme, colors } = useTheme();
@@ -41,15 +46,13 @@ export function RootNavigator(): ReactElement {
           layout={({ state, children }) => <DocumentRouter routes={state.routes}>{children}</DocumentRouter>}
           screenOptions={{
             headerShown: false,
-            // On Fabric this skips the screen directly under the top one, which still renders on each edit.
-            freezeOnBlur: true,
             // iOS 26 would otherwise take a drag on a slider as a swipe back.
             fullScreenGestureEnabled: false,
             animation: isMotionReduced ? 'none' : 'default',
           }}
         >
           <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Screen name="Editor" getComponent={SCREEN_LOADERS.Editor} options={{ gestureEnabled: false }} />
+          <Stack.Screen name="Editor" getComponent={SCREEN_LOADERS.Editor} options={EDITOR_OPTIONS} />
           {PUSHED_ROUTES.map((name) => (
             <Stack.Screen key={name} name={name} getComponent={SCREEN_LOADERS[name]} />
           ))}
