@@ -3,6 +3,7 @@ import * as recordChecks from '../../src/engine/render/checkRecords';
 import { fill, launchApp, launchEditor, press, receiveFile } from '../support/app';
 import { decodeBitmap } from '../support/bitmaps';
 import * as bottomSheet from '../support/bottomSheetMock';
+import { buildRollLabel } from '../support/dataScreen';
 import { decodeBarcodes } from '../support/decodeBarcodes';
 import { buildDocument } from '../support/documents';
 import { extractPdfText, getPdfPageSizes, matchLengths, measureInk } from '../support/pdf';
@@ -38,6 +39,12 @@ describe('errors', () => {
     await press('PDF');
     expect(await screen.findByText('Check digit should be 1')).toBeVisible();
     expect(screen.getByRole('button', { name: 'Export PDF' })).toBeDisabled();
+  });
+
+  it('blocks Export while an image file is missing', async () => {
+    await launchExport(buildDocument({ elements: [{ type: 'image' }] }));
+    await press('PDF');
+    expect(await screen.findByRole('button', { name: 'Export PDF', disabled: true })).toBeVisible();
   });
 
   it('outputs the right check digit after the override', async () => {
@@ -231,5 +238,20 @@ describe('runs', () => {
     await receiveFile(printer.printPdf, 'Print');
     await press('Close');
     expect(screen.getByRole('heading', { name: 'Print / Export' })).toBeVisible();
+  });
+});
+
+describe('page options', () => {
+  it('adds the bleed to each side of a PDF', async () => {
+    const { sharing } = await launchExport(buildDocument({ elements: [{ type: 'text' }] }));
+    await press('PDF');
+    await press('Include bleed');
+    expect(await getPdfPageSizes(await receiveFile(sharing.shareFile, 'Export PDF'))).toEqual([{ w: 53, h: 33 }]);
+  });
+
+  it('prints a roll design on plain A4 paper', async () => {
+    const { printer } = await launchExport(buildRollLabel({ elements: [{ type: 'text' }] }));
+    await press('Plain paper');
+    expect(await getPdfPageSizes(await receiveFile(printer.printPdf, /^Print/))).toEqual([{ w: 210, h: 297 }]);
   });
 });

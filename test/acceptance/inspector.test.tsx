@@ -234,3 +234,23 @@ describe('Pro content', () => {
     expect(await screen.findByRole('button', { name: 'Restore purchase' })).toBeVisible();
   });
 });
+
+describe('single controls', () => {
+  it.each([
+    ['Vertical', { type: 'text' }, { vertical: true }],
+    ['Human-readable text', { type: 'barcode' }, { showText: false }],
+    [/^H\b/, { type: 'qr' }, { ecLevel: 'H' }],
+    ['Allow it', { type: 'shape', x: 0 }, { ignoreSafeArea: true }],
+  ])('%s changes the element', async (controlName, fields, expectedFields) => {
+    const services = await inspectElement(fields);
+    await press(controlName);
+    await waitForElement(services, expectedFields);
+  });
+
+  it('rotates the element by a typed angle', async () => {
+    const services = await inspectElement({ type: 'shape' });
+    await press('Position');
+    await fill('Rotation', '30');
+    await waitForElement(services, { rotation: 30 });
+  });
+});

@@ -3,7 +3,7 @@ import { ROLL_TEMPLATE_CASES, TEMPLATE_CASES } from '../../../test/support/templ
 import { getUsedFields } from '../../engine/merge/tokens';
 import { LANGUAGES } from '../../i18n/languages';
 import { TRANSLATIONS } from '../../i18n/translations';
-import { getTemplate } from './catalog';
+import { getTemplate, TEMPLATES } from './catalog';
 
 const documents = TEMPLATE_CASES.map(([, document]) => document);
 
@@ -26,6 +26,11 @@ function doesEndInBleed({ x, y, w, h }, die) {
 }
 
 describe('the catalog', () => {
+  it('has nine templates in each free category and 24 in Pro', () => {
+    const counts = Object.fromEntries(Object.entries(TEMPLATES).map(([category, { length }]) => [category, length]));
+    expect(counts).toEqual({ home: 9, business: 9, shipping: 9, food: 9, events: 9, industrial: 9, pro: 24 });
+  });
+
   it('lists each named template once', () => {
     expect(documents.map(({ id }) => id).sort()).toEqual(Object.keys(TRANSLATIONS.en.templateNames).sort());
   });

@@ -21,13 +21,14 @@ interface OptionPickerProps<Name extends keyof ExportOptions> extends OptionSect
   title: string;
   name: Name;
   values: readonly ExportOptions[Name][];
+  formatValue?: (value: ExportOptions[Name]) => string;
 }
 
 /** Absent when the format lacks the option `name`. A value is locked when the exporter would refuse it. */
 function OptionPicker<Name extends 'dpi' | 'zplDpi' | 'colorMode'>(
   props: OptionPickerProps<Name>,
 ): ReactElement | null {
-  const { title, name, values, job, onChange } = props;
+  const { title, name, values, formatValue = String, job, onChange } = props;
   const { isLocked, runIfUnlocked } = useProGate();
   if (!hasExportOption(job.options, name)) return null;
 
@@ -41,7 +42,7 @@ function OptionPicker<Name extends 'dpi' | 'zplDpi' | 'colorMode'>(
         label={title}
         options={values.map((value) => ({
           value,
-          label: String(value).toUpperCase(),
+          label: formatValue(value),
           isLocked: isLocked(getFeature(value)),
         }))}
         value={job.options[name]}
@@ -60,7 +61,13 @@ export function FileOptions(props: OptionSectionProps): ReactElement {
     <>
       <OptionPicker {...props} title={t('output.resolution')} name="dpi" values={DPI_VALUES} />
       <OptionPicker {...props} title={t('output.printerResolution')} name="zplDpi" values={ZPL_DPI_VALUES} />
-      <OptionPicker {...props} title={t('output.color')} name="colorMode" values={COLOR_MODES} />
+      <OptionPicker
+        {...props}
+        title={t('output.color')}
+        name="colorMode"
+        values={COLOR_MODES}
+        formatValue={(mode) => t(`inspector.color.modes.${mode}`)}
+      />
       {hasExportOption(options, 'includeBleed') && document.die.bleed > 0 && (
         <RowGroup>
           <ToggleRow

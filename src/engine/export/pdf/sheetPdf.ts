@@ -36,6 +36,8 @@ export function createSheetPdfWriter(layout: SheetLayout, settings: PdfSettings)
   const writer = createContentWriter(settings);
   const formatArtwork = createCellArtworkFormatter(writer, die, stock);
   const mediaBox = { x: 0, y: 0, w: stock.pageW, h: stock.pageH };
+  // A press sheet is delivered whole, so the finished size that a preflight check asks for is the page's own.
+  const pageBoxes = settings.colorMode === 'cmyk' ? { mediaBox, bleedBox: mediaBox, trimBox: mediaBox } : { mediaBox };
   const pageTransform = formatTransform(getCalibrationTransform(calibration, mediaBox));
   const cellTransform = getCellTransform(die, stock);
   const outlines = formatOutlines(writer, layout, settings);
@@ -43,7 +45,7 @@ export function createSheetPdfWriter(layout: SheetLayout, settings: PdfSettings)
   let labelCount = 0;
 
   function beginPage(): PageStream {
-    const stream = writer.file.beginPage({ mediaBox });
+    const stream = writer.file.beginPage(pageBoxes);
     stream.addContent(pageTransform);
     return stream;
   }
