@@ -36,6 +36,12 @@ describe('files', () => {
     expect(Buffer.from(file.bytes).toString('latin1', 0, 100)).toContain(signature);
   });
 
+  it('names a CMYK PDF differently from the separations', async () => {
+    const { file } = await exportTestDocument(buildDocument({ name: 'Wine' }), { format: 'pdf', colorMode: 'cmyk' });
+
+    expect(file.name).toBe('Wine CMYK.pdf');
+  });
+
   it('gives a 50 × 30 mm label as a 591 × 354 px PNG whose barcode decodes', async () => {
     const document = buildDocument({ elements: [{ type: 'text' }, { type: 'barcode', payload: '400638133393' }] });
     const png = await exportTestFile(document, { format: 'png' }, { isPro: false });

@@ -101,6 +101,11 @@ export function getOutputStock({ document, stock }: ExportJob, { plainPaper }: E
     : stock;
 }
 
+/** A CMYK PDF goes to the print shop together with the separations, so the two need different names. */
+function getFileName({ name }: LabelDocument, { format, colorMode }: ExportOptions): string {
+  return `${sanitizeFileName(name)}${colorMode === 'cmyk' ? ' CMYK' : ''}.${FORMAT_DEFINITIONS[format].extension}`;
+}
+
 function getPages(
   { die, spotLayers }: LabelDocument,
   stock: Stock,
@@ -136,7 +141,7 @@ function createPlan(job: ExportJob, options: ExportOptions): ExportPlan {
     labelCount,
     ...getPages(document, stock, options, labelCount),
     isCropped: STOCK_FORMATS.includes(options.format) && !doesDesignFitCell(document.die, stock),
-    fileName: `${sanitizeFileName(document.name)}.${FORMAT_DEFINITIONS[options.format].extension}`,
+    fileName: getFileName(document, options),
   };
 }
 
