@@ -1,5 +1,5 @@
 import { buildDataSource } from '../../../test/support/dataFiles';
-import { formatColumnAsPrice } from './formatPrices';
+import { formatColumnAsPrice, isPriceLikeColumn } from './formatPrices';
 
 function formatCells(cells, locale = 'en-US', currency = 'USD') {
   const source = buildDataSource({ headers: ['Price'], rows: cells.map((cell) => [cell]) });
@@ -77,4 +77,13 @@ it.each([
 ])('reads its own %s %s prices back unchanged', (locale, currency) => {
   const { cells } = formatCells(['1234', '-4.5'], locale, currency);
   expect(formatCells(cells, locale, currency)).toEqual({ cells, skippedCells: [] });
+});
+
+it.each([
+  ['1.5', true],
+  ['2,95', true],
+  ['€1.50', false],
+  ['4006381333931', false],
+])('reports whether a column with %s could be formatted as a price: %s', (cell, expected) => {
+  expect(isPriceLikeColumn(buildDataSource({ headers: ['A'], rows: [[''], [cell]] }), 0)).toBe(expected);
 });

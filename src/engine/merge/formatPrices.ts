@@ -28,6 +28,9 @@ interface ColumnContext {
 const CURRENCY_SIGNS = /[$£¥₠-⃀円元]/g;
 /** Units that people type and Intl does not produce. */
 const CURRENCY_WORDS: Record<string, string[] | undefined> = { JPY: ['円'], CNY: ['元'], TWD: ['元'], EUR: ['EURO'] };
+const SAMPLE_ROW_COUNT = 20;
+/** The shortest GTIN has eight digits. */
+const PLAIN_AMOUNT = /^\d{1,7}([.,]\d+)?$/;
 
 function getCurrencyUnits({ locale, currency }: PriceFormat): string[] {
   const symbols = [locale, 'en'].flatMap(
@@ -97,4 +100,9 @@ export function formatColumnAsPrice(
     return cell;
   });
   return { dataSource: formattedDataSource, skippedCells };
+}
+
+/** Returns whether one of the column's first cells is a plain number that could be a price. */
+export function isPriceLikeColumn({ rows }: DataSource, columnIndex: number): boolean {
+  return rows.slice(0, SAMPLE_ROW_COUNT).some((row) => PLAIN_AMOUNT.test(row[columnIndex] ?? ''));
 }

@@ -24,14 +24,20 @@ function FixErrorButton({ errors }: { errors: readonly Problem[] }): ReactElemen
   const { records, record } = useCurrentRecord();
   const error = errors.find(({ recordIndexes }) => recordIndexes.includes(record.index)) ?? errors[0];
   const { recordIndex } = getOccurrence(error, record.index);
+  const { rowIndex } = records.getRecord(recordIndex);
+  // With a quantity column, the row that opens has another number than its record.
+  const fixTitle =
+    rowIndex === null || rowIndex === recordIndex
+      ? t('preview.fixRecord', { number: recordIndex + 1 })
+      : t('preview.fixRow', { number: rowIndex + 1 });
 
   function openRecord(): void {
     dispatch(recordSelected(recordIndex));
-    openRow(records.getRecord(recordIndex).rowIndex);
+    openRow(rowIndex);
   }
 
   return error.scope === 'row' ? (
-    <Button icon="build" title={t('preview.fixRecord', { number: recordIndex + 1 })} onPress={openRecord} />
+    <Button icon="build" title={fixTitle} onPress={openRecord} />
   ) : (
     <Button icon="build" title={t('preview.fixLabel')} onPress={() => openElement(error.element.id, recordIndex)} />
   );

@@ -7,8 +7,10 @@ import { Row } from '../../../components/Stack';
 import type { DataSource } from '../../../engine/document/dataSourceSchema';
 import { hasDataFile } from '../../../engine/merge/dataSourceEdits';
 import { getUsedFields } from '../../../engine/merge/tokens';
+import { replaceDataSource } from '../../../store/editor/dataEdits';
 import { selectDocument } from '../../../store/editor/selectors';
-import { useAppSelector } from '../../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { ColumnEditReport, type ColumnEdit } from '../rows/ColumnEditReport';
 import { SPACING } from '../../../theme/metrics';
 import { FieldChip } from './FieldChip';
 import { FieldSheet } from './FieldSheet';
@@ -21,10 +23,18 @@ interface FieldSectionProps {
 
 export function FieldSection({ dataSource, onAddField, onEnableSerial }: FieldSectionProps): ReactElement | null {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const fields = getUsedFields(useAppSelector(selectDocument).elements);
   // `field` outlives `isOpen`, so that the sheet keeps its content while it closes.
   const [sheet, setSheet] = useState({ field: '', isOpen: false });
+  const [columnEdit, setColumnEdit] = useState<ColumnEdit | null>(null);
   const addAction = { title: t('data.addField.title'), onPress: onAddField };
+
+  function applyColumnEdit(edit: ColumnEdit): void {
+    setSheet({ ...sheet, isOpen: false });
+    setColumnEdit(edit);
+    dispatch(replaceDataSource(edit.dataSource));
+  }
 
   if (fields.length === 0) {
     // Without a file, the serial settings offer to add the only field there is.
@@ -47,11 +57,15 @@ export function FieldSection({ dataSource, onAddField, onEnableSerial }: FieldSe
           />
         ))}
       </Row>
+      {columnEdit && (
+        <ColumnEditReport dataSource={dataSource} edit={columnEdit} onUndone={() => setColumnEdit(null)} />
+      )}
       <FieldSheet
         {...sheet}
         dataSource={dataSource}
         onClose={() => setSheet({ ...sheet, isOpen: false })}
         onEnableSerial={onEnableSerial}
+        onEditColumn={applyColumnEdit}
       />
     </Section>
   );

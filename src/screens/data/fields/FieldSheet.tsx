@@ -8,11 +8,14 @@ import { Sheet, type SheetProps } from '../../../components/Sheet';
 import type { DataSource } from '../../../engine/document/dataSourceSchema';
 import { hasDataFile, setFieldMapping, setFieldOptional } from '../../../engine/merge/dataSourceEdits';
 import { getFieldHeader, resolveField, SERIAL_FIELD } from '../../../engine/merge/fields';
+import { isPriceLikeColumn } from '../../../engine/merge/formatPrices';
 import { suggestHeaders } from '../../../engine/merge/suggestHeaders';
 import { formatToken } from '../../../engine/merge/tokens';
 import { editDataSource } from '../../../store/editor/dataEdits';
 import { useAppDispatch } from '../../../store/hooks';
 import { ColumnList, isColumnListSearchable } from '../ColumnList';
+import type { ColumnEdit } from '../rows/ColumnEditReport';
+import { PriceTool } from '../rows/ColumnToolsSheet';
 
 interface FieldProps extends Pick<SheetProps, 'onClose'> {
   dataSource: DataSource;
@@ -21,6 +24,7 @@ interface FieldProps extends Pick<SheetProps, 'onClose'> {
 
 interface FieldSheetProps extends FieldProps, Pick<SheetProps, 'isOpen'> {
   onEnableSerial: () => void;
+  onEditColumn: (edit: ColumnEdit) => void;
 }
 
 function ColumnSection({ dataSource, field, onClose }: FieldProps): ReactElement {
@@ -56,11 +60,20 @@ function ColumnSection({ dataSource, field, onClose }: FieldProps): ReactElement
 }
 
 /** Chooses the column of a field, and whether its value may be empty. */
-export function FieldSheet({ isOpen, onClose, dataSource, field, onEnableSerial }: FieldSheetProps): ReactElement {
+export function FieldSheet({
+  isOpen,
+  onClose,
+  dataSource,
+  field,
+  onEnableSerial,
+  onEditColumn,
+}: FieldSheetProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const sourceKind = resolveField(dataSource, field)?.kind;
   const isMappable = hasDataFile(dataSource) && sourceKind !== 'serial';
+  const fieldHeader = getFieldHeader(dataSource, field);
+  const columnIndex = dataSource.headers.findIndex((header) => header === fieldHeader);
 
   function enableSerial(): void {
     onClose();
@@ -89,6 +102,9 @@ export function FieldSheet({ isOpen, onClose, dataSource, field, onEnableSerial 
         ))}
       {isMappable && (
         <>
+          {isPriceLikeColumn(dataSource, columnIndex) && (
+            <PriceTool dataSource={dataSource} columnIndex={columnIndex} onApply={onEditColumn} />
+          )}
           <ToggleRow
             isFlush
             title={t('data.fields.optional')}

@@ -58,7 +58,7 @@ function FillTool({ dataSource, columnIndex, onApply }: ToolProps): ReactElement
   );
 }
 
-function PriceTool({ dataSource, columnIndex, onApply }: ToolProps): ReactElement {
+export function PriceTool({ dataSource, columnIndex, onApply }: ToolProps): ReactElement {
   const { t } = useTranslation();
   const { languageTag, currencyCode } = useLocale().deviceLocale;
   const currencies = [...new Set([currencyCode ?? CURRENCIES[0], ...CURRENCIES])];
