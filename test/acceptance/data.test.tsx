@@ -1,7 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { fill, press } from '../support/app';
+import { decodeBitmap, getDifferenceRatio } from '../support/bitmaps';
 import { buildWorkbook } from '../support/dataFiles';
 import { buildRollLabel, exportRunLines, importFile, launchData, waitUntilImported } from '../support/dataScreen';
+import { exportTestFile } from '../support/export';
+import { readProof } from '../support/proof';
+import { waitUntilSaved } from '../support/savedDocument';
 import { buildPickedFile } from '../support/testServices';
 
 const FRUIT = {
@@ -23,13 +27,32 @@ async function chooseSetting(settingName, optionName) {
   await waitUntilImported();
 }
 
-it('acceptance check 6: a three-row CSV with a placed Name field gives three distinct names', async () => {
+/** Draws the label's only text with each of `names` typed in place of its token, at the proof's resolution. */
+function drawNames({ elements: [text] }, names) {
+  return Promise.all(
+    names.map(async (name) => {
+      const document = buildRollLabel({ elements: [{ ...text, content: name }] });
+      return { name, bitmap: decodeBitmap(await exportTestFile(document, { format: 'png', dpi: 600 })) };
+    }),
+  );
+}
+
+it('acceptance check 6: the Preview stepper shows the three names of a CSV with a placed Name field', async () => {
   const services = await launchData(buildRollLabel());
   await importFile(services, 'Name\nFig\nPlum\nPear\n');
   await press('Add field');
   await press('Name');
   await press('New text');
-  expect(await exportRunLines(services)).toEqual(['Fig', 'Plum', 'Pear']);
+  const document = await waitUntilSaved(services, { elements: [{ content: '{{Name}}' }] });
+  const references = await act(() => drawNames(document, ['Pear', 'Plum', 'Fig']));
+
+  const shownNames = [];
+  for (const controlNames of [['Back', 'Preview'], ['Next record'], ['Next record']]) {
+    for (const controlName of controlNames) await press(controlName);
+    const proof = await readProof();
+    shownNames.push(references.find(({ bitmap }) => getDifferenceRatio(bitmap, proof) === 0)?.name);
+  }
+  expect(shownNames).toEqual(['Fig', 'Plum', 'Pear']);
 });
 
 it('acceptance check 9: a serial with prefix A- and padding 4 numbers three labels', async () => {

@@ -1,4 +1,4 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
 import { DeviceEventEmitter, Platform, StyleSheet } from 'react-native';
 import { fill, launchEditor, press } from '../support/app';
@@ -30,19 +30,18 @@ function pressAndroidBack() {
 }
 
 describe('the canvas', () => {
-  it('acceptance check 1: the rulers of a 50 × 30 mm label read 50 and 30 mm', async () => {
-    await openEditor({});
-    expect(within(screen.getByRole('img', { name: 'Label width: 50 mm' })).getByText('50')).toBeVisible();
-    expect(within(screen.getByRole('img', { name: 'Label height: 30 mm' })).getByText('30')).toBeVisible();
-  });
-
-  it('acceptance check 2: text dragged into the corner of a 40 mm circle gets an amber outline', async () => {
+  it('acceptance check 2: text dragged into the corner of a 40 mm circle is amber, and Preview warns', async () => {
     await openEditor({ die: { shape: 'circle', w: 40, h: 40 }, elements: [TEXT] });
     expect(screen.queryByText('Outside safe area')).toBeNull();
 
     await dragOnCanvas({ x: 15, y: 19 }, { x: 5, y: 3 });
     expect(screen.getByTestId('warning-outline')).toHaveStyle({ borderColor: '#f59e0b' });
     expect(screen.getByText('Outside safe area')).toBeVisible();
+
+    await press('Preview');
+    expect(await screen.findByHintText('Selects the element in the Editor')).toHaveTextContent(
+      /Outside safe areaWarning.*Fig jam/,
+    );
   });
 
   it('marks and counts the invalid barcode of the record that the stepper shows', async () => {

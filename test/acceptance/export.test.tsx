@@ -34,8 +34,13 @@ async function extractWords(pdfBytes) {
 }
 
 describe('errors', () => {
-  it('acceptance check 3: a wrong check digit blocks Export and says why', async () => {
-    await launchExport(MISTYPED_LABEL);
+  it('acceptance check 3: typing 4006381333932 shows "Check digit should be 1" and blocks Export', async () => {
+    await launchEditor(buildDocument());
+    await press('Barcode');
+    await fill('Barcode value', '4006381333932');
+    expect(screen.getByText('Check digit should be 1')).toBeVisible();
+
+    await press(/^Print/);
     await press('PDF');
     expect(await screen.findByText('Check digit should be 1')).toBeVisible();
     expect(screen.getByRole('button', { name: 'Export PDF' })).toBeDisabled();
