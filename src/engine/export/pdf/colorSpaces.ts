@@ -12,6 +12,8 @@ const MAX_CACHED_COLOR_COUNT = 1000;
 
 export interface ColorSpace {
   kind: ColorMode | 'spot';
+  /** True for white ink, which is printed under the artwork. */
+  isUnderbase?: boolean;
   /** The value of a `ColorSpace` entry in an image or a shading. */
   definition: string | PDFRef;
   /** Returns one value from 0 to 1 for each channel. */

@@ -38,9 +38,13 @@ function getShadowStyle(thumbnail: Uint8Array, colorSpace: ColorSpace): ImageSty
   return { encoding: createShadowEncoding([gray, gray, gray], colorSpace), blendMode: 'Multiply' };
 }
 
-/** A cut-out is inked wherever it is opaque. An image without transparency, such as a logo on white, where it is dark. */
+/**
+ * A cut-out is inked wherever it is opaque, and so is the underbase of a colour photo. Any other image without
+ * transparency, such as a logo on white, is inked where it is dark.
+ */
 function getSpotStyle(thumbnail: Uint8Array, colorSpace: ColorSpace): ImageStyle {
-  const mask = isMaskOpaque(extractAlpha(thumbnail)) ? 'darkness' : 'alpha';
+  const isPhotoUnderbase = colorSpace.isUnderbase && !areAllPixelsNeutral(thumbnail);
+  const mask = !isPhotoUnderbase && isMaskOpaque(extractAlpha(thumbnail)) ? 'darkness' : 'alpha';
   return { encoding: { kind: 'silhouette', colorSpace, color: BLACK, mask } };
 }
 

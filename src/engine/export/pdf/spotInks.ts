@@ -19,7 +19,10 @@ function createSpotInk(file: PdfFile, name: string, kind: SpotLayer['kind']): Sp
   const overprint = file.formatGraphicsState({ OP: true, op: true, OPM: 1 });
   return {
     name,
-    colorSpace: createSpotColorSpace(file, name, convertRgbToCmyk(SPOT_TINTS[kind])),
+    colorSpace: {
+      ...createSpotColorSpace(file, name, convertRgbToCmyk(SPOT_TINTS[kind])),
+      isUnderbase: kind === 'white',
+    },
     wrapContent: (content) => `/OC ${layerName} BDC\n${isolateState(overprint + content)}EMC\n`,
   };
 }
