@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -26,8 +26,16 @@ interface ProgressSheetProps {
   onCancel: () => void;
 }
 
-function RunProgress({ plan, completedCount }: { plan: ExportPlan; completedCount: number }): ReactElement {
+interface ProgressHandle {
+  setCompletedCount(count: number): void;
+}
+
+/** Holds the count itself, because a render of the sheet for each slice would also update the portal host. */
+function RunProgress({ plan, ref }: { plan: ExportPlan; ref: Ref<ProgressHandle> }): ReactElement {
   const { t } = useTranslation();
+  const [completedCount, setCompletedCount] = useState(0);
+  useImperativeHandle(ref, () => ({ setCompletedCount }), []);
+
   const { labelCount, pageCount, stock, options } = plan;
   const labelNumber = Math.min(completedCount + 1, labelCount);
   const position = t('output.progress.label', { number: labelNumber, total: labelCount });
@@ -62,9 +70,9 @@ function RunProgress({ plan, completedCount }: { plan: ExportPlan; completedCoun
 export function ProgressSheet({ isOpen, plan, displayList, runExport, onCancel }: ProgressSheetProps): ReactElement {
   const { t } = useTranslation();
   const [hasOpened, setHasOpened] = useState(false);
-  const [completedCount, setCompletedCount] = useState(0);
+  const progressRef = useRef<ProgressHandle>(null);
   const startExport = useEffectEvent((signal: AbortSignal) =>
-    runExport(plan, { signal, onProgress: setCompletedCount }),
+    runExport(plan, { signal, onProgress: (count) => progressRef.current?.setCompletedCount(count) }),
   );
 
   useEffect(() => {
@@ -89,7 +97,7 @@ export function ProgressSheet({ isOpen, plan, displayList, runExport, onCancel }
         </AppText>
         <AppText color="textSecondary">{t(`output.progress.messages.${getOutputVerb(plan.options)}`)}</AppText>
       </Column>
-      <RunProgress plan={plan} completedCount={completedCount} />
+      <RunProgress ref={progressRef} plan={plan} />
       <Button variant="secondary" title={t('common.cancel')} onPress={onCancel} style={styles.block} />
     </Sheet>
   );
