@@ -43,7 +43,9 @@ const NATIVE_LIBRARY_SOURCES: LicenseSource[] = [
 ];
 
 function readPackageSource(directory: string, fileNamePattern: RegExp): LicenseSource {
-  const { name, license } = JSON.parse(readFileSync(join(directory, 'package.json'), 'utf8'));
+  // The directory has the name under which an aliased package is imported.
+  const name = directory.replace(/.*node_modules\//, '');
+  const { license } = JSON.parse(readFileSync(join(directory, 'package.json'), 'utf8'));
   const fileNames = readdirSync(directory).filter((fileName) => fileNamePattern.test(fileName));
   const paths = [
     ...Object.entries(ADDITIONAL_PATHS).flatMap(([prefix, path]) => (name.startsWith(prefix) ? path : [])),

@@ -29,13 +29,13 @@ export const COLLAGE_LAYOUTS: Record<'library' | 'paywall' | 'proCard', CollageL
     labels: [
       { id: 'giftTag', x: 62, y: 168, width: 94, rotation: -22 },
       { id: 'pantryJar', x: 131, y: 109, width: 125, rotation: -11 },
-      { id: 'candle', x: 273, y: 178, width: 150, rotation: 14 },
+      { id: 'wine', x: 275, y: 168, width: 108, rotation: 21 },
       { id: 'coffeeBag', x: 209, y: 108, width: 118, rotation: 7 },
       { id: 'weddingFavor', x: 240, y: 262, width: 114, rotation: 8 },
       { id: 'jamSeal', x: 132, y: 252, width: 142, rotation: -7 },
     ],
     sparkles: [
-      { x: 49, y: 38, radius: 12, accent: 'pro' },
+      { x: 36, y: 36, radius: 12, accent: 'pro' },
       { x: 305, y: 36, radius: 9, accent: 'selection' },
       { x: 318, y: 298, radius: 11, accent: 'primary' },
     ],

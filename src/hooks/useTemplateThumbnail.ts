@@ -14,7 +14,9 @@ export function useTemplateThumbnail(id: TemplateId): TemplateThumbnail | undefi
     useCallback(() => {
       if (thumbnail) return;
       const controller = new AbortController();
-      templateThumbnails.loadThumbnail(id, controller.signal).then(setLastLoadedThumbnail, () => undefined);
+      templateThumbnails.loadThumbnail(id, controller.signal).then(setLastLoadedThumbnail, (error: unknown) => {
+        if (!controller.signal.aborted) console.error(`Failed to load the thumbnail of template "${id}"`, error);
+      });
       return () => controller.abort();
     }, [templateThumbnails, id, thumbnail]),
   );

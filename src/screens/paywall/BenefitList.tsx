@@ -7,8 +7,8 @@ import { Icon, type IconName } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
 import type { ProFeature } from '../../engine/features';
 import { LIMITS } from '../../engine/limits';
-import { ACCENTS, getAccentTint } from '../../theme/colors';
-import { RADII } from '../../theme/metrics';
+import { ACCENTS } from '../../theme/colors';
+import { BORDER_WIDTHS, RADII, SPACING } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/ThemeProvider';
 
 const BENEFITS = ['merge', 'runs', 'rules', 'press', 'formats', 'templates'] as const;
@@ -77,7 +77,13 @@ export function BenefitList({ feature }: { feature: ProFeature | undefined }): R
 
 const useStyles = createStyleHook(({ colors }) => ({
   row: { marginHorizontal: -ROW_PADDING, padding: ROW_PADDING, borderRadius: RADII.card },
-  highlightedRow: { backgroundColor: getAccentTint('pro') },
+  highlightedRow: {
+    marginBottom: SPACING.tiny,
+    padding: ROW_PADDING - BORDER_WIDTHS.regular,
+    borderWidth: BORDER_WIDTHS.regular,
+    borderColor: ACCENTS.pro,
+    backgroundColor: colors.surface,
+  },
   tile: {
     width: 38,
     height: 38,

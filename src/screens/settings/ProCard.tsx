@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
   },
   text: { paddingVertical: SPACING.medium },
   button: { alignSelf: 'flex-start', marginTop: SPACING.tiny },
-  collage: { width: '45%' },
+  collage: { width: '45%', maxWidth: 180 },
 });

@@ -18,7 +18,7 @@ interface TemplateCardProps {
   onPress: () => void;
 }
 
-const PICTURE_ASPECT_RATIO = 1.08;
+const PICTURE_ASPECT_RATIO = 1.12;
 
 export function TemplateCard({ template, width, isProTemplate, isLocked, onPress }: TemplateCardProps): ReactElement {
   const { t } = useTranslation();
