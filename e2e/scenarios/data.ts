@@ -2,6 +2,7 @@ import { utils, write } from 'xlsx';
 import { createEnglishTemplateDocument } from '../../scripts/support/templateDocuments';
 import { shelfEdge } from '../../src/catalog/templates/business/shelfEdge';
 import type { LabelDocument } from '../../src/engine/document/schema';
+import { replaceWithField } from '../jobs/shelfLabels';
 import type { AppDriver, Scenario } from '../support/appDriver';
 import { openLabel } from '../support/openLabel';
 
@@ -30,12 +31,6 @@ async function openData(app: AppDriver, document: LabelDocument): Promise<void> 
   await app.press(app.t('editor.data'));
 }
 
-async function replaceWithField(app: AppDriver, field: RegExp, slot: RegExp): Promise<void> {
-  await app.press(app.t('data.addField.title'));
-  await app.press(field);
-  await app.press(slot);
-}
-
 export const scenarios: Record<string, Scenario> = {
   async merge(app) {
     const { t } = app;
@@ -51,7 +46,7 @@ export const scenarios: Record<string, Scenario> = {
     await app.press(/^Name./);
     await app.capture('placement');
     await app.press(/^Wildflower Honey/);
-    await replaceWithField(app, /^EAN./, /^2041735011044/);
+    await replaceWithField(app, 'EAN', '2041735011044');
     await app.press(new RegExp(t('data.quantity.title')));
     await app.capture('quantity');
     await app.press(/^Qty/);
@@ -76,8 +71,8 @@ export const scenarios: Record<string, Scenario> = {
     const { t } = app;
     await openData(app, SHELF_LABEL);
     await app.pickFile(t('data.empty.import'), PRODUCTS);
-    await replaceWithField(app, /^Name./, /^Wildflower Honey/);
-    await replaceWithField(app, /^EAN./, /^2041735011044/);
+    await replaceWithField(app, 'Name', 'Wildflower Honey');
+    await replaceWithField(app, 'EAN', '2041735011044');
     await app.press(t('data.format.title'));
     await app.capture('format');
 
