@@ -5,7 +5,7 @@ import { RADII, SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { ProLock, useLockHint } from './ProLock';
-import { Column } from './Stack';
+import { Column, Row } from './Stack';
 import { useControlBackground } from './Surface';
 import { SwitchIndicator } from './SwitchIndicator';
 import { Touchable } from './Touchable';
@@ -43,14 +43,21 @@ export function IconTile({ icon, color }: { icon: IconName; color?: keyof Palett
   );
 }
 
-function RowContent({ title, subtitle, icon, color, isLocked }: RowContentProps): ReactElement {
+function RowContent({ title, subtitle, icon, color, isLocked, value }: ListRowProps): ReactElement {
   return (
     <>
       {icon && <IconTile icon={icon} color={color} />}
       <Column grow gap="none">
-        <AppText variant="row" color={color}>
-          {title}
-        </AppText>
+        <Row gap="none" style={styles.titleLine}>
+          <AppText variant="row" color={color} style={styles.text}>
+            {title}
+          </AppText>
+          {value ? (
+            <AppText variant="caption" color="textSecondary" numberOfLines={2} style={styles.text}>
+              {value}
+            </AppText>
+          ) : null}
+        </Row>
         {subtitle ? (
           <AppText variant="caption" color="textSecondary">
             {subtitle}
@@ -75,12 +82,7 @@ export function ListRow({
   const isOption = isSelected !== undefined;
   const content = (
     <>
-      <RowContent {...contentProps} />
-      {value ? (
-        <AppText variant="caption" color="textSecondary" align="right" numberOfLines={2} style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
+      <RowContent {...contentProps} value={value} />
       {children}
     </>
   );
@@ -129,5 +131,7 @@ const styles = StyleSheet.create({
   },
   flush: { minHeight: 48, paddingHorizontal: 0, paddingVertical: SPACING.tiny },
   iconTile: { width: 34, height: 34, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.small },
-  value: { maxWidth: '45%' },
+  // A value that does not fit beside the title moves under it.
+  titleLine: { flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.gap },
+  text: { flexShrink: 1, minWidth: 0 },
 });

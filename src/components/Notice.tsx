@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, type StyleProp, type ViewStyle } from 'react-native';
 import { getAccentTint, type Accent } from '../theme/colors';
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../theme/metrics';
+import { MAX_FONT_SCALES } from '../theme/typography';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -24,21 +25,35 @@ export interface NoticeProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Of the icon and message at the default font size. An action that would leave less moves to its own line. */
+const MIN_CONTENT_WIDTH = 150;
+const MAX_ACTION_WIDTH = 135;
+
 /** An inline message that stays until its cause is gone. */
 export function Notice({ tone, title, message, action, style }: NoticeProps): ReactElement {
   const { accent, icon } = TONES[tone];
+  const { fontScale } = useWindowDimensions();
   return (
     <Row gap="small" aria-live="polite" style={[styles.notice, { backgroundColor: getAccentTint(accent) }, style]}>
-      <Icon name={icon} color={accent} />
-      <Column gap="none" style={styles.message}>
-        {title ? (
-          <AppText variant="button" numberOfLines={2}>
-            {title}
-          </AppText>
-        ) : null}
-        <AppText variant="caption">{message}</AppText>
-      </Column>
-      {action && <Button variant="inverse" isCompact {...action} style={styles.action} />}
+      <Row gap="small" style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}>
+        <Icon name={icon} color={accent} />
+        <Column gap="none" style={styles.message}>
+          {title ? (
+            <AppText variant="button" numberOfLines={2}>
+              {title}
+            </AppText>
+          ) : null}
+          <AppText variant="caption">{message}</AppText>
+        </Column>
+      </Row>
+      {action && (
+        <Button
+          variant="inverse"
+          isCompact
+          {...action}
+          style={[styles.action, { maxWidth: MAX_ACTION_WIDTH * Math.min(fontScale, MAX_FONT_SCALES.button) }]}
+        />
+      )}
     </Row>
   );
 }
@@ -46,10 +61,14 @@ export function Notice({ tone, title, message, action, style }: NoticeProps): Re
 const styles = StyleSheet.create({
   notice: {
     minHeight: TOUCH_TARGET_SIZE,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    rowGap: 0,
     paddingHorizontal: SPACING.gap,
     paddingVertical: SPACING.tiny,
     borderRadius: RADII.input,
   },
+  content: { flexGrow: 1, flexShrink: 1 },
   message: { flex: 1, paddingVertical: SPACING.tiny },
-  action: { maxWidth: '45%' },
+  action: { marginLeft: 'auto' },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { OptionTile } from '../../components/OptionTile';
 import { Section } from '../../components/Section';
@@ -23,6 +23,7 @@ const FORMAT_ICONS = {
 export function FormatPicker({ job, onChange }: OptionSectionProps): ReactElement {
   const { t } = useTranslation();
   const { isLocked, runIfUnlocked } = useProGate();
+  const tileStyle = useWindowDimensions().fontScale > 1 ? styles.wideTile : styles.narrowTile;
   return (
     <Section title={t('output.format')}>
       <Row gap="small" role="radiogroup" aria-label={t('output.format')} style={styles.grid}>
@@ -37,7 +38,7 @@ export function FormatPicker({ job, onChange }: OptionSectionProps): ReactElemen
               isSelected={isSelected}
               isLocked={isLocked(feature)}
               onPress={() => runIfUnlocked(feature, () => onChange({ format }))}
-              style={styles.tile}
+              style={tileStyle}
             >
               <Icon
                 name={isSelected ? icon : `${icon}-outline`}
@@ -55,5 +56,7 @@ export function FormatPicker({ job, onChange }: OptionSectionProps): ReactElemen
 const styles = StyleSheet.create({
   grid: { flexWrap: 'wrap', alignItems: 'stretch' },
   // Four tiles and their gaps fit in a row, and five do not.
-  tile: { flexBasis: '21%', flexGrow: 1 },
+  narrowTile: { flexBasis: '21%', flexGrow: 1 },
+  // With a larger font, a quarter of the row would split a name such as "Separations".
+  wideTile: { flexBasis: '30%', flexGrow: 1 },
 });

@@ -43,7 +43,9 @@ function RunProgress({ plan, ref }: { plan: ExportPlan; ref: Ref<ProgressHandle>
   return (
     <Column gap="small" style={styles.block}>
       <Row style={styles.captions}>
-        <AppText variant="row">{position}</AppText>
+        <AppText variant="row" style={styles.caption}>
+          {position}
+        </AppText>
         <AppText variant="mono" color="selection">
           {t('output.progress.percentage', { percentage: Math.floor(fraction * 100) })}
         </AppText>
@@ -58,7 +60,7 @@ function RunProgress({ plan, ref }: { plan: ExportPlan; ref: Ref<ProgressHandle>
             })}
           </AppText>
         )}
-        <AppText variant="monoSmall" color="textSecondary" numberOfLines={1} style={styles.settings}>
+        <AppText variant="monoSmall" color="textSecondary" numberOfLines={1} style={styles.caption}>
           {joinFacts(listSettings(t, plan))}
         </AppText>
       </Row>
@@ -106,5 +108,5 @@ export function ProgressSheet({ isOpen, plan, displayList, runExport, onCancel }
 const styles = StyleSheet.create({
   block: { marginTop: SPACING.small },
   captions: { justifyContent: 'space-between' },
-  settings: { flexShrink: 1 },
+  caption: { flexShrink: 1 },
 });

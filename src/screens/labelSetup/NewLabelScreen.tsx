@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Screen, ScreenBody } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -51,6 +52,7 @@ export function NewLabelScreen(): ReactElement {
           variant="link"
           title={t('newLabel.useTemplate')}
           onPress={() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Templates' }))}
+          style={styles.templateLink}
         />
       </ScreenHeader>
       <ScreenBody
@@ -72,3 +74,5 @@ export function NewLabelScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ templateLink: { maxWidth: '40%' } });

@@ -37,12 +37,14 @@ function ProblemSummary(props: ProblemCardProps & { trailingWidth: number }): Re
     <Touchable role="button" accessibilityHint={props.accessibilityHint} onPress={props.onPress} style={styles.summary}>
       <Row gap="small" style={styles.header}>
         <Icon name={TONES[severity].icon} color={severity} />
-        <AppText variant="row" style={styles.title}>
-          {props.title}
-        </AppText>
-        <AppText variant="monoSmall" color={severity}>
-          {t(`preview.severity.${severity}`)}
-        </AppText>
+        <Row grow gap="none" style={styles.titleLine}>
+          <AppText variant="row" style={styles.title}>
+            {props.title}
+          </AppText>
+          <AppText variant="monoSmall" color={severity}>
+            {t(`preview.severity.${severity}`)}
+          </AppText>
+        </Row>
       </Row>
       <View style={[styles.indented, { marginRight: props.trailingWidth }]}>
         <AppText variant="caption">{props.detail}</AppText>
@@ -93,7 +95,8 @@ const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, paddingBottom: 6, overflow: 'hidden' },
   summary: { gap: 6, paddingTop: SPACING.gap, paddingBottom: SPACING.tiny },
   header: { paddingHorizontal: SPACING.medium },
-  title: { flex: 1 },
+  titleLine: { flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.small },
+  title: { flexShrink: 1 },
   indented: { paddingLeft: TEXT_INDENT, paddingRight: SPACING.medium },
   source: { flexShrink: 1, paddingVertical: 2 },
   // They lie over the summary instead of inside it, because a screen reader does not reach nested buttons.

@@ -68,7 +68,11 @@ export function LiveScan({
         </ScanHeader>
         {children}
       </CameraOverlay>
-      <Viewfinder color={PALETTES.dark[frameColor]} isSquare={!isLinearSymbology(getCodeType(target.code))} />
+      <Viewfinder
+        color={PALETTES.dark[frameColor]}
+        isSquare={!isLinearSymbology(getCodeType(target.code))}
+        isCollapsible={state.phase === 'done'}
+      />
       {state.phase === 'done' ? (
         <ResultPanel target={target} scan={state} onRestart={restartScan} {...recordHandlers} />
       ) : (

@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.gap,
     paddingHorizontal: SPACING.medium,
+    paddingVertical: SPACING.small,
   },
   title: { flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.small },
   settings: { padding: SPACING.medium, paddingTop: 0 },
