@@ -12,7 +12,7 @@ import { inspectPdf } from '../support/pdfObjects';
 import { renderZpl } from '../support/zpl';
 
 /** The colour in which PDFium draws 100% of the white ink. */
-const WHITE_INK_TINT = [217, 210, 238, 255];
+const WHITE_INK_TINT = [202, 200, 225, 255];
 
 /** Returns the files that `job` outputs. */
 async function runJob(job) {
