@@ -1,6 +1,6 @@
 // Writes the colour lookup tables in src/engine/color/. Needs `transicc` (Debian package liblcms2-utils) and
 // basICColor's ISO Coated v2 300% profile (Debian package scribus-data, zlib licence).
-// Usage: npx tsx scripts/generateCmykTable.ts [PROFILE_PATH]
+// Usage: npm run generate-cmyk-table -- [PROFILE_PATH]
 import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
