@@ -3,7 +3,10 @@ import { fill, launchApp, openTab, press } from '../support/app';
 import { extractPdfText } from '../support/pdf';
 
 /** Product names, units and standards, which Japanese writes in Latin letters too. */
-const UNTRANSLATED_WORDS = ['Peelpress', 'Pro', 'mm', 'in', 'QR'];
+const UNTRANSLATED_WORDS =
+  'Peelpress Pro Apple Android Excel mm in dpi QR EAN UPC ITF GS Code Codabar Data Matrix PNG JPEG PDF SVG ZPL CSV CMYK'.split(
+    ' ',
+  );
 
 /** Returns the Latin words that the current screen shows or announces. */
 function listEnglishWords() {
@@ -40,8 +43,11 @@ it('acceptance check 12: a Japanese device shows every string in Japanese', asyn
     englishWords.push(...listEnglishWords());
   }
   await press('ギフトタグ');
-  await screen.findByRole('button', { name: 'バーコード' });
-  expect([...englishWords, ...listEnglishWords()]).toEqual([]);
+  for (const name of ['バーコード', '面付け', 'プレビュー', '印刷／書き出し', 'ZPL']) {
+    await press(name);
+    englishWords.push(...listEnglishWords());
+  }
+  expect([...new Set(englishWords)]).toEqual([]);
 });
 
 describe('after a restart', () => {
