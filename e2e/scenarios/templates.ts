@@ -36,8 +36,8 @@ export const scenarios: Record<string, Scenario> = {
 
     await app.press(app.t('paywall.buy'));
     await app.press(app.t('paywall.continue'));
-    await app.capture('unlocked');
-    await app.press(name);
     await app.getControl(app.t('editor.print')).waitFor();
+    await app.press(app.t('common.back'));
+    await app.capture('unlocked');
   },
 };
