@@ -2,7 +2,6 @@ import { getTemplate } from '../../src/catalog/templates/catalog';
 import type { TemplateId } from '../../src/catalog/templates/template';
 import { createTemplateDocument } from '../../src/catalog/templates/templateDocument';
 import { COLLAGE_LAYOUTS } from '../../src/components/collageLayouts';
-import { COLLAGE_LAYOUTS } from '../../src/components/collageLayouts';
 import { SCHEMA_VERSION, type LabelDocument } from '../../src/engine/document/schema';
 import { createSuccessor, EMPTY_RECORD } from '../../src/services/documents/documentRecord';
 import type { AppDriver, Scenario } from '../support/appDriver';
@@ -45,13 +44,6 @@ async function storeDocuments({ page }: AppDriver, documents: { id: string }[]):
     await new Promise((resolve) => transaction.addEventListener('complete', resolve));
   }, files);
   await page.reload();
-}
-
-async function waitForImages({ page }: AppDriver, imageCount: number): Promise<void> {
-  await page
-    .locator('img')
-    .nth(imageCount - 1)
-    .waitFor();
 }
 
 /** Returns the name of the first label. */
