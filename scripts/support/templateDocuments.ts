@@ -3,7 +3,7 @@ import { createTemplateDocument } from '../../src/catalog/templates/templateDocu
 import type { LabelDocument } from '../../src/engine/document/schema';
 import { createRecordSet, type RecordSet } from '../../src/engine/merge/records';
 import { renderLabel } from '../../src/engine/render/renderLabel';
-import englishMessages from '../../src/i18n/locales/en';
+import englishMessages from '../../src/i18n/locales/en.json';
 import { loadNodeResources } from './nodeResources';
 import { formatSystemDate } from './readDataFile';
 

@@ -1,8 +1,8 @@
-import de from './locales/de';
-import en from './locales/en';
-import fr from './locales/fr';
-import ja from './locales/ja';
-import zhHans from './locales/zh-Hans';
-import zhHant from './locales/zh-Hant';
+import de from './locales/de.json';
+import en from './locales/en.json';
+import fr from './locales/fr.json';
+import ja from './locales/ja.json';
+import zhHans from './locales/zh-Hans.json';
+import zhHant from './locales/zh-Hant.json';
 
 export const TRANSLATIONS = { en, 'zh-Hans': zhHans, 'zh-Hant': zhHant, ja, fr, de };

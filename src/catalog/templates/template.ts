@@ -1,7 +1,7 @@
 import type { DataSource } from '../../engine/document/dataSourceSchema';
 import type { CjkFontId, ElementInput } from '../../engine/document/elementSchema';
 import type { Die, DocumentInput, SpotLayer } from '../../engine/document/schema';
-import type englishMessages from '../../i18n/locales/en';
+import type englishMessages from '../../i18n/locales/en.json';
 
 export const TEMPLATE_CATEGORIES = ['home', 'business', 'shipping', 'food', 'events', 'industrial', 'pro'] as const;
 
