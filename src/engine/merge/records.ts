@@ -90,8 +90,13 @@ function createRowRecordSet(dataSource: DataSource, createRecord: RecordFactory)
     selectedCount,
     quantityProblems: problems,
     getRecord: (index) => createRecord(index, index < count ? findRowIndex(recordOffsets, index) : null),
-    getSelectedIndexes: () =>
-      selectedRowIndexes.flatMap((rowIndex) => createIndexRange(recordOffsets[rowIndex], recordOffsets[rowIndex + 1])),
+    getSelectedIndexes() {
+      const indexes: number[] = [];
+      for (const rowIndex of selectedRowIndexes) {
+        for (let index = recordOffsets[rowIndex]; index < recordOffsets[rowIndex + 1]; index++) indexes.push(index);
+      }
+      return indexes;
+    },
     getRowRecord: (rowIndex) => createRecord(recordOffsets[rowIndex], rowIndex),
   };
 }

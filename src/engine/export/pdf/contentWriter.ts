@@ -1,7 +1,9 @@
+import { memoizeByIdentity } from '../../boundedCache';
 import type { SpotLayer } from '../../document/schema';
 import type { DisplayItem, DisplayNode } from '../../render/displayList';
 import type { ColorMode } from '../exportOptions';
 import type { SkiaApi } from '../raster/skiaApi';
+import { createCharacterFiller } from './barcodeContent';
 import { PROCESS_COLOR_SPACES, type ColorSpace } from './colorSpaces';
 import { createImageWriter } from './imageWriter';
 import { formatNode, type NodeContext } from './nodeContent';
@@ -10,6 +12,12 @@ import { createPdfFile, type PdfFile } from './pdfFile';
 import { createGradientFormatter } from './shadings';
 import { createSpotInks, type SpotInk } from './spotInks';
 import { createTextWriter } from './textWriter';
+
+/** In a shorter run, forms for barcode characters would cost more than they save. */
+const MIN_ITEM_COUNT_FOR_CHARACTER_FORMS = 500;
+
+/** An element has the same transform object in every record. */
+const formatItemTransform = memoizeByIdentity(formatTransform);
 
 export interface PdfSettings {
   title: string;
@@ -42,9 +50,14 @@ export function createContentWriter({ title, skia, colorMode, dpi, spotLayers, s
   const textWriter = createTextWriter(file);
   const imageWriter = createImageWriter(file, skia, dpi);
   const formatGradient = createGradientFormatter(file);
+  const characterFiller = createCharacterFiller(file);
+  let variableItemCount = 0;
 
   function formatNodes(nodes: readonly DisplayNode[], colorSpace = processColorSpace, isVariable = false): string {
-    const context: NodeContext = { colorSpace, isVariable, textWriter, imageWriter, formatGradient };
+    // A static item is part of a form, which cannot draw other forms.
+    const usesForms = isVariable && ++variableItemCount >= MIN_ITEM_COUNT_FOR_CHARACTER_FORMS;
+    const fillCharacter = usesForms ? characterFiller : undefined;
+    const context: NodeContext = { colorSpace, isVariable, textWriter, imageWriter, formatGradient, fillCharacter };
     let content = '';
     for (const node of nodes) content += formatNode(node, context);
     return content;
@@ -52,7 +65,7 @@ export function createContentWriter({ title, skia, colorMode, dpi, spotLayers, s
 
   function formatItem({ spotLayer, transform, nodes, isVariable }: DisplayItem): string {
     const ink = spotLayer ? spotInks.get(spotLayer.id) : undefined;
-    const content = isolateState(formatTransform(transform) + formatNodes(nodes, ink?.colorSpace, isVariable));
+    const content = isolateState(formatItemTransform(transform) + formatNodes(nodes, ink?.colorSpace, isVariable));
     return ink ? ink.wrapContent(content) : content;
   }
 

@@ -6,7 +6,7 @@ import {
   type StrokeStyle,
   type TextNode,
 } from '../../render/displayList';
-import { formatBars, formatMatrixCode } from './barcodeContent';
+import { formatBars, formatMatrixCode, type RectangleFiller } from './barcodeContent';
 import type { ColorSpace } from './colorSpaces';
 import type { ImageWriter } from './imageWriter';
 import { formatNumber, formatOperands, formatPath, isolateState } from './operators';
@@ -26,6 +26,8 @@ export interface NodeContext {
   textWriter: TextWriter;
   imageWriter: ImageWriter;
   formatGradient: GradientFormatter;
+  /** Undefined while barcodes are written in full. */
+  fillCharacter: RectangleFiller | undefined;
 }
 
 function formatStrokeStyle({ color, width, dashes, cap, join }: StrokeStyle, colorSpace: ColorSpace): string {
@@ -70,7 +72,7 @@ export function formatNode(node: DisplayNode, context: NodeContext): string {
     case 'image':
       return context.imageWriter.formatImage(node, context.colorSpace, context.isVariable);
     case 'bars':
-      return context.colorSpace.formatFillColor(node.color) + formatBars(node);
+      return context.colorSpace.formatFillColor(node.color) + formatBars(node, context.fillCharacter);
     case 'matrix':
       return context.colorSpace.formatFillColor(node.color) + formatMatrixCode(node);
   }

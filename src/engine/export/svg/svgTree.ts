@@ -2,15 +2,7 @@ import { createBarcodePath } from '../../barcode/barcodePath';
 import { memoizeByIdentity, memoizeByValue } from '../../boundedCache';
 import type { Matrix } from '../../geometry/matrix';
 import { createRectanglePath, formatPathData, roundCoordinate } from '../../geometry/path';
-import type {
-  BarcodeNode,
-  DisplayItem,
-  DisplayNode,
-  ImageAsset,
-  ImageNode,
-  PathNode,
-  TextNode,
-} from '../../render/displayList';
+import type { BarcodeNode, DisplayItem, DisplayNode, ImageNode, PathNode, TextNode } from '../../render/displayList';
 import { formatDataUri } from '../raster/dataUri';
 import { getItemOpacity } from '../raster/itemOpacity';
 import type { SvgNode } from './svgNode';
