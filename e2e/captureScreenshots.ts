@@ -6,7 +6,6 @@ import { runScenarios } from './support/runScenarios';
 
 const USAGE =
   'Usage: npm run capture-screenshots -- OUTPUT_DIRECTORY [--only PREFIX] [--device D]… [--theme T]… [--language L]…';
-const ANIMATION_SETTLE_MS = 600;
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,
@@ -30,7 +29,6 @@ void runScenarios({
     themes.flatMap((theme) => languages.map((language) => ({ device, theme, language }))),
   ),
   async onCapture(page, captureName, { device, theme, language }) {
-    await page.waitForTimeout(ANIMATION_SETTLE_MS);
     const path = resolve(outputDirectory, `${device}-${theme}-${language}`, `${captureName}.png`);
     await page.screenshot({ path, style: '#dev-menu { display: none }' });
   },

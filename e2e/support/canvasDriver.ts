@@ -2,6 +2,7 @@ import type { Point } from '../../src/engine/geometry/box';
 import type { AppDriver } from './appDriver';
 
 const MOVE_STEP_COUNT = 6;
+const SELECTION_DELAY_MS = 400;
 
 /** Converts millimetres from the label's top-left corner to page pixels. */
 export async function getPagePoint({ page }: AppDriver, point: Point): Promise<Point> {
@@ -29,6 +30,8 @@ export async function getHandlePoint(
 export async function selectElementAt(app: AppDriver, labelPoint: Point): Promise<void> {
   const { x, y } = await getPagePoint(app, labelPoint);
   await app.page.mouse.click(x, y);
+  // A timer in the page fires after the app's own double-tap timer, however busy the machine is.
+  await app.page.evaluate((delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)), SELECTION_DELAY_MS);
   await app.getControl(app.t('common.duplicate')).hover();
 }
 

@@ -21,6 +21,8 @@ const BROWSER_LOCALES: Record<Language, string> = {
 const LOAD_TIMEOUT_MS = 600_000;
 const ACTION_TIMEOUT_MS = 45_000;
 
+export const FAILED_STEP_PREFIX = 'Failed step: ';
+
 export interface ScenarioOptions {
   url: string;
   device: keyof typeof DEVICES;
@@ -69,7 +71,7 @@ export async function runScenario(browser: Browser, scenario: Scenario, options:
       ),
     );
   } catch (error) {
-    problems.push(error instanceof Error ? String(error.stack) : String(error));
+    problems.push(FAILED_STEP_PREFIX + (error instanceof Error ? error.stack : String(error)));
     await options.onCapture(page, 'failure');
   } finally {
     await context.close();

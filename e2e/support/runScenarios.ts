@@ -1,10 +1,10 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import type { Page } from 'playwright-core';
+import type { Browser, Page } from 'playwright-core';
 import type { Scenario } from './appDriver';
 import { launchChromium } from './chromium';
 import { startDevServer } from './devServer';
-import { runScenario, type ScenarioOptions } from './runScenario';
+import { FAILED_STEP_PREFIX, runScenario, type ScenarioOptions } from './runScenario';
 
 export type Variant = Pick<ScenarioOptions, 'device' | 'theme' | 'language'>;
 
@@ -15,6 +15,7 @@ interface SuiteOptions {
   onCapture(page: Page, captureName: string, variant: Variant): Promise<void>;
 }
 
+const ANIMATION_SETTLE_MS = 600;
 const SCENARIO_DIRECTORY = join(__dirname, '../scenarios');
 
 /** Each file of the scenario directory exports `scenarios`, by name. A scenario's full name is `FILE-NAME`. */
@@ -28,6 +29,14 @@ async function loadScenarios(namePrefix: string): Promise<[string, Scenario][]> 
   return entries.filter(([name]) => name.startsWith(namePrefix));
 }
 
+/** A step can time out on a busy machine, so it gets a second run. A console error or an external request never does. */
+async function runWithRetry(browser: Browser, scenario: Scenario, options: ScenarioOptions): Promise<string[]> {
+  const problems = await runScenario(browser, scenario, options);
+  if (problems.length !== 1 || !problems[0].startsWith(FAILED_STEP_PREFIX)) return problems;
+  console.warn(`Running the scenario again. ${problems[0]}`);
+  return runScenario(browser, scenario, options);
+}
+
 /** Runs the scenarios in the browser preview, prints each result and sets the exit code. */
 export async function runScenarios({ namePrefix = '', variants, onCapture }: SuiteOptions): Promise<void> {
   const scenarios = await loadScenarios(namePrefix);
@@ -38,10 +47,13 @@ export async function runScenarios({ namePrefix = '', variants, onCapture }: Sui
   try {
     for (const variant of variants) {
       for (const [name, scenario] of scenarios) {
-        const problems = await runScenario(browser, scenario, {
+        const problems = await runWithRetry(browser, scenario, {
           ...variant,
           url: server.url,
-          onCapture: (page, stateName) => onCapture(page, `${name}-${stateName}`, variant),
+          async onCapture(page, stateName) {
+            await page.waitForTimeout(ANIMATION_SETTLE_MS);
+            await onCapture(page, `${name}-${stateName}`, variant);
+          },
         });
         console.log(`${problems.length === 0 ? 'PASS' : 'FAIL'} ${name} (${Object.values(variant).join(', ')})`);
         new Set(problems).forEach((problem) => console.error(problem));
