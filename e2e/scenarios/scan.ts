@@ -48,6 +48,8 @@ export const scenarios: Record<string, Scenario> = {
     await app.runDevCommand('Camera permission: granted');
     await openLabel(app, createEnglishTemplateDocument(assetTag));
     await app.press(t('editor.preview'));
+    // The result of the check moves the row below it.
+    await app.waitForText(t('preview.ready.title'));
     await app.press(new RegExp(`^${t('scan.title')}`));
     await app.press(t('scan.torchOn'));
     await scanValue(app, 'IV-004821');
