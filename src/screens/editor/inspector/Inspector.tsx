@@ -2,10 +2,11 @@ import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import type { LabelElement } from '../../../engine/document/elementSchema';
+import { ART_LAYER, type LabelElement } from '../../../engine/document/elementSchema';
 import type { ColorTarget } from '../../../engine/editing/elementColors';
 import type { RenderContext } from '../../../engine/render/elementRenderer';
 import { useIsTablet } from '../../../hooks/useIsTablet';
+import { useProGate } from '../../../hooks/useProGate';
 import { useCurrentRecord } from '../../../hooks/useRecords';
 import type { RenderedLabel } from '../../../hooks/useRenderedLabel';
 import { getElementName } from '../../../i18n/elementNames';
@@ -15,6 +16,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { createStyleHook } from '../../../theme/ThemeProvider';
 import { ColorEditor } from './color/ColorEditor';
 import { ContentPanel } from './ContentPanel';
+import { LockedFeatureRow } from './controls/LockedFeatureRow';
 import { PanelScrollView } from './controls/PanelScrollView';
 import { ElementNotices } from './ElementNotices';
 import { InspectorTabs, type InspectorTab } from './InspectorTabs';
@@ -48,6 +50,13 @@ function useRenderContext({ resources }: RenderedLabel): RenderContext {
   );
 }
 
+/** Returns the feature that the user lacks for changing the content or style of `element`. Moving it is always free. */
+function useMissingFeature(element: LabelElement): 'tables' | 'spotLayers' | null {
+  const { isLocked } = useProGate();
+  if (element.type === 'table' && isLocked('tables')) return 'tables';
+  return element.layer !== ART_LAYER && isLocked('spotLayers') ? 'spotLayers' : null;
+}
+
 /** Only the canvas shows which element is selected, so a screen reader is told when its inspector opens. */
 function useOpeningAnnouncement(element: LabelElement): void {
   const { t } = useTranslation();
@@ -71,6 +80,7 @@ function ElementInspector({
   const [colorTarget, setColorTarget] = useState<ColorTarget | null>(null);
   const textFocusRef = useRef<TextFocusHandle>(null);
   const panelProps = { element, context: useRenderContext(label) };
+  const missingFeature = useMissingFeature(element);
   const item = label.displayList.items.find(({ elementId }) => elementId === element.id);
   const diagnostics = label.diagnostics.filter(({ elementId }) => elementId === element.id);
   const notices = <ElementNotices {...panelProps} diagnostics={diagnostics} item={item} />;
@@ -99,8 +109,11 @@ function ElementInspector({
           isKeyboardVisible={isKeyboardVisible}
         />
         <PanelScrollView key={tab}>
-          {tab === 'content' && <ContentPanel {...panelProps} textFocusRef={textFocusRef} diagnostics={diagnostics} />}
-          {tab === 'style' && <StylePanel {...panelProps} onEditColor={setColorTarget} />}
+          {missingFeature && (tab === 'content' || tab === 'style') && <LockedFeatureRow feature={missingFeature} />}
+          {!missingFeature && tab === 'content' && (
+            <ContentPanel {...panelProps} textFocusRef={textFocusRef} diagnostics={diagnostics} />
+          )}
+          {!missingFeature && tab === 'style' && <StylePanel {...panelProps} onEditColor={setColorTarget} />}
           {tab === 'position' && <PositionPanel {...panelProps} item={item} />}
           {tab === 'rules' && <RulesPanel {...panelProps} />}
         </PanelScrollView>

@@ -4,8 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../../components/ListRow';
 import { useProGate } from '../../../../hooks/useProGate';
 
+interface LockedFeatureRowProps {
+  feature: 'data' | 'gs1Validation' | 'spotLayers' | 'tables';
+}
+
 /** Describes `feature` and opens the Paywall. It renders nothing once the feature is unlocked. */
-export function LockedFeatureRow({ feature }: { feature: 'data' | 'gs1Validation' | 'tables' }): ReactElement | null {
+export function LockedFeatureRow({ feature }: LockedFeatureRowProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (!useProGate().isLocked(feature)) return null;

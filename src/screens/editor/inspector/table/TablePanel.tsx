@@ -6,11 +6,9 @@ import { SegmentedPicker } from '../../../../components/SegmentedPicker';
 import type { TableElement } from '../../../../engine/document/elementSchema';
 import { getVisibleStroke } from '../../../../engine/editing/styleEdits';
 import { fitTableBox } from '../../../../engine/editing/tableEdits';
-import { useProGate } from '../../../../hooks/useProGate';
 import { ControlRow } from '../controls/ControlRow';
 import { FontSizeStepper } from '../controls/FontSizeStepper';
 import { FontStrip } from '../controls/FontStrip';
-import { LockedFeatureRow } from '../controls/LockedFeatureRow';
 import { LengthSlider } from '../controls/sliders';
 import { useElementUpdate, type PanelProps } from '../panel';
 import { CellGrid } from './CellGrid';
@@ -22,7 +20,6 @@ const GRID_OPTIONS = ['all', 'rows', 'none'] as const;
 export function TablePanel(props: PanelProps<TableElement>): ReactElement {
   const { element, context } = props;
   const { t } = useTranslation();
-  const { isLocked } = useProGate();
   const applyChanges = useElementUpdate(element);
 
   function updateTable(changes: Partial<TableElement>, interactionId?: number): void {
@@ -32,8 +29,6 @@ export function TablePanel(props: PanelProps<TableElement>): ReactElement {
   function setGridLines(gridLines: (typeof GRID_OPTIONS)[number]): void {
     applyChanges(gridLines === 'none' ? { stroke: null } : { gridLines, stroke: getVisibleStroke(element) });
   }
-
-  if (isLocked('tables')) return <LockedFeatureRow feature="tables" />;
 
   return (
     <>
