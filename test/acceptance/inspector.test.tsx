@@ -15,6 +15,7 @@ const PRODUCTS = {
     ['Fig', '', '36000291452'],
   ],
 };
+const FOIL_LAYER = { id: 'foil', kind: 'foil', name: 'Foil' };
 
 /** Opens a label with one element of `fields`, and selects that element. */
 async function inspectElement(fields, { isPro = false, ...documentFields } = {}) {
@@ -225,13 +226,28 @@ describe('Pro content', () => {
   });
 
   it.each([
-    ['a table', { type: 'table' }, /Edit this table/],
-    ['merged text', { type: 'text', content: '{{Name}}' }, 'Text content'],
-    ['rules', { type: 'shape' }, 'Rules'],
-  ])('opens the Paywall when a free user edits %s', async (_, fields, controlName) => {
-    await inspectElement(fields, { dataSource: PRODUCTS });
-    await press(controlName);
+    ['a table', { type: 'table' }, [/Edit this table/]],
+    ['the style of a table', { type: 'table' }, ['Style', /Edit this table/]],
+    ['text on a spot layer', { type: 'text', layer: 'foil' }, [/Edit this element/]],
+    ['the style of a shape on a spot layer', { type: 'shape', layer: 'foil' }, ['Style', /Edit this element/]],
+    ['merged text', { type: 'text', content: '{{Name}}' }, ['Text content']],
+    ['rules', { type: 'shape' }, ['Rules']],
+  ])('opens the Paywall when a free user edits %s', async (_, fields, controlNames) => {
+    await inspectElement(fields, { dataSource: PRODUCTS, spotLayers: [FOIL_LAYER] });
+    for (const name of controlNames) await press(name);
     expect(await screen.findByRole('button', { name: 'Restore purchase' })).toBeVisible();
+  });
+
+  it('gives a free user no field for text on a spot layer', async () => {
+    await inspectElement({ type: 'text', layer: 'foil' }, { spotLayers: [FOIL_LAYER] });
+    expect(screen.queryByLabelText('Text content')).toBeNull();
+  });
+
+  it('lets a free user move a table', async () => {
+    const services = await inspectElement({ type: 'table' });
+    await press('Position');
+    await fill('X position', '4');
+    await waitForElement(services, { x: 4 });
   });
 });
 
