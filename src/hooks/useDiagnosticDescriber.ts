@@ -16,9 +16,11 @@ function roundLengthUp(millimeters: number, unit: Unit): number {
 export function useDiagnosticDescriber(): (diagnostic: Diagnostic) => DiagnosticMessage {
   const { t } = useTranslation();
   const { formatSize } = useFormatters();
-  const unit = useAppSelector((state) => selectDocument(state).unit);
-  return (diagnostic) =>
-    describeDiagnostic(t, diagnostic, ({ w, h }) =>
+  const { unit, elements } = useAppSelector(selectDocument);
+  return (diagnostic) => {
+    const element = elements.find(({ id }) => id === diagnostic.elementId);
+    return describeDiagnostic(t, diagnostic, element, ({ w, h }) =>
       formatSize({ w: roundLengthUp(w, unit), h: roundLengthUp(h, unit) }, unit),
     );
+  };
 }

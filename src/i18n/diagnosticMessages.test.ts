@@ -1,6 +1,7 @@
+import { buildElement } from '../../test/support/documents';
 import { validatePayload } from '../engine/barcode/resolvePayload';
 import { createI18n } from './createI18n';
-import { describePayloadProblem, describeRefusal } from './diagnosticMessages';
+import { describePayloadProblem, describeRefusal, getDiagnosticTitle } from './diagnosticMessages';
 
 const { t } = createI18n();
 
@@ -13,6 +14,14 @@ it.each([
   ['gs1-128', '(17)271331', 'AI (17): Must be a real date, as YYMMDD'],
 ])('describes the problem of the %s payload %s', (symbology, payload, expectedMessage) => {
   expect(describePayloadProblem(t, validatePayload(symbology, payload, { validateGs1: true }))).toBe(expectedMessage);
+});
+
+it.each([
+  ['symbolDoesNotFit', 'barcode', 'Barcode does not fit'],
+  ['symbolDoesNotFit', 'qr', 'QR code does not fit'],
+  ['quietZoneCovered', 'qr', 'Quiet zone covered'],
+])('titles %s in an element of type %s', (code, type, expectedTitle) => {
+  expect(getDiagnosticTitle(t, { code }, buildElement({ type }))).toBe(expectedTitle);
 });
 
 it('names the row and the value of an invalid quantity', () => {

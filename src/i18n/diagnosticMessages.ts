@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { PayloadProblem } from '../engine/barcode/payloadProblem';
+import type { LabelElement } from '../engine/document/elementSchema';
 import type { ExportRefusal } from '../engine/export/exportPlan';
 import type { Size } from '../engine/geometry/box';
 import { LIMITS } from '../engine/limits';
@@ -38,10 +39,11 @@ export function describePayloadProblem(t: TFunction, problem: PayloadProblem): s
   return problem.ai === undefined ? message : t('diagnostics.payload.withAi', { ai: problem.ai, message });
 }
 
-function getDiagnosticTitle(t: TFunction, diagnostic: Diagnostic): string {
+/** The type of `element` is the i18next context, so that a QR code is not called a barcode. */
+export function getDiagnosticTitle(t: TFunction, diagnostic: Diagnostic, element: LabelElement | undefined): string {
   const payloadCode = diagnostic.code === 'invalidPayload' ? diagnostic.problem.code : null;
   const isImportLoss = payloadCode === 'lostDigits' || payloadCode === 'lostLeadingZeros';
-  return t(`diagnostics.title.${isImportLoss ? payloadCode : diagnostic.code}`);
+  return t(`diagnostics.title.${isImportLoss ? payloadCode : diagnostic.code}`, { context: element?.type });
 }
 
 function getDiagnosticDetail(t: TFunction, diagnostic: Diagnostic, formatSize: (size: Size) => string): string {
@@ -66,9 +68,10 @@ function getDiagnosticDetail(t: TFunction, diagnostic: Diagnostic, formatSize: (
 export function describeDiagnostic(
   t: TFunction,
   diagnostic: Diagnostic,
+  element: LabelElement | undefined,
   formatSize: (size: Size) => string,
 ): DiagnosticMessage {
-  return { title: getDiagnosticTitle(t, diagnostic), detail: getDiagnosticDetail(t, diagnostic, formatSize) };
+  return { title: getDiagnosticTitle(t, diagnostic, element), detail: getDiagnosticDetail(t, diagnostic, formatSize) };
 }
 
 export function describeQuantityProblem(t: TFunction, { code, rowIndex, value }: QuantityProblem): string {

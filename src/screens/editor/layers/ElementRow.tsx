@@ -13,6 +13,7 @@ import type { SpotLayer } from '../../../engine/document/schema';
 import { getSeverity, type Diagnostic } from '../../../engine/render/diagnostics';
 import { SPOT_TINTS } from '../../../engine/render/spotTints';
 import { useFormatters } from '../../../hooks/useLocale';
+import { getDiagnosticTitle } from '../../../i18n/diagnosticMessages';
 import { getElementName } from '../../../i18n/elementNames';
 import { playHaptic } from '../../../services/haptics';
 import { updateElement } from '../../../store/editor/edits';
@@ -57,7 +58,7 @@ function ElementSummary(props: ElementSummaryProps): ReactElement {
   const name = getElementName(t, sceneElement.element);
   const details = describeElement(t, sceneElement, useFormatters());
   const severity = diagnostic && getSeverity(diagnostic);
-  const problem = diagnostic && t(`diagnostics.title.${diagnostic.code}`);
+  const problem = diagnostic && getDiagnosticTitle(t, diagnostic, sceneElement.element);
 
   return (
     <Touchable
