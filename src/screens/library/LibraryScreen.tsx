@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { LoadingState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { LibraryLoadError } from '../../components/LibraryLoadError';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SearchField } from '../../components/SearchField';
@@ -22,7 +23,7 @@ import { SPACING } from '../../theme/metrics';
 import { DocumentGrid } from './DocumentGrid';
 import { DocumentMenu } from './DocumentMenu';
 import { LibraryNotice } from './LibraryNotice';
-import { EmptyLibrary, LoadError, NoResults } from './LibraryStates';
+import { EmptyLibrary, NoResults } from './LibraryStates';
 
 function getSearchText(summary: DocumentSummary, { formatSize }: Formatters): string {
   return summary.status === 'ok' ? `${summary.name} ${formatSize(summary.die, summary.unit)}` : (summary.name ?? '');
@@ -58,7 +59,7 @@ export function LibraryScreen(): ReactElement {
   const showMenu = useCallback((summary: DocumentSummary) => setMenu({ summary, isOpen: true }), []);
 
   function renderEmptyState(): ReactElement {
-    if (hasLoadFailed) return <LoadError />;
+    if (hasLoadFailed) return <LibraryLoadError />;
     if (!summaries) return <LoadingState />;
     if (labelCount === 0) return <EmptyLibrary onOpenFile={openFile} />;
     return <NoResults query={query.trim()} onClear={() => setQuery('')} />;

@@ -5,8 +5,6 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { TemplateCollage } from '../../components/TemplateCollage';
-import { useAppDispatch } from '../../store/hooks';
-import { loadLibrary } from '../../store/library/loading';
 
 export function EmptyLibrary({ onOpenFile }: { onOpenFile: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -42,19 +40,5 @@ export function NoResults({ query, onClear }: { query: string; onClear: () => vo
         <Button variant="secondary" title={t('library.noResults.action')} onPress={onClear} />
       </EmptyState>
     </View>
-  );
-}
-
-export function LoadError(): ReactElement {
-  const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  return (
-    <EmptyState
-      picture="alert-circle-outline"
-      title={t('library.loadError.title')}
-      message={t('library.loadError.message')}
-    >
-      <Button title={t('common.tryAgain')} onPress={() => dispatch(loadLibrary())} />
-    </EmptyState>
   );
 }

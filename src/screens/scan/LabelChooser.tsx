@@ -9,6 +9,7 @@ import { Card } from '../../components/Card';
 import { DocumentThumbnail } from '../../components/DocumentThumbnail';
 import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
+import { LibraryLoadError } from '../../components/LibraryLoadError';
 import { Screen, useBottomClearance } from '../../components/Screen';
 import { NO_SCROLL_ANCHORING } from '../../components/scrollAnchoring';
 import { Column } from '../../components/Stack';
@@ -83,12 +84,17 @@ function NoLabelsState(): ReactElement {
 /** Lists the labels that have a barcode or a QR code. */
 export function LabelChooser({ onSelect }: { onSelect: (documentId: string) => void }): ReactElement {
   const summaries = useAppSelector(selectSummaries);
-  const isLoading = !useAppSelector(selectHasLoadFailed) && summaries === null;
+  const hasLoadFailed = useAppSelector(selectHasLoadFailed);
   const paddingBottom = useBottomClearance();
   const labels = useMemo(() => summaries?.filter(hasCode) ?? [], [summaries]);
   const thumbnailProps = useThumbnailUpdates(labels);
-  if (labels.length === 0) return <ScanPage>{isLoading ? <LoadingState /> : <NoLabelsState />}</ScanPage>;
 
+  function renderEmptyState(): ReactElement {
+    if (hasLoadFailed) return <LibraryLoadError />;
+    return summaries ? <NoLabelsState /> : <LoadingState />;
+  }
+
+  if (labels.length === 0) return <ScanPage>{renderEmptyState()}</ScanPage>;
   return (
     <Screen>
       <ScanHeader />
