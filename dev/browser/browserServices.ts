@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { TextInput } from 'react-native';
+import { AccessibilityInfo, TextInput } from 'react-native';
 import packageJson from '../../package.json';
 import type { Services } from '../../src/services/services';
 import { createFakeServices } from '../fakeServices';
@@ -24,6 +24,7 @@ const browserNetwork: Services['network'] = {
 /** Removes the differences between react-native-web and a phone that the app's components would expose. */
 function alignWithPhoneBehavior(): void {
   Object.assign(TextInput.State, { currentlyFocusedInput: () => TextInput.State.currentlyFocusedField() });
+  Object.assign(AccessibilityInfo, { sendAccessibilityEvent: () => undefined });
   const style = Object.assign(document.createElement('style'), {
     textContent: 'input, textarea { outline: none; field-sizing: content }',
   });

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 import type { Palette } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 import { MAX_FONT_SCALES, type TextVariant } from '../theme/typography';
 
-interface AppTextProps extends TextProps {
+export interface AppTextProps extends TextProps {
+  ref?: Ref<Text>;
   variant?: TextVariant;
   color?: keyof Palette;
   align?: 'left' | 'center' | 'right';
@@ -15,6 +16,8 @@ export function AppText({ variant = 'body', color = 'text', align, style, ...tex
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      // Unlike `View`, `Text` does not convert `aria-live` for Android.
+      accessibilityLiveRegion={textProps['aria-live'] === 'polite' ? 'polite' : undefined}
       {...textProps}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
     />

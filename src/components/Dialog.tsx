@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { IsFocusableContext } from '../hooks/useAccessibilityFocus';
 import { BORDER_WIDTHS, FADE_DURATION_MS, RADII, SPACING } from '../theme/metrics';
 import { createStyleHook } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
 import { Button, type ButtonVariant } from './Button';
 import { DIALOG_HOST, useModalOverlay } from './OverlayProvider';
+import { PanelTitle } from './PanelTitle';
 import { Column } from './Stack';
 import { Surface } from './Surface';
 
@@ -36,7 +38,7 @@ export function Dialog({ title, message, actions = [], dismissTitle, onClose, ch
   const { t } = useTranslation();
   // The portal host renders its dialogs as an array, in which one without a key would inherit another's state.
   const portalKey = useId();
-  useModalOverlay(true, onClose);
+  const { isCovered } = useModalOverlay(true, onClose);
 
   return (
     <Portal hostName={DIALOG_HOST}>
@@ -55,9 +57,9 @@ export function Dialog({ title, message, actions = [], dismissTitle, onClose, ch
               alwaysBounceVertical={false}
               contentContainerStyle={styles.content}
             >
-              <AppText role="heading" variant="heading">
-                {title}
-              </AppText>
+              <IsFocusableContext value={!isCovered}>
+                <PanelTitle variant="heading">{title}</PanelTitle>
+              </IsFocusableContext>
               {message ? <AppText color="textSecondary">{message}</AppText> : null}
               {children}
               <Column gap="small" style={styles.actions}>

@@ -10,6 +10,7 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { IsFocusableContext } from '../hooks/useAccessibilityFocus';
 import { useBackHandler } from '../hooks/useBackHandler';
 
 export const DIALOG_HOST = 'dialogs';
@@ -53,7 +54,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
     <OverlayRegistryContext value={registry}>
       <BottomSheetModalProvider>
         <View aria-hidden={overlayCount > 0} collapsable={false} style={styles.screens}>
-          {children}
+          <IsFocusableContext value={overlayCount === 0}>{children}</IsFocusableContext>
         </View>
         <PortalHost name={DIALOG_HOST} />
       </BottomSheetModalProvider>

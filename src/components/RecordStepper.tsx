@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { announceLiveText } from '../hooks/useLiveRegion';
 import { useCurrentRecord } from '../hooks/useRecords';
 import { recordSelected } from '../store/editor/editorSlice';
 import { useAppDispatch } from '../store/hooks';
@@ -19,13 +20,19 @@ export function RecordStepButton({ direction, variant = 'raised' }: RecordStepBu
   const dispatch = useAppDispatch();
   const { records, record } = useCurrentRecord();
   const targetIndex = record.index + (direction === 'next' ? 1 : -1);
+
+  function selectRecord(): void {
+    dispatch(recordSelected(targetIndex));
+    announceLiveText(t('common.record.position', { number: targetIndex + 1, total: records.count }));
+  }
+
   return (
     <IconButton
       icon={direction === 'next' ? 'chevron-forward' : 'chevron-back'}
       variant={variant}
       label={t(`common.record.${direction}`)}
       isDisabled={targetIndex < 0 || targetIndex >= records.count}
-      onPress={() => dispatch(recordSelected(targetIndex))}
+      onPress={selectRecord}
     />
   );
 }

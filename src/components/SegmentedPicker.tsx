@@ -7,6 +7,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { ProLock, useLockHint } from './ProLock';
 import { useControlBackground } from './Surface';
+import { TAB_LIST_PROPS } from './tabListProps';
 import { Touchable } from './Touchable';
 
 export interface SegmentOption<Value> {
@@ -64,7 +65,7 @@ export function SegmentedPicker<const Value>(props: SegmentedPickerProps<Value>)
   const styles = useStyles();
   return (
     <View
-      role={role === 'tab' ? 'tablist' : 'radiogroup'}
+      {...(role === 'tab' ? TAB_LIST_PROPS : { role: 'radiogroup' })}
       aria-label={label}
       style={[styles.track, useControlBackground(), style]}
     >

@@ -5,24 +5,23 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IsFocusableContext } from '../hooks/useAccessibilityFocus';
+import { useSheetPresentation, type SheetPresentationOptions } from '../hooks/useSheetPresentation';
 import { applyOpacity } from '../theme/colors';
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from '../theme/metrics';
 import { createStyleHook } from '../theme/ThemeProvider';
-import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { useModalOverlay } from './OverlayProvider';
+import { PanelTitle } from './PanelTitle';
 import { Row } from './Stack';
 import { Surface } from './Surface';
 
-export interface SheetProps {
-  isOpen: boolean;
-  onClose: () => void;
-  /** Called when the opening animation has finished. */
-  onOpened?: () => void;
+export interface SheetProps extends SheetPresentationOptions {
+  /** Without it, the content must hold a `PanelTitle`. */
   title?: string;
   /** Fills the screen whatever the content, so that a filtered list does not resize the sheet. */
   isFullHeight?: boolean;
@@ -48,9 +47,9 @@ export function SheetHeader({ title, onClose, children }: SheetHeaderProps): Rea
   const { t } = useTranslation();
   return (
     <Row>
-      <AppText role="heading" variant="title" numberOfLines={2} style={useStyles().title}>
+      <PanelTitle numberOfLines={2} style={useStyles().title}>
         {title}
-      </AppText>
+      </PanelTitle>
       {children}
       <IconButton icon="close" variant="raised" label={t('common.close')} onPress={onClose} />
     </Row>
@@ -70,23 +69,8 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const modalRef = useRef<BottomSheetModal>(null);
-  const isPresentedRef = useRef(false);
   const { isCovered } = useModalOverlay(isOpen, onClose);
-
-  useEffect(() => {
-    if (isOpen === isPresentedRef.current) return;
-    isPresentedRef.current = isOpen;
-    Keyboard.dismiss();
-    if (isOpen) modalRef.current?.present();
-    else modalRef.current?.dismiss();
-  }, [isOpen]);
-
-  function handleDismiss(): void {
-    if (!isPresentedRef.current) return;
-    isPresentedRef.current = false;
-    onClose();
-  }
+  const { hasOpened, modalProps } = useSheetPresentation({ isOpen, onClose, onOpened });
 
   const renderBackdrop = useCallback(
     (backdropProps: BottomSheetBackdropProps) => (
@@ -105,7 +89,7 @@ export function Sheet({
 
   return (
     <BottomSheetModal
-      ref={modalRef}
+      {...modalProps}
       accessible={false}
       accessibilityLabel={null}
       accessibilityRole={null}
@@ -121,8 +105,6 @@ export function Sheet({
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
-      onChange={(snapIndex) => snapIndex >= 0 && onOpened?.()}
-      onDismiss={handleDismiss}
       style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -131,11 +113,15 @@ export function Sheet({
           aria-label={title}
           // Android ignores the `aria-modal` of a dialog above the sheet.
           aria-hidden={isCovered}
+          // VoiceOver's escape gesture reaches only the native ancestors of the focused view.
+          collapsable={false}
           onAccessibilityEscape={onClose}
           style={[styles.content, !isOpen && styles.closingContent, { paddingBottom: insets.bottom + SPACING.screen }]}
         >
-          {title !== undefined && <SheetHeader title={title} onClose={onClose} />}
-          {children}
+          <IsFocusableContext value={isOpen && hasOpened && !isCovered}>
+            {title !== undefined && <SheetHeader title={title} onClose={onClose} />}
+            {children}
+          </IsFocusableContext>
         </Surface>
       </BottomSheetScrollView>
     </BottomSheetModal>

@@ -9,7 +9,15 @@ interface StackProps extends ViewProps {
 }
 
 export function Column({ gap = 'gap', grow, style, ...viewProps }: StackProps): ReactElement {
-  return <View {...viewProps} style={[gap !== 'none' && { gap: SPACING[gap] }, grow && styles.grow, style]} />;
+  // A flattened view has no native children, so Android would have no change to announce.
+  const collapsable = viewProps['aria-live'] ? false : undefined;
+  return (
+    <View
+      collapsable={collapsable}
+      {...viewProps}
+      style={[gap !== 'none' && { gap: SPACING[gap] }, grow && styles.grow, style]}
+    />
+  );
 }
 
 export function Row({ style, ...stackProps }: StackProps): ReactElement {

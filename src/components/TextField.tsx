@@ -6,8 +6,8 @@ import { BORDER_WIDTHS, RADII, SPACING, TOUCH_TARGET_SIZE } from '../theme/metri
 import { createStyleHook, useTheme } from '../theme/ThemeProvider';
 import { MAX_FONT_SCALES } from '../theme/typography';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
-import { Column, Row } from './Stack';
+import { FieldMessage } from './FieldMessage';
+import { Column } from './Stack';
 import { useControlBackground } from './Surface';
 
 /** A longer pause in typing starts a new undo step. */
@@ -100,14 +100,7 @@ export function TextField(props: TextFieldProps): ReactElement {
         />
         {trailing}
       </View>
-      {error ? (
-        <Row gap="tiny" role="alert" aria-live="polite">
-          <Icon name="alert-circle" size="small" color="error" />
-          <AppText variant="caption" color="error" style={styles.errorText}>
-            {error}
-          </AppText>
-        </Row>
-      ) : null}
+      {error ? <FieldMessage severity="error" message={error} /> : null}
     </Column>
   );
 }
@@ -136,5 +129,4 @@ const useStyles = createStyleHook(({ colors, typography }) => ({
   monospace: { fontFamily: typography.code.fontFamily, paddingRight: SPACING.tiny },
   insideLabel: { position: 'absolute', top: 7, left: INPUT_PADDING, right: SPACING.tiny, pointerEvents: 'none' },
   inputUnderLabel: { paddingTop: 22, paddingBottom: 6 },
-  errorText: { flex: 1 },
 }));

@@ -6,6 +6,7 @@ import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
+import { TAB_LIST_PROPS } from '../components/tabListProps';
 import { Touchable } from '../components/Touchable';
 import { ACCENTS, applyOpacity, getAccentTint } from '../theme/colors';
 import { BORDER_WIDTHS, RADII, SHADOWS, SPACING } from '../theme/metrics';
@@ -42,7 +43,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
 
   return (
     <View
-      role="tablist"
+      {...TAB_LIST_PROPS}
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height + bottom)}
       style={[styles.bar, { width, bottom }]}
     >

@@ -9,10 +9,16 @@ export const BottomSheetScrollView = ScrollView;
 export const BottomSheetTextInput = TextInput;
 export const useBottomSheetInternal = () => null;
 
-export function BottomSheetModal({ ref, onChange, children }) {
+export function BottomSheetModal({ ref, onChange, onDismiss, children }) {
   const [isPresented, setIsPresented] = useState(false);
-  useImperativeHandle(ref, () => ({ present: () => setIsPresented(true), dismiss: () => setIsPresented(false) }));
-  const reportOpened = useEffectEvent(() => onChange?.(0));
+  useImperativeHandle(ref, () => ({
+    present: () => setIsPresented(true),
+    dismiss() {
+      setIsPresented(false);
+      onDismiss();
+    },
+  }));
+  const reportOpened = useEffectEvent(() => onChange(0));
   useEffect(() => {
     if (isPresented) reportOpened();
   }, [isPresented]);

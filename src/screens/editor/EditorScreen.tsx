@@ -1,8 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { LoadingState } from '../../components/EmptyState';
+import { HiddenPanelTitle } from '../../components/PanelTitle';
 import { Screen } from '../../components/Screen';
 import { Column } from '../../components/Stack';
 import { getSeverity } from '../../engine/render/diagnostics';
@@ -25,10 +27,11 @@ import { useEditorPanel } from './useEditorPanel';
 const MIN_HEIGHT_WITH_HEADER = 460;
 
 export function EditorScreen(): ReactElement {
+  const { t } = useTranslation();
   const { record } = useCurrentRecord();
   const label = useRenderedLabel(useAppSelector(selectDocument), record);
   const element = useAppSelector(selectSelectedElement);
-  const { panel, textFocusRequestCount, toggleLayers, editText } = useEditorPanel();
+  const { panel, hasPanelChanged, textFocusRequestCount, toggleLayers, editText } = useEditorPanel();
   const errorCount = label?.diagnostics.filter((diagnostic) => getSeverity(diagnostic) === 'error').length ?? 0;
 
   const { height } = useWindowDimensions();
@@ -57,6 +60,7 @@ export function EditorScreen(): ReactElement {
           <Column grow gap="none">
             <Canvas label={label} isCompact={isTyping || (panel === 'layers' && !isTablet)} onEditText={editText} />
             <BottomDock panel={isTablet ? 'insert' : panel} isAboveKeyboard={isTyping}>
+              {panel === 'insert' && hasPanelChanged && <HiddenPanelTitle title={t('layers.insert.title')} />}
               {isTablet ? <InsertBar /> : panelContent}
             </BottomDock>
           </Column>

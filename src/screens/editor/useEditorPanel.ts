@@ -9,6 +9,8 @@ export type EditorPanel = 'insert' | 'inspector' | 'layers';
 
 interface EditorPanelState {
   panel: EditorPanel;
+  /** False until the first panel replaces the insert bar. */
+  hasPanelChanged: boolean;
   /** Rises with each double tap on the inspected text, and returns to 0 when the inspector shows anything else. */
   textFocusRequestCount: number;
   toggleLayers(): void;
@@ -25,7 +27,9 @@ export function useEditorPanel(): EditorPanelState {
   const selectionPanel = selectedElementId === undefined ? 'insert' : 'inspector';
   const panel = isLayersOpen ? 'layers' : selectionPanel;
   const textFocusRequestCount = focusRequest?.count ?? 0;
+  const [hasPanelChanged, setHasPanelChanged] = useState(false);
 
+  if (!hasPanelChanged && panel !== 'insert') setHasPanelChanged(true);
   if (focusRequest && (isLayersOpen || focusRequest.elementId !== selectedElementId)) setFocusRequest(undefined);
 
   // A frozen screen cannot unsubscribe, so focus is checked at the time of the press.
@@ -38,6 +42,7 @@ export function useEditorPanel(): EditorPanelState {
 
   return {
     panel,
+    hasPanelChanged,
     textFocusRequestCount,
     toggleLayers: () => setIsLayersOpen(!isLayersOpen),
     editText(elementId) {

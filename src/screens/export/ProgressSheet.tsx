@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { PanelTitle } from '../../components/PanelTitle';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Sheet } from '../../components/Sheet';
 import { Column, Row } from '../../components/Stack';
@@ -93,10 +94,8 @@ export function ProgressSheet({ isOpen, plan, displayList, runExport, onCancel }
   return (
     <Sheet isOpen={isOpen} isDismissible={false} onOpened={() => setHasOpened(true)} onClose={onCancel}>
       <ProgressPicture plan={plan} displayList={displayList} />
-      <Column gap="tiny" aria-live="polite" style={styles.block}>
-        <AppText role="heading" variant="title">
-          {t(`output.progress.titles.${plan.options.format}`)}
-        </AppText>
+      <Column gap="tiny" style={styles.block}>
+        <PanelTitle>{t(`output.progress.titles.${plan.options.format}`)}</PanelTitle>
         <AppText color="textSecondary">{t(`output.progress.messages.${getOutputVerb(plan.options)}`)}</AppText>
       </Column>
       <RunProgress ref={progressRef} plan={plan} />

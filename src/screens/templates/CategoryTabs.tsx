@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TEMPLATE_CATEGORIES, type TemplateCategory } from '../../catalog/templates/template';
 import { Chip } from '../../components/Chip';
+import { TAB_LIST_PROPS } from '../../components/tabListProps';
 import { useProGate } from '../../hooks/useProGate';
 import { SPACING } from '../../theme/metrics';
 
@@ -20,7 +21,7 @@ export function CategoryTabs({ value, onChange }: CategoryTabsProps): ReactEleme
     accessibilityLabel: isLocked ? t('gallery.lockedCategory') : undefined,
   } as const;
   return (
-    <View role="tablist" style={styles.tabs}>
+    <View {...TAB_LIST_PROPS} style={styles.tabs}>
       {TEMPLATE_CATEGORIES.map((category) => (
         <Chip
           key={category}

@@ -1,8 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
-import { Column, Row } from '../../../components/Stack';
+import { FieldMessage } from '../../../components/FieldMessage';
+import { Column } from '../../../components/Stack';
 import { TextField } from '../../../components/TextField';
 import type { CellProblem } from './useRowCheck';
 
@@ -31,16 +29,7 @@ export function CellField({ header, value, problem, autoFocus, onChange }: CellF
         autoCapitalize="none"
         autoCorrect={false}
       />
-      {problem?.severity === 'warning' && (
-        <Row gap="tiny" aria-live="polite">
-          <Icon name="warning" size="small" color="warning" />
-          <AppText variant="caption" color="warning" style={styles.warning}>
-            {problem.message}
-          </AppText>
-        </Row>
-      )}
+      {problem?.severity === 'warning' && <FieldMessage severity="warning" message={problem.message} />}
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ warning: { flex: 1 } });

@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { HiddenPanelTitle } from '../../../components/PanelTitle';
 import { ART_LAYER, type LabelElement } from '../../../engine/document/elementSchema';
 import type { ColorTarget } from '../../../engine/editing/elementColors';
 import type { RenderContext } from '../../../engine/render/elementRenderer';
@@ -57,17 +58,6 @@ function useMissingFeature(element: LabelElement): 'tables' | 'spotLayers' | nul
   return element.layer !== ART_LAYER && isLocked('spotLayers') ? 'spotLayers' : null;
 }
 
-/** Only the canvas shows which element is selected, so a screen reader is told when its inspector opens. */
-function useOpeningAnnouncement(element: LabelElement): void {
-  const { t } = useTranslation();
-  const announceElement = useEffectEvent(() =>
-    AccessibilityInfo.announceForAccessibility(t('layers.row.edit', { name: getElementName(t, element) })),
-  );
-  useEffect(() => {
-    announceElement();
-  }, []);
-}
-
 function ElementInspector({
   element,
   label,
@@ -76,6 +66,7 @@ function ElementInspector({
   onTabChange,
 }: ElementInspectorProps): ReactElement {
   const styles = useStyles();
+  const { t } = useTranslation();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const [colorTarget, setColorTarget] = useState<ColorTarget | null>(null);
   const textFocusRef = useRef<TextFocusHandle>(null);
@@ -88,7 +79,6 @@ function ElementInspector({
   const [noticesAtTouchStart, setNoticesAtTouchStart] = useState<ReactElement | null>(null);
   if (colorTarget && tab !== 'style') setColorTarget(null);
 
-  useOpeningAnnouncement(element);
   useEffect(() => {
     if (textFocusRequestCount > 0) textFocusRef.current?.focusText();
   }, [textFocusRequestCount]);
@@ -102,6 +92,7 @@ function ElementInspector({
         onTouchCancel={() => setNoticesAtTouchStart(null)}
         style={styles.fill}
       >
+        {!colorTarget && <HiddenPanelTitle title={t('layers.row.edit', { name: getElementName(t, element) })} />}
         <InspectorTabs
           elementType={element.type}
           value={tab}
@@ -121,6 +112,7 @@ function ElementInspector({
       </View>
       {colorTarget && (
         <View style={styles.colorEditor}>
+          <HiddenPanelTitle title={t('inspector.color.custom')} />
           <ColorEditor {...panelProps} target={colorTarget} onClose={() => setColorTarget(null)} />
         </View>
       )}
