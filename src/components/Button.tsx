@@ -5,6 +5,7 @@ import { BORDER_WIDTHS, COMPACT_CONTROL_SIZE, RADII, SPACING } from '../theme/me
 import { createStyleHook, useTheme } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { memoizeControl } from './memoizeControl';
 import { ProLock, useLockHint } from './ProLock';
 import { Touchable } from './Touchable';
 
@@ -33,7 +34,7 @@ const CONTENT_COLORS: Record<ButtonVariant, keyof Palette> = {
   link: 'selection',
 };
 
-export function Button(props: ButtonProps): ReactElement {
+export const Button = memoizeControl('onPress', function Button(props: ButtonProps): ReactElement {
   const { title, variant = 'primary', icon, isCompact, isBusy, isLocked } = props;
   const styles = useStyles();
   const { colors } = useTheme();
@@ -57,7 +58,7 @@ export function Button(props: ButtonProps): ReactElement {
       </View>
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   face: {

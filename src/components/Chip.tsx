@@ -5,6 +5,7 @@ import { BORDER_WIDTHS, COMPACT_CONTROL_SIZE, RADII, SPACING } from '../theme/me
 import { createStyleHook } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { memoizeControl } from './memoizeControl';
 import { useControlBackground } from './Surface';
 import { Touchable } from './Touchable';
 
@@ -24,7 +25,7 @@ interface ChipProps {
   children?: ReactNode;
 }
 
-export function Chip(props: ChipProps): ReactElement {
+export const Chip = memoizeControl('onPress', function Chip(props: ChipProps): ReactElement {
   const { label, isSelected, icon, children, role = isSelected === undefined ? 'button' : 'radio' } = props;
   const styles = useStyles();
   const controlBackground = useControlBackground();
@@ -54,7 +55,7 @@ export function Chip(props: ChipProps): ReactElement {
       </View>
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   chip: {

@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { Palette } from '../theme/colors';
 import { ICON_SIZES } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
@@ -23,7 +23,7 @@ function isIoniconName(name: IconName): name is IoniconName {
 }
 
 /** Hidden from screen readers: the control around an icon carries the label. */
-export function Icon({ name, size = 'medium', color = 'text' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 'medium', color = 'text' }: IconProps): ReactElement {
   const { colors } = useTheme();
   const glyphProps = { size: ICON_SIZES[size], color: colors[color], 'aria-hidden': true };
   return isIoniconName(name) ? (
@@ -31,4 +31,4 @@ export function Icon({ name, size = 'medium', color = 'text' }: IconProps): Reac
   ) : (
     <MaterialCommunityIcons name={name} {...glyphProps} />
   );
-}
+});

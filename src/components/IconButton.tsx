@@ -4,6 +4,7 @@ import type { Palette } from '../theme/colors';
 import { BORDER_WIDTHS, COMPACT_CONTROL_SIZE, RADII } from '../theme/metrics';
 import { createStyleHook } from '../theme/ThemeProvider';
 import { Icon, type IconName } from './Icon';
+import { memoizeControl } from './memoizeControl';
 import { Touchable } from './Touchable';
 
 interface IconButtonProps {
@@ -16,23 +17,19 @@ interface IconButtonProps {
   isDisabled?: boolean;
 }
 
-export function IconButton({
-  icon,
-  label,
-  onPress,
-  variant = 'surface',
-  color,
-  isDisabled,
-}: IconButtonProps): ReactElement {
-  const styles = useStyles();
-  return (
-    <Touchable role="button" aria-label={label} disabled={isDisabled} onPress={() => onPress()}>
-      <View style={[styles.disc, styles[variant]]}>
-        <Icon name={icon} color={color} />
-      </View>
-    </Touchable>
-  );
-}
+export const IconButton = memoizeControl(
+  'onPress',
+  function IconButton({ icon, label, onPress, variant = 'surface', color, isDisabled }: IconButtonProps): ReactElement {
+    const styles = useStyles();
+    return (
+      <Touchable role="button" aria-label={label} disabled={isDisabled} onPress={() => onPress()}>
+        <View style={[styles.disc, styles[variant]]}>
+          <Icon name={icon} color={color} />
+        </View>
+      </Touchable>
+    );
+  },
+);
 
 const useStyles = createStyleHook(({ colors }) => ({
   disc: {

@@ -4,6 +4,7 @@ import type { Palette } from '../theme/colors';
 import { RADII, SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { memoizeControl } from './memoizeControl';
 import { ProLock, useLockHint } from './ProLock';
 import { Column, Row } from './Stack';
 import { useControlBackground } from './Surface';
@@ -104,21 +105,24 @@ export function ListRow({
   );
 }
 
-export function ToggleRow({ value, onChange, ...contentProps }: ToggleRowProps): ReactElement {
-  return (
-    <Touchable
-      role="switch"
-      aria-label={contentProps.title}
-      aria-checked={value}
-      accessibilityHint={useLockHint(contentProps.isLocked) ?? contentProps.subtitle}
-      onPress={() => onChange(!value)}
-      style={[styles.row, contentProps.isFlush && styles.flush]}
-    >
-      <RowContent {...contentProps} />
-      <SwitchIndicator isOn={value} />
-    </Touchable>
-  );
-}
+export const ToggleRow = memoizeControl(
+  'onChange',
+  function ToggleRow({ value, onChange, ...contentProps }: ToggleRowProps): ReactElement {
+    return (
+      <Touchable
+        role="switch"
+        aria-label={contentProps.title}
+        aria-checked={value}
+        accessibilityHint={useLockHint(contentProps.isLocked) ?? contentProps.subtitle}
+        onPress={() => onChange(!value)}
+        style={[styles.row, contentProps.isFlush && styles.flush]}
+      >
+        <RowContent {...contentProps} />
+        <SwitchIndicator isOn={value} />
+      </Touchable>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   row: {

@@ -7,6 +7,7 @@ import { useFormatters } from '../hooks/useLocale';
 import { useInteraction, type ChangeHandler } from '../hooks/useInteraction';
 import { SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
+import { memoizeControl } from './memoizeControl';
 import { TextField, type TextFieldProps } from './TextField';
 
 interface RangeFieldProps extends Pick<
@@ -113,32 +114,35 @@ export function NumberField(props: NumberFieldProps): ReactElement {
 }
 
 /** Shows a length in `unit`. `value`, `min`, `max` and the changed value are in millimetres. */
-export function LengthField({
-  unit,
-  value,
-  min,
-  max,
-  onChange,
-  ...fieldProps
-}: RangeFieldProps & { unit: Unit }): ReactElement {
-  function parseText(text: string): number | null {
-    const millimeters = parseLength(text, unit);
-    return millimeters === null ? null : convertToUnit(millimeters, unit);
-  }
+export const LengthField = memoizeControl(
+  'onChange',
+  function LengthField({
+    unit,
+    value,
+    min,
+    max,
+    onChange,
+    ...fieldProps
+  }: RangeFieldProps & { unit: Unit }): ReactElement {
+    function parseText(text: string): number | null {
+      const millimeters = parseLength(text, unit);
+      return millimeters === null ? null : convertToUnit(millimeters, unit);
+    }
 
-  return (
-    <NumberField
-      key={unit}
-      {...fieldProps}
-      value={convertToUnit(value, unit)}
-      min={convertToUnit(min, unit)}
-      max={convertToUnit(max, unit)}
-      onChange={(length, interactionId) => onChange(convertToMillimeters(length, unit), interactionId)}
-      parseText={parseText}
-      suffix={unit}
-      keyboardType={unit === 'in' ? FRACTION_KEYBOARD : undefined}
-    />
-  );
-}
+    return (
+      <NumberField
+        key={unit}
+        {...fieldProps}
+        value={convertToUnit(value, unit)}
+        min={convertToUnit(min, unit)}
+        max={convertToUnit(max, unit)}
+        onChange={(length, interactionId) => onChange(convertToMillimeters(length, unit), interactionId)}
+        parseText={parseText}
+        suffix={unit}
+        keyboardType={unit === 'in' ? FRACTION_KEYBOARD : undefined}
+      />
+    );
+  },
+);
 
 const styles = StyleSheet.create({ suffix: { marginRight: SPACING.gap } });

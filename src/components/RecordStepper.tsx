@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { announceLiveText } from '../hooks/useLiveRegion';
 import { useCurrentRecord } from '../hooks/useRecords';
@@ -38,7 +38,7 @@ export function RecordStepButton({ direction, variant = 'raised' }: RecordStepBu
 }
 
 /** Steps through the records of the open document. It is absent when there is only one. */
-export function RecordStepper(): ReactElement | null {
+export const RecordStepper = memo(function RecordStepper(): ReactElement | null {
   const styles = useStyles();
   const { t } = useTranslation();
   const { records, record } = useCurrentRecord();
@@ -52,7 +52,7 @@ export function RecordStepper(): ReactElement | null {
       <RecordStepButton direction="next" />
     </Row>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   stepper: {

@@ -5,6 +5,7 @@ import { BORDER_WIDTHS, COMPACT_CONTROL_SIZE, RADII, SPACING } from '../theme/me
 import { createStyleHook } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { memoizeControl } from './memoizeControl';
 import { ProLock, useLockHint } from './ProLock';
 import { useControlBackground } from './Surface';
 import { TAB_LIST_PROPS } from './tabListProps';
@@ -27,38 +28,40 @@ interface SegmentedPickerProps<Value> {
   style?: StyleProp<ViewStyle>;
 }
 
-interface SegmentProps {
-  option: SegmentOption<unknown>;
+interface SegmentProps extends SegmentOption<unknown> {
   role: 'radio' | 'tab';
   isSelected: boolean;
   onPress: () => void;
 }
 
-function Segment({ option, role, isSelected, onPress }: SegmentProps): ReactElement {
-  const styles = useStyles();
-  const color = isSelected ? 'onAccent' : 'textSecondary';
-  return (
-    <Touchable
-      role={role}
-      aria-label={option.label}
-      {...(role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected })}
-      accessibilityHint={useLockHint(option.isLocked)}
-      onPress={onPress}
-      style={styles.segment}
-    >
-      <View style={[styles.face, isSelected && styles.selectedFace]}>
-        {option.icon ? (
-          <Icon name={option.icon} color={color} />
-        ) : (
-          <AppText variant="button" color={color} numberOfLines={1} adjustsFontSizeToFit style={styles.label}>
-            {option.label}
-          </AppText>
-        )}
-        {option.isLocked && <ProLock />}
-      </View>
-    </Touchable>
-  );
-}
+const Segment = memoizeControl(
+  'onPress',
+  function Segment({ label, icon, isLocked, role, isSelected, onPress }: SegmentProps): ReactElement {
+    const styles = useStyles();
+    const color = isSelected ? 'onAccent' : 'textSecondary';
+    return (
+      <Touchable
+        role={role}
+        aria-label={label}
+        {...(role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected })}
+        accessibilityHint={useLockHint(isLocked)}
+        onPress={onPress}
+        style={styles.segment}
+      >
+        <View style={[styles.face, isSelected && styles.selectedFace]}>
+          {icon ? (
+            <Icon name={icon} color={color} />
+          ) : (
+            <AppText variant="button" color={color} numberOfLines={1} adjustsFontSizeToFit style={styles.label}>
+              {label}
+            </AppText>
+          )}
+          {isLocked && <ProLock />}
+        </View>
+      </Touchable>
+    );
+  },
+);
 
 export function SegmentedPicker<const Value>(props: SegmentedPickerProps<Value>): ReactElement {
   const { label, options, value, onChange, role = 'radio', style } = props;
@@ -72,7 +75,7 @@ export function SegmentedPicker<const Value>(props: SegmentedPickerProps<Value>)
       {options.map((option) => (
         <Segment
           key={option.label}
-          option={option}
+          {...option}
           role={role}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}

@@ -8,6 +8,7 @@ import { createStyleHook } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
 import { Dialog } from './Dialog';
 import { IconButton } from './IconButton';
+import { memoizeControl } from './memoizeControl';
 import { NumberField } from './NumberField';
 import { Row } from './Stack';
 import { useControlBackground } from './Surface';
@@ -24,7 +25,7 @@ interface StepperProps {
 }
 
 /** Steps to the neighbouring whole numbers. Pressing the value opens a field to type one. */
-export function Stepper(props: StepperProps): ReactElement {
+export const Stepper = memoizeControl('onChange', function Stepper(props: StepperProps): ReactElement {
   const { label, value, onChange, min, max, suffix } = props;
   const styles = useStyles();
   const { t } = useTranslation();
@@ -60,7 +61,7 @@ export function Stepper(props: StepperProps): ReactElement {
       )}
     </Row>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   frame: { borderRadius: RADII.input, borderWidth: BORDER_WIDTHS.regular, borderColor: colors.border },

@@ -8,6 +8,7 @@ import { useTheme } from '../theme/ThemeProvider';
 import { DocumentRouter } from './DocumentRouter';
 import type { StackRoutes } from './routes';
 import { SCREEN_LOADERS } from './screenLoaders';
+import { ScreenStoreProvider } from './ScreenStoreProvider';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -25,11 +26,6 @@ const PUSHED_ROUTES = [
 ] as const;
 /** These slide up like modals but are pushed, because a native modal would cover the sheets, dialogs and snackbar. */
 const MODAL_ROUTES = ['NewLabel', 'LabelSettings', 'Export', 'Paywall'] as const;
-/**
- * Only one screen may freeze, because React 19.2 retries two suspended screens in turn without end. On Fabric, the
- * Editor still renders on each edit while it is directly under the top screen.
- */
-const EDITOR_OPTIONS = { gestureEnabled: false, freezeOnBlur: true };
 
 export function RootNavigator(): ReactElement {
   const { scheme, colors } = useTheme();
@@ -44,6 +40,7 @@ export function RootNavigator(): ReactElement {
       <OverlayProvider>
         <Stack.Navigator
           layout={({ state, children }) => <DocumentRouter routes={state.routes}>{children}</DocumentRouter>}
+          screenLayout={({ children }) => <ScreenStoreProvider>{children}</ScreenStoreProvider>}
           screenOptions={{
             headerShown: false,
             // iOS 26 would otherwise take a drag on a slider as a swipe back.
@@ -52,7 +49,7 @@ export function RootNavigator(): ReactElement {
           }}
         >
           <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Screen name="Editor" getComponent={SCREEN_LOADERS.Editor} options={EDITOR_OPTIONS} />
+          <Stack.Screen name="Editor" getComponent={SCREEN_LOADERS.Editor} options={{ gestureEnabled: false }} />
           {PUSHED_ROUTES.map((name) => (
             <Stack.Screen key={name} name={name} getComponent={SCREEN_LOADERS[name]} />
           ))}

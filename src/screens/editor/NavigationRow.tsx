@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
+import { memoizeControl } from '../../components/memoizeControl';
 import { ProLock, useLockHint } from '../../components/ProLock';
 import { Row } from '../../components/Stack';
 import { Touchable } from '../../components/Touchable';
@@ -46,35 +47,46 @@ function NavigationButton({ title, icon, onPress, isLocked, isExpanded }: Naviga
 }
 
 /** It scrolls only when large system text makes it wider than the window. */
-export function NavigationRow({ isLayersOpen, onToggleLayers }: NavigationRowProps): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { isLocked, runIfUnlocked } = useProGate();
-  return (
-    <ScrollView
-      horizontal
-      alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
-      style={styles.row}
-      contentContainerStyle={styles.content}
-    >
-      <NavigationButton
-        title={t('editor.data')}
-        icon="server-outline"
-        isLocked={isLocked('data')}
-        onPress={() => runIfUnlocked('data', () => navigation.navigate('Data'))}
-      />
-      <NavigationButton title={t('editor.layout')} icon="apps-outline" onPress={() => navigation.navigate('Layout')} />
-      <NavigationButton title={t('editor.preview')} icon="eye-outline" onPress={() => navigation.navigate('Preview')} />
-      <NavigationButton
-        title={t('editor.layers')}
-        icon="layers-outline"
-        isExpanded={isLayersOpen}
-        onPress={onToggleLayers}
-      />
-    </ScrollView>
-  );
-}
+export const NavigationRow = memoizeControl(
+  'onToggleLayers',
+  function NavigationRow({ isLayersOpen, onToggleLayers }: NavigationRowProps): ReactElement {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const { isLocked, runIfUnlocked } = useProGate();
+    return (
+      <ScrollView
+        horizontal
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        style={styles.row}
+        contentContainerStyle={styles.content}
+      >
+        <NavigationButton
+          title={t('editor.data')}
+          icon="server-outline"
+          isLocked={isLocked('data')}
+          onPress={() => runIfUnlocked('data', () => navigation.navigate('Data'))}
+        />
+        <NavigationButton
+          title={t('editor.layout')}
+          icon="apps-outline"
+          onPress={() => navigation.navigate('Layout')}
+        />
+        <NavigationButton
+          title={t('editor.preview')}
+          icon="eye-outline"
+          onPress={() => navigation.navigate('Preview')}
+        />
+        <NavigationButton
+          title={t('editor.layers')}
+          icon="layers-outline"
+          isExpanded={isLayersOpen}
+          onPress={onToggleLayers}
+        />
+      </ScrollView>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   row: { flexGrow: 0, flexShrink: 0, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },

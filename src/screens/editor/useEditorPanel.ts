@@ -32,7 +32,7 @@ export function useEditorPanel(): EditorPanelState {
   if (!hasPanelChanged && panel !== 'insert') setHasPanelChanged(true);
   if (focusRequest && (isLayersOpen || focusRequest.elementId !== selectedElementId)) setFocusRequest(undefined);
 
-  // A frozen screen cannot unsubscribe, so focus is checked at the time of the press.
+  // It stays subscribed, so that the handlers of the panel's content and of later screens run first.
   useBackHandler(true, () => {
     if (!navigation.isFocused() || panel === 'insert') return false;
     if (isLayersOpen) setIsLayersOpen(false);

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon, type IconName } from '../../../components/Icon';
+import { memoizeControl } from '../../../components/memoizeControl';
 import { ProLock, useLockHint } from '../../../components/ProLock';
 import { Touchable } from '../../../components/Touchable';
 import { duplicateElement, getElementFeature } from '../../../engine/document/duplicateElement';
@@ -29,7 +30,7 @@ interface ActionButtonProps {
   isLocked?: boolean;
 }
 
-function ActionButton(props: ActionButtonProps): ReactElement {
+const ActionButton = memoizeControl('onPress', function ActionButton(props: ActionButtonProps): ReactElement {
   const { title, icon, onPress, accessibilityLabel = title, color, isDisabled, isLocked } = props;
   return (
     <Touchable
@@ -47,7 +48,7 @@ function ActionButton(props: ActionButtonProps): ReactElement {
       {isLocked && <ProLock style={styles.lock} />}
     </Touchable>
   );
-}
+});
 
 export const ElementActionBar = memo(function ElementActionBar({ element }: { element: LabelElement }): ReactElement {
   const { t } = useTranslation();

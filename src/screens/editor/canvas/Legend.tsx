@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -34,7 +34,7 @@ function LegendEntry({ text, color, isDashed, isStacked }: LegendEntryProps): Re
   );
 }
 
-export function Legend(): ReactElement {
+export const Legend = memo(function Legend(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const entries = [
@@ -53,7 +53,7 @@ export function Legend(): ReactElement {
       ))}
     </FloatingPill>
   );
-}
+});
 
 const styles = StyleSheet.create({
   legend: {

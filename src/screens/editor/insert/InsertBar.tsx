@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { createNewBarcode, createNewQr } from '../../../engine/insertion/newCodes';
@@ -14,7 +14,7 @@ import { SymbolSheet } from './SymbolSheet';
 import { useImageImport } from './useImageImport';
 import { useInsertion } from './useInsertion';
 
-export function InsertBar(): ReactElement {
+export const InsertBar = memo(function InsertBar(): ReactElement {
   const { t } = useTranslation();
   const { isLocked, runIfUnlocked } = useProGate();
   const { insertInFront, insertBackground } = useInsertion();
@@ -68,7 +68,7 @@ export function InsertBar(): ReactElement {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {

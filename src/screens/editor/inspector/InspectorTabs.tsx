@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
@@ -18,7 +18,12 @@ interface InspectorTabsProps {
   isKeyboardVisible: boolean;
 }
 
-export function InspectorTabs({ elementType, value, onChange, isKeyboardVisible }: InspectorTabsProps): ReactElement {
+export const InspectorTabs = memo(function InspectorTabs({
+  elementType,
+  value,
+  onChange,
+  isKeyboardVisible,
+}: InspectorTabsProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { isLocked, runIfUnlocked } = useProGate();
@@ -55,6 +60,6 @@ export function InspectorTabs({ elementType, value, onChange, isKeyboardVisible 
       )}
     </PanelHeader>
   );
-}
+});
 
 const styles = StyleSheet.create({ tabs: { flex: 1 } });

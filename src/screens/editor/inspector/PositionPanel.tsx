@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { FieldRow } from '../../../components/FieldRow';
 import { Icon } from '../../../components/Icon';
+import { memoizeControl } from '../../../components/memoizeControl';
 import { Notice } from '../../../components/Notice';
 import { LengthField, NumberField } from '../../../components/NumberField';
 import { Row } from '../../../components/Stack';
@@ -18,6 +19,7 @@ import { convertToMillimeters } from '../../../engine/geometry/units';
 import { LIMITS } from '../../../engine/limits';
 import type { DisplayItem } from '../../../engine/render/displayList';
 import { getElementQuads } from '../../../engine/render/elementQuads';
+import type { ChangeHandler } from '../../../hooks/useInteraction';
 import { useFormatters } from '../../../hooks/useLocale';
 import { ICON_SIZES } from '../../../theme/metrics';
 import { ToolButton, ToolGroup } from './controls/ToolGroup';
@@ -51,6 +53,34 @@ interface PositionPanelProps extends PanelProps {
   item: DisplayItem | undefined;
 }
 
+interface BoxFieldProps {
+  property: keyof Box;
+  unit: Unit;
+  value: number;
+  onChange: ChangeHandler<number>;
+  min: number;
+  max: number;
+}
+
+const BoxField = memoizeControl(
+  'onChange',
+  function BoxField({ property, ...fieldProps }: BoxFieldProps): ReactElement {
+    const { t } = useTranslation();
+    return (
+      <LengthField
+        {...fieldProps}
+        label={t(`inspector.position.names.${property}`)}
+        isLabelHidden
+        leading={
+          <AppText aria-hidden variant="button" color="textSecondary" style={styles.fieldPrefix}>
+            {t(`inspector.position.abbreviations.${property}`)}
+          </AppText>
+        }
+      />
+    );
+  },
+);
+
 export function PositionPanel({ element, context, item }: PositionPanelProps): ReactElement {
   const { t } = useTranslation();
   const { formatLength } = useFormatters();
@@ -83,17 +113,11 @@ export function PositionPanel({ element, context, item }: PositionPanelProps): R
       {LENGTH_ROWS.map(({ properties, ...range }) => (
         <FieldRow key={properties[0]}>
           {properties.map((property) => (
-            <LengthField
+            <BoxField
               key={property}
               {...range}
+              property={property}
               unit={unit}
-              label={t(`inspector.position.names.${property}`)}
-              isLabelHidden
-              leading={
-                <AppText aria-hidden variant="button" color="textSecondary" style={styles.fieldPrefix}>
-                  {t(`inspector.position.abbreviations.${property}`)}
-                </AppText>
-              }
               value={element[property]}
               onChange={(length, interactionId) => setLength(property, length, interactionId)}
             />

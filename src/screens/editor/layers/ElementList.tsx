@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import ReorderableList, { type ReorderableListRenderItemInfo } from 'react-native-reorderable-list';
+import useLatestCallback from 'use-latest-callback';
 import { createScene, type SceneElement } from '../../../engine/canvas/scene';
 import { reorderElement } from '../../../engine/document/elementEdits';
 import type { LabelElement } from '../../../engine/document/elementSchema';
@@ -15,7 +16,7 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { SPACING } from '../../../theme/metrics';
 import { ElementMenu } from './ElementMenu';
 import { ElementRow } from './ElementRow';
-import { ElementThumbnail } from './ElementThumbnail';
+import { ThumbnailSourceContext } from './ElementThumbnail';
 import { useScrollToSelection } from './useScrollToSelection';
 
 interface ElementListProps {
@@ -44,48 +45,47 @@ export function ElementList({ label, onEdit }: ElementListProps): ReactElement {
   const scrollProps = useScrollToSelection<SceneElement>(
     rows.findIndex(({ element }) => element.id === selectedElementId),
   );
-  const getSceneIndex = (rowIndex: number): number => rows.length - 1 - rowIndex;
+  const thumbnailSource = useMemo(() => ({ skia: resources.skia, scene, specimens }), [resources, scene, specimens]);
 
-  function moveRow(sourceIndex: number, targetIndex: number): void {
-    const { id } = rows[sourceIndex].element;
-    dispatch(editDocument((current) => reorderElement(current, id, getSceneIndex(targetIndex))));
-  }
+  const selectOrEdit = useLatestCallback(({ id }: LabelElement) =>
+    id === selectedElementId ? onEdit() : dispatch(elementSelected(id)),
+  );
+  const moveElement = useLatestCallback(({ id }: LabelElement, offset: number) => {
+    const targetIndex = scene.findIndex(({ element }) => element.id === id) + offset;
+    dispatch(editDocument((current) => reorderElement(current, id, targetIndex)));
+  });
+  const openMenu = useLatestCallback((element: LabelElement) => setMenu({ element, isOpen: true }));
 
-  function renderRow({ item: sceneElement, index }: ReorderableListRenderItemInfo<SceneElement>): ReactElement {
-    const { element } = sceneElement;
-    const isSelected = element.id === selectedElementId;
-    const specimen = specimens?.find(({ elementId }) => elementId === element.id);
+  function renderRow({ item: { element, item } }: ReorderableListRenderItemInfo<SceneElement>): ReactElement {
     return (
       <ElementRow
-        sceneElement={sceneElement}
+        element={element}
+        isVisible={item !== undefined}
         spotLayer={findSpotLayer(element, document)}
         diagnostic={findMostSevereDiagnostic(label, element)}
-        thumbnail={
-          <ElementThumbnail skia={resources.skia} scene={scene} sceneIndex={getSceneIndex(index)} specimen={specimen} />
-        }
-        isSelected={isSelected}
-        onPress={() => (isSelected ? onEdit() : dispatch(elementSelected(element.id)))}
-        onMove={(offset) => moveRow(index, index - offset)}
-        onOpenMenu={() => setMenu({ element, isOpen: true })}
+        isSelected={element.id === selectedElementId}
+        onPress={selectOrEdit}
+        onMove={moveElement}
+        onOpenMenu={openMenu}
       />
     );
   }
 
   return (
-    <>
+    <ThumbnailSourceContext value={thumbnailSource}>
       <ReorderableList
         {...scrollProps}
         data={rows}
         keyExtractor={({ element }) => element.id}
         renderItem={renderRow}
-        onReorder={({ from, to }) => moveRow(from, to)}
+        onReorder={({ from, to }) => moveElement(rows[from].element, from - to)}
         // A drag and a scroll to the selection both need every row's layout, so the batches render without a pause.
         updateCellsBatchingPeriod={0}
         alwaysBounceVertical={false}
         style={styles.list}
       />
       {menu && <ElementMenu {...menu} onClose={() => setMenu({ ...menu, isOpen: false })} />}
-    </>
+    </ThumbnailSourceContext>
   );
 }
 

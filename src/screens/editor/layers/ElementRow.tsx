@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
@@ -8,7 +8,7 @@ import { IconButton } from '../../../components/IconButton';
 import { TONES } from '../../../components/Notice';
 import { Column, Row } from '../../../components/Stack';
 import { Touchable } from '../../../components/Touchable';
-import type { SceneElement } from '../../../engine/canvas/scene';
+import type { LabelElement } from '../../../engine/document/elementSchema';
 import type { SpotLayer } from '../../../engine/document/schema';
 import { getSeverity, type Diagnostic } from '../../../engine/render/diagnostics';
 import { SPOT_TINTS } from '../../../engine/render/spotTints';
@@ -22,21 +22,23 @@ import { getAccentTint } from '../../../theme/colors';
 import { BORDER_WIDTHS, COMPACT_CONTROL_SIZE, RADII, SPACING } from '../../../theme/metrics';
 import { createStyleHook } from '../../../theme/ThemeProvider';
 import { describeElement } from './elementDetails';
+import { ElementThumbnail } from './ElementThumbnail';
 
 interface ElementSummaryProps {
-  sceneElement: SceneElement;
+  element: LabelElement;
+  /** False when the element or one of its rules hides it. */
+  isVisible: boolean;
   spotLayer: SpotLayer | null;
   /** The element's most severe problem. */
   diagnostic: Diagnostic | undefined;
-  thumbnail: ReactNode;
   isSelected: boolean;
-  onPress: () => void;
+  onPress: (element: LabelElement) => void;
   /** A positive `offset` moves the element towards the front. */
-  onMove: (offset: number) => void;
+  onMove: (element: LabelElement, offset: number) => void;
 }
 
 interface ElementRowProps extends ElementSummaryProps {
-  onOpenMenu: () => void;
+  onOpenMenu: (element: LabelElement) => void;
 }
 
 /** A drag that began on touch-down could reach the UI thread after a quick tap had ended, and would never finish. */
@@ -51,14 +53,14 @@ function useDragStart(): () => void {
 }
 
 function ElementSummary(props: ElementSummaryProps): ReactElement {
-  const { sceneElement, spotLayer, diagnostic, thumbnail, isSelected, onPress, onMove } = props;
+  const { element, isVisible, spotLayer, diagnostic, isSelected, onPress, onMove } = props;
   const styles = useStyles();
   const { t } = useTranslation();
   const startDrag = useDragStart();
-  const name = getElementName(t, sceneElement.element);
-  const details = describeElement(t, sceneElement, useFormatters());
+  const name = getElementName(t, element);
+  const details = describeElement(t, element, isVisible, useFormatters());
   const severity = diagnostic && getSeverity(diagnostic);
-  const problem = diagnostic && getDiagnosticTitle(t, diagnostic, sceneElement.element);
+  const problem = diagnostic && getDiagnosticTitle(t, diagnostic, element);
 
   return (
     <Touchable
@@ -70,14 +72,16 @@ function ElementSummary(props: ElementSummaryProps): ReactElement {
         { name: 'moveForward', label: t('editor.action.forwardName') },
         { name: 'moveBack', label: t('editor.action.backName') },
       ]}
-      onAccessibilityAction={({ nativeEvent }) => onMove(nativeEvent.actionName === 'moveForward' ? 1 : -1)}
-      onPress={onPress}
+      onAccessibilityAction={({ nativeEvent }) => onMove(element, nativeEvent.actionName === 'moveForward' ? 1 : -1)}
+      onPress={() => onPress(element)}
       onLongPress={startDrag}
       style={styles.summary}
     >
-      <View style={!sceneElement.item && styles.hiddenThumbnail}>{thumbnail}</View>
+      <View style={!isVisible && styles.hiddenThumbnail}>
+        <ElementThumbnail elementId={element.id} />
+      </View>
       <Column grow gap="none">
-        <AppText variant="row" color={sceneElement.item ? 'text' : 'textSecondary'} numberOfLines={1}>
+        <AppText variant="row" color={isVisible ? 'text' : 'textSecondary'} numberOfLines={1}>
           {name}
         </AppText>
         <Row gap="tiny">
@@ -104,9 +108,8 @@ function ElementSummary(props: ElementSummaryProps): ReactElement {
   );
 }
 
-export function ElementRow({ onOpenMenu, ...summaryProps }: ElementRowProps): ReactElement {
-  const { isSelected, sceneElement } = summaryProps;
-  const { element } = sceneElement;
+export const ElementRow = memo(function ElementRow({ onOpenMenu, ...summaryProps }: ElementRowProps): ReactElement {
+  const { element, isSelected } = summaryProps;
   const styles = useStyles();
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -126,7 +129,7 @@ export function ElementRow({ onOpenMenu, ...summaryProps }: ElementRowProps): Re
             {...buttonProps}
             icon="ellipsis-horizontal"
             label={t('layers.row.menu', { name })}
-            onPress={onOpenMenu}
+            onPress={() => onOpenMenu(element)}
           />
         )}
         {element.locked && (
@@ -147,7 +150,7 @@ export function ElementRow({ onOpenMenu, ...summaryProps }: ElementRowProps): Re
       </Row>
     </View>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   // Opaque, because a dragged row passes over the others.

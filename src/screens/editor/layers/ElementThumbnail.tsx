@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useMemo, type ReactElement } from 'react';
+import { createContext, useContext, useMemo, type ReactElement } from 'react';
 import { PixelRatio } from 'react-native';
 import type { SceneElement } from '../../../engine/canvas/scene';
 import { createItemThumbnail, getElementBackdrop } from '../../../engine/export/raster/elementThumbnail';
@@ -9,13 +9,15 @@ import type { DisplayItem } from '../../../engine/render/displayList';
 import { BORDER_WIDTHS, RADII } from '../../../theme/metrics';
 import { createStyleHook } from '../../../theme/ThemeProvider';
 
-interface ElementThumbnailProps {
+interface ThumbnailSource {
   skia: SkiaApi;
   scene: readonly SceneElement[];
-  sceneIndex: number;
-  /** The element's item in the specimen document. Undefined while its font loads. */
-  specimen: DisplayItem | undefined;
+  /** The items of the specimen document. Undefined while a font loads. */
+  specimens: readonly DisplayItem[] | undefined;
 }
+
+/** Any edit can change a thumbnail's backdrop. The context lets it do so without rendering the row around it. */
+export const ThumbnailSourceContext = createContext<ThumbnailSource | null>(null);
 
 const SIZE = { width: 44, height: 32 };
 const PIXEL_SIZE = {
@@ -24,7 +26,12 @@ const PIXEL_SIZE = {
 };
 
 /** An element on the colour that lies behind it on the label. */
-export function ElementThumbnail({ skia, scene, sceneIndex, specimen }: ElementThumbnailProps): ReactElement {
+export function ElementThumbnail({ elementId }: { elementId: string }): ReactElement {
+  const thumbnailSource = useContext(ThumbnailSourceContext);
+  if (!thumbnailSource) throw new Error('ElementThumbnail was rendered outside ThumbnailSourceContext');
+  const { skia, scene, specimens } = thumbnailSource;
+  const sceneIndex = scene.findIndex(({ element }) => element.id === elementId);
+  const specimen = specimens?.find((item) => item.elementId === elementId);
   const backdrop = useMemo(() => getElementBackdrop(skia, scene, sceneIndex), [skia, scene, sceneIndex]);
   const source = useMemo(
     () => specimen && { uri: getDataUri(createItemThumbnail(skia, specimen, backdrop, PIXEL_SIZE)) },

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { getArcRadius, type SceneElement } from '../../../engine/canvas/scene';
+import { getArcRadius } from '../../../engine/canvas/scene';
 import type { LabelElement } from '../../../engine/document/elementSchema';
 import type { Formatters } from '../../../i18n/formatters';
 
@@ -11,9 +11,14 @@ function listKindDetails(t: TFunction, element: LabelElement, { formatNumber }: 
 }
 
 /** Returns the kind and state, such as `Text · 25 pt · locked`. */
-export function describeElement(t: TFunction, { element, item }: SceneElement, formatters: Formatters): string {
+export function describeElement(
+  t: TFunction,
+  element: LabelElement,
+  isVisible: boolean,
+  formatters: Formatters,
+): string {
   const details = listKindDetails(t, element, formatters);
-  if (!item) details.push(t(element.hidden ? 'layers.row.hidden' : 'layers.row.hiddenByRule'));
+  if (!isVisible) details.push(t(element.hidden ? 'layers.row.hidden' : 'layers.row.hiddenByRule'));
   if (element.locked) details.push(t('layers.row.locked'));
   return details.join(' · ');
 }

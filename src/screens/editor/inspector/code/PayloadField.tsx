@@ -102,7 +102,7 @@ export function PayloadField({ element, context, diagnostics }: CodePanelProps):
           {...(isLinearSymbology(codeType) && { submitBehavior: 'blurAndSubmit', returnKeyType: 'done' })}
           // `PayloadStatus` shows the message.
           error={problem ? '' : undefined}
-          context={context}
+          dataSource={context.document.dataSource}
           replaceableRange={findReplaceableRange(element)}
           inputStyle={element.type === 'barcode' && styles.codeInput}
           trailing={

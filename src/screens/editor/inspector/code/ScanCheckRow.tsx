@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../../components/ListRow';
 
-export function ScanCheckRow(): ReactElement {
+export const ScanCheckRow = memo(function ScanCheckRow(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -14,4 +14,4 @@ export function ScanCheckRow(): ReactElement {
       onPress={() => navigation.navigate('ScanCheck')}
     />
   );
-}
+});

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from '../../../../components/Icon';
+import { memoizeControl } from '../../../../components/memoizeControl';
 import { Touchable } from '../../../../components/Touchable';
 import { applyOpacity } from '../../../../theme/colors';
 import { BORDER_WIDTHS, RADII, TOUCH_TARGET_SIZE } from '../../../../theme/metrics';
@@ -19,20 +20,23 @@ interface SwatchProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Swatch({ label, hex, icon, isSelected, onPress, style }: SwatchProps): ReactElement {
-  const styles = useStyles();
-  return (
-    <Touchable
-      role={isSelected === undefined ? 'button' : 'radio'}
-      aria-label={label}
-      aria-checked={isSelected}
-      onPress={isSelected ? undefined : () => onPress()}
-      style={[styles.ring, isSelected && styles.selectedRing, style]}
-    >
-      <View style={[styles.disc, hex !== undefined && { backgroundColor: hex }]}>{icon && <Icon name={icon} />}</View>
-    </Touchable>
-  );
-}
+export const Swatch = memoizeControl(
+  'onPress',
+  function Swatch({ label, hex, icon, isSelected, onPress, style }: SwatchProps): ReactElement {
+    const styles = useStyles();
+    return (
+      <Touchable
+        role={isSelected === undefined ? 'button' : 'radio'}
+        aria-label={label}
+        aria-checked={isSelected}
+        onPress={isSelected ? undefined : () => onPress()}
+        style={[styles.ring, isSelected && styles.selectedRing, style]}
+      >
+        <View style={[styles.disc, hex !== undefined && { backgroundColor: hex }]}>{icon && <Icon name={icon} />}</View>
+      </Touchable>
+    );
+  },
+);
 
 const useStyles = createStyleHook(({ colors }) => ({
   ring: {

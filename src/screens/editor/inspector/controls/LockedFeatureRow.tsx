@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../../components/ListRow';
 import { useProGate } from '../../../../hooks/useProGate';
@@ -9,7 +9,9 @@ interface LockedFeatureRowProps {
 }
 
 /** Describes `feature` and opens the Paywall. It renders nothing once the feature is unlocked. */
-export function LockedFeatureRow({ feature }: LockedFeatureRowProps): ReactElement | null {
+export const LockedFeatureRow = memo(function LockedFeatureRow({
+  feature,
+}: LockedFeatureRowProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (!useProGate().isLocked(feature)) return null;
@@ -22,4 +24,4 @@ export function LockedFeatureRow({ feature }: LockedFeatureRowProps): ReactEleme
       onPress={() => navigation.navigate('Paywall', { feature })}
     />
   );
-}
+});

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from '../../../../components/Icon';
+import { memoizeControl } from '../../../../components/memoizeControl';
 import { Row } from '../../../../components/Stack';
 import { Touchable } from '../../../../components/Touchable';
 import { getAccentTint } from '../../../../theme/colors';
@@ -27,30 +28,26 @@ export function ToolGroup({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-export function ToolButton({
-  icon,
-  label,
-  onPress,
-  role = 'button',
-  isChecked,
-  isDisabled,
-}: ToolButtonProps): ReactElement {
-  const styles = useStyles();
-  return (
-    <Touchable
-      role={role}
-      aria-label={label}
-      aria-checked={isChecked}
-      disabled={isDisabled}
-      onPress={() => onPress()}
-      style={styles.button}
-    >
-      <View style={[styles.face, isChecked && styles.checkedFace]}>
-        <Icon name={icon} color={isChecked ? 'selection' : 'text'} />
-      </View>
-    </Touchable>
-  );
-}
+export const ToolButton = memoizeControl(
+  'onPress',
+  function ToolButton({ icon, label, onPress, role = 'button', isChecked, isDisabled }: ToolButtonProps): ReactElement {
+    const styles = useStyles();
+    return (
+      <Touchable
+        role={role}
+        aria-label={label}
+        aria-checked={isChecked}
+        disabled={isDisabled}
+        onPress={() => onPress()}
+        style={styles.button}
+      >
+        <View style={[styles.face, isChecked && styles.checkedFace]}>
+          <Icon name={icon} color={isChecked ? 'selection' : 'text'} />
+        </View>
+      </Touchable>
+    );
+  },
+);
 
 const useStyles = createStyleHook(({ colors, scheme }) => ({
   group: {

@@ -6,22 +6,24 @@ import { Section } from '../../../../components/Section';
 import { Sheet, type SheetProps } from '../../../../components/Sheet';
 import { Column } from '../../../../components/Stack';
 import { Stepper } from '../../../../components/Stepper';
+import type { DataSource } from '../../../../engine/document/dataSourceSchema';
 import { formatDateField, listDataFields } from '../../../../engine/merge/fields';
-import type { RenderContext } from '../../../../engine/render/elementRenderer';
+import { useCurrentRecord } from '../../../../hooks/useRecords';
 import { ControlRow } from '../controls/ControlRow';
 import { getFieldName } from './fieldNames';
 
 const MAX_DAY_OFFSET = 9999;
 
 interface FieldListProps {
-  context: RenderContext;
+  dataSource: DataSource | null;
   onSelect: (field: string) => void;
 }
 
-function DateSection({ context, onSelect }: FieldListProps): ReactElement {
+function DateSection({ dataSource, onSelect }: FieldListProps): ReactElement {
   const { t } = useTranslation();
+  const { record } = useCurrentRecord();
   const [dayOffset, setDayOffset] = useState(0);
-  const field = formatDateField(context.document.dataSource, dayOffset);
+  const field = formatDateField(dataSource, dayOffset);
   return (
     <Section title={t('inspector.fields.date')}>
       <ControlRow label={t('inspector.fields.dayOffset')}>
@@ -38,7 +40,7 @@ function DateSection({ context, onSelect }: FieldListProps): ReactElement {
         isFlush
         icon="calendar-outline"
         title={t('inspector.fields.insertDate')}
-        value={context.record.getValue(field)}
+        value={record.getValue(field)}
         onPress={() => onSelect(field)}
       />
     </Section>
@@ -49,12 +51,12 @@ function DateSection({ context, onSelect }: FieldListProps): ReactElement {
 export function FieldPickerSheet({
   isOpen,
   onClose,
-  context,
+  dataSource,
   onSelect,
 }: FieldListProps & Pick<SheetProps, 'isOpen' | 'onClose'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { dataSource } = context.document;
+  const { record } = useCurrentRecord();
   const fields = listDataFields(dataSource);
 
   function selectField(field: string): void {
@@ -77,7 +79,7 @@ export function FieldPickerSheet({
               isFlush
               icon="code-braces"
               title={getFieldName(t, dataSource, field)}
-              value={context.record.getValue(field)}
+              value={record.getValue(field)}
               onPress={() => selectField(field)}
             />
           ))}
@@ -92,7 +94,7 @@ export function FieldPickerSheet({
           )}
         </Column>
       </Section>
-      <DateSection context={context} onSelect={selectField} />
+      <DateSection dataSource={dataSource} onSelect={selectField} />
     </Sheet>
   );
 }

@@ -5,17 +5,17 @@ import { IconButton } from '../../../../components/IconButton';
 import { ProLock } from '../../../../components/ProLock';
 import { TextField, type TextFieldProps } from '../../../../components/TextField';
 import { Touchable } from '../../../../components/Touchable';
+import type { DataSource } from '../../../../engine/document/dataSourceSchema';
 import { insertToken, type TextRange } from '../../../../engine/editing/insertToken';
 import { resolveField } from '../../../../engine/merge/fields';
 import { formatToken, getTokenNames } from '../../../../engine/merge/tokens';
-import type { RenderContext } from '../../../../engine/render/elementRenderer';
 import { useProGate } from '../../../../hooks/useProGate';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../../../theme/metrics';
 import { FieldPickerSheet } from './FieldPickerSheet';
 
 interface MergeTextFieldProps extends TextFieldProps {
   value: string;
-  context: RenderContext;
+  dataSource: DataSource | null;
   /** The text that a picked field replaces, wherever the cursor is. */
   replaceableRange?: TextRange;
   isPickerHidden?: boolean;
@@ -23,7 +23,7 @@ interface MergeTextFieldProps extends TextFieldProps {
 
 /** A text field that takes merge tokens. Without Pro, one that already reads the label's data opens the Paywall. */
 export function MergeTextField(props: MergeTextFieldProps): ReactElement {
-  const { context, replaceableRange, isPickerHidden, trailing, error, style, inputStyle, ...fieldProps } = props;
+  const { dataSource, replaceableRange, isPickerHidden, trailing, error, style, inputStyle, ...fieldProps } = props;
   const { label, value, onChange } = fieldProps;
   const { t } = useTranslation();
   const { isLocked, runIfUnlocked } = useProGate();
@@ -32,7 +32,7 @@ export function MergeTextField(props: MergeTextFieldProps): ReactElement {
 
   const sources = getTokenNames(value).map((field) => ({
     field,
-    kind: resolveField(context.document.dataSource, field)?.kind,
+    kind: resolveField(dataSource, field)?.kind,
   }));
   const unknownField = sources.find(({ kind }) => kind === undefined)?.field;
   const isReadOnly = isLocked('data') && sources.some(({ kind }) => kind === 'column' || kind === 'serial');
@@ -91,7 +91,7 @@ export function MergeTextField(props: MergeTextFieldProps): ReactElement {
         <FieldPickerSheet
           isOpen={isPickerOpen}
           onClose={() => setIsPickerOpen(false)}
-          context={context}
+          dataSource={dataSource}
           onSelect={insertField}
         />
       )}

@@ -60,7 +60,7 @@ export function TextPanel({ element, context, textFocusRef }: TextPanelProps): R
           onFocus={() => setIsContentFocused(true)}
           onBlur={() => setIsContentFocused(false)}
           selectTextOnFocus={isSampleText}
-          context={context}
+          dataSource={context.document.dataSource}
           inputRef={inputRef}
           style={styles.content}
         />
