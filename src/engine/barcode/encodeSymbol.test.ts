@@ -37,3 +37,16 @@ it('encodes 1,000 merged QR payloads, which share one mask, so that all decode',
   }
   expect(decodedTexts).toEqual(samples.map(([data]) => data));
 });
+
+it('gives each QR payload of a run its smallest symbol, whatever was encoded before it', () => {
+  const payloads = [
+    'abcdefghijklmnopqrstuvwxyzabcd',
+    '123456789012345678901234567890',
+    'ABCDEFGHIJKLMNOPQRSTUVWXYZABCD',
+  ];
+  const reversedPayloads = payloads.map((data) => [...data].reverse().join(''));
+  const columnCounts = [...payloads, ...reversedPayloads].map(
+    (data) => encodeValidMatrix({ type: 'qr', payload: '{{Code}}', ecLevel: 'M' }, data).columnCount,
+  );
+  expect(columnCounts).toEqual([29, 21, 25, 29, 21, 25]);
+});
