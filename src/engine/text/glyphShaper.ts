@@ -14,6 +14,7 @@ const NUMBER_OR_WORD_PATTERN = /\d[\d.,]*|\D+/g;
 const FULL_WIDTH_PATTERN = /^[\u2e80-\u3029\u3030-\u3098\u309b-\u9fff\uf900-\ufaff\uff01-\uffef]+$/;
 const LATIN_LETTER_PATTERN = /[A-Za-z\u00c0-\u024f]/;
 const OTHER_SCRIPT_PATTERN = /[\u0370-\u052f\u2e80-\uffff]/;
+const LATIN_1_PATTERN = /^[ -\u00ff€]*$/;
 
 function convertGlyph(font: Font, glyph: Glyph, advance: number, rise = 0): ShapedGlyph {
   const scale = 1 / font.unitsPerEm;
@@ -38,13 +39,19 @@ function getPairKey(text: string, index: number): number {
   return text.charCodeAt(index) * CODE_UNIT_COUNT + text.charCodeAt(index + 1);
 }
 
+/** fontkit decodes the lookups of every feature that is on, which is half of a first render on Hermes. */
+function getUnusedFeatures(text: string): Record<string, false> {
+  if (LATIN_1_PATTERN.test(text)) {
+    return { mark: false, mkmk: false, ccmp: false, frac: false, numr: false, dnom: false };
+  }
+  return Array.from(text).some(isCombiningMark) ? {} : { mark: false, mkmk: false };
+}
+
 /** Returns a shaper that runs fontkit's layout once for each distinct text. */
 export function createLayoutShaper(font: Font, features: Record<string, boolean>): GlyphShaper {
-  return memoizeByValue(MAX_CACHED_WORD_COUNT, (text: string) => {
-    // The lookups that position marks are the slowest to decode, so they apply only to text that has a mark.
-    const hasMark = Array.from(text).some(isCombiningMark);
-    return convertRun(font, font.layout(text, { ...features, mark: hasMark, mkmk: hasMark }));
-  });
+  return memoizeByValue(MAX_CACHED_WORD_COUNT, (text: string) =>
+    convertRun(font, font.layout(text, { ...features, ...getUnusedFeatures(text) })),
+  );
 }
 
 /**

@@ -14,11 +14,12 @@ const MAX_CACHED_CHARACTER_COUNT = 20_000;
 registerFormat(TTFFont);
 
 function createGlyphPath(font: Font, glyphId: number): Path {
+  const { unitsPerEm } = font;
   let currentPoint: Point = { x: 0, y: 0 };
   return font.getGlyph(glyphId).path.commands.map(({ command, args }): PathSegment => {
     if (command === 'closePath') return { command: 'Z', coordinates: [] };
 
-    const coordinates = args.map((value, index) => (index % 2 === 0 ? value : -value) / font.unitsPerEm);
+    const coordinates = args.map((value, index) => (index % 2 === 0 ? value : -value) / unitsPerEm);
     const startPoint = currentPoint;
     currentPoint = { x: coordinates[args.length - 2], y: coordinates[args.length - 1] };
     switch (command) {
