@@ -1,9 +1,11 @@
-const SLICE_MILLISECONDS = 25;
+/** React Native fires timers once per frame, so a slice that ends just within a frame leaves the least idle time. */
+const SLICE_MILLISECONDS = 14;
+const PROGRESS_INTERVAL_MILLISECONDS = 100;
 const ABORT_ERROR_NAME = 'AbortError';
 
 export interface SliceOptions {
   signal?: AbortSignal;
-  /** Called after each slice, and so always with the full count at the end. */
+  /** Called about ten times a second, and always with the full count at the end. */
   onProgress?: (completedCount: number) => void;
 }
 
@@ -20,21 +22,25 @@ export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
-/** Calls `processIndex` for 0 to `count` − 1 and yields to the event loop between slices. Rejects with an AbortError. */
+/** Calls `processIndex` for 0 to `count` − 1 and yields to the event loop before each slice. Rejects with an AbortError. */
 export async function runInSlices(
   count: number,
   processIndex: (index: number) => void,
   { signal, onProgress }: SliceOptions = {},
 ): Promise<void> {
   let index = 0;
-  throwIfAborted(signal);
+  let progressTime = Date.now();
   while (index < count) {
+    await yieldToEventLoop();
+    throwIfAborted(signal);
     const deadline = Date.now() + SLICE_MILLISECONDS;
     do {
       processIndex(index++);
     } while (index < count && Date.now() < deadline);
-    onProgress?.(index);
-    if (index < count) await yieldToEventLoop();
-    throwIfAborted(signal);
+    if (index === count || Date.now() - progressTime >= PROGRESS_INTERVAL_MILLISECONDS) {
+      progressTime = Date.now();
+      onProgress?.(index);
+    }
   }
+  throwIfAborted(signal);
 }

@@ -45,6 +45,14 @@ function arrangeInGrid(columnCount, elements) {
 
 /** Elements by label name. Together they use every element type, style, font and symbology. */
 export const PARITY_LABELS = {
+  'several font subsets': arrangeInGrid(1, [
+    {
+      type: 'text',
+      font: 'noto-sans-sc',
+      size: 11,
+      content: String.fromCharCode(...Array.from({ length: 170 }, (_, index) => 0x4e00 + index)),
+    },
+  ]),
   fonts: arrangeInGrid(
     3,
     FONT_IDS.map((font) => ({ type: 'text', font, size: 14, content: 'AVTéa 茶' })),

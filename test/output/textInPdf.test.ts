@@ -1,7 +1,7 @@
 import { buildBitmap, getInkBounds, getPixel } from '../support/bitmaps';
 import { buildDocument } from '../support/documents';
 import { exportTestFile } from '../support/export';
-import { getPdfPageSizes, rasterizePdf } from '../support/pdf';
+import { extractPdfText, getPdfPageSizes, rasterizePdf } from '../support/pdf';
 
 const exportPdf = (fields) => exportTestFile(buildDocument({ stockId: 'avery-l7160', ...fields }), { format: 'pdf' });
 
@@ -26,4 +26,11 @@ it('keeps the page size of a 40 × 12 mm label whose text overflows', async () =
   const element = { type: 'text', x: 2, y: 2, w: 36, h: 8, content: 'Organic wildflower honey with '.repeat(4) };
   const sizes = await getPdfPageSizes(await exportPdf({ die: { w: 40, h: 12 }, elements: [element] }));
   expect(sizes).toEqual([{ w: expect.closeTo(40), h: expect.closeTo(12) }]);
+});
+
+it('keeps text extractable when its glyphs need several subsets of one font', async () => {
+  const content = String.fromCharCode(...Array.from({ length: 200 }, (_, index) => 0x4e00 + index));
+  const element = { type: 'text', content, font: 'noto-sans-sc', size: 5, x: 2, y: 2, w: 46, h: 26 };
+  const text = await extractPdfText(await exportPdf({ die: { w: 50, h: 30 }, elements: [element] }));
+  expect(text.replace(/\s/g, '')).toBe(content);
 });

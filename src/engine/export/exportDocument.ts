@@ -2,7 +2,7 @@ import type { ProFeature } from '../features';
 import { createDiagnosticCollector, type DiagnosticGroup } from '../render/diagnosticGroups';
 import { getSeverity } from '../render/diagnostics';
 import type { DisplayList } from '../render/displayList';
-import { renderLabel } from '../render/renderLabel';
+import { prerenderLabel, renderLabel } from '../render/renderLabel';
 import type { RenderResources } from '../render/resources';
 import { runInSlices, throwIfAborted } from '../timeSlices';
 import { FORMAT_DEFINITIONS, getRequiredFeatures } from './exportOptions';
@@ -13,7 +13,7 @@ import type { RunWriter } from './runWriter';
 export interface ExportRequest extends ExportJob {
   resources: RenderResources;
   signal?: AbortSignal;
-  /** Called after each slice of the run. The total is the plan's `labelCount`. */
+  /** Called about ten times a second. The total is the plan's `labelCount`. */
   onProgress?: (completedLabelCount: number) => void;
 }
 
@@ -34,6 +34,7 @@ export type ExportResult =
 /** Renders and validates each record once. After the first error it only validates. */
 async function writeLabels(writer: RunWriter, plan: ExportPlan, request: ExportRequest): Promise<DiagnosticGroup[]> {
   const { records, resources, signal, onProgress } = request;
+  const { document, recordIndexes, renderOptions: options } = plan;
   const { copyCount, format } = plan.options;
   // A ZPL printer repeats a label itself. In a PDF every copy takes time, so every copy is a step.
   const copiesPerStep = format === 'zpl' ? copyCount : 1;
@@ -43,17 +44,18 @@ async function writeLabels(writer: RunWriter, plan: ExportPlan, request: ExportR
   let hasError = false;
 
   function renderRecord(recordIndex: number): DisplayList {
-    const label = renderLabel(plan.document, records.getRecord(recordIndex), resources, plan.renderOptions);
+    const label = renderLabel(document, records.getRecord(recordIndex), resources, options);
     collector.addRecord(recordIndex, label.diagnostics);
     hasError ||= label.diagnostics.some((diagnostic) => getSeverity(diagnostic) === 'error');
     return label.displayList;
   }
 
   function runStep(stepIndex: number): void {
-    if (stepIndex % stepsPerRecord === 0) displayList = renderRecord(plan.recordIndexes[stepIndex / stepsPerRecord]);
+    if (stepIndex % stepsPerRecord === 0) displayList = renderRecord(recordIndexes[stepIndex / stepsPerRecord]);
     if (!hasError) writer.addLabel(displayList, copiesPerStep);
   }
 
+  await prerenderLabel({ document, record: records.getRecord(recordIndexes[0]), resources, options }, signal);
   await runInSlices(plan.labelCount / copiesPerStep, runStep, {
     signal,
     onProgress: (stepCount) => onProgress?.(stepCount * copiesPerStep),

@@ -1,5 +1,6 @@
 import svgpath from 'svgpath';
-import { getBoxCorners, type Box, type Point } from './box';
+import { memoizeByValue } from '../boundedCache';
+import { clamp, getBoxCorners, type Box, type Point } from './box';
 import type { Matrix } from './matrix';
 
 /** One absolute command with its x, y pairs: one pair for `M` and `L`, three for `C`, none for `Z`. */
@@ -13,6 +14,9 @@ export type Path = readonly PathSegment[];
 /** Distance from an end point to its control point in a cubic quarter circle of radius 1. */
 const QUARTER_CIRCLE_HANDLE = 0.5522847498;
 const CLOSE_SEGMENT: PathSegment = { command: 'Z', coordinates: [] };
+const MAX_CACHED_COORDINATE_COUNT = 10_000;
+/** PDF has no exponent notation, and its integers are 32 bits wide. */
+const MAX_COORDINATE = 2 ** 31 - 1;
 
 export function createPolylinePath(points: readonly Point[]): Path {
   return points.map(({ x, y }, index) => ({ command: index === 0 ? 'M' : 'L', coordinates: [x, y] }));
@@ -115,6 +119,11 @@ export function roundCoordinate(value: number): number {
   return Math.round(value * 10_000) / 10_000;
 }
 
+/** Cached, because barcodes and the labels of a run repeat the same numbers, and Hermes converts them slowly. */
+export const formatCoordinate = memoizeByValue(MAX_CACHED_COORDINATE_COUNT, (value: number) =>
+  String(roundCoordinate(clamp(value, -MAX_COORDINATE, MAX_COORDINATE))),
+);
+
 export function formatPathData(path: Path): string {
-  return path.map(({ command, coordinates }) => command + coordinates.map(roundCoordinate).join(' ')).join('');
+  return path.map(({ command, coordinates }) => command + coordinates.map(formatCoordinate).join(' ')).join('');
 }

@@ -2,6 +2,7 @@ import type { LabelElement } from '../document/elementSchema';
 import type { LabelDocument } from '../document/schema';
 import type { MergeRecord } from '../merge/records';
 import { getElementFields } from '../merge/tokens';
+import { runInSlices } from '../timeSlices';
 import { checkScanArea } from './checkScanArea';
 import { createDependencyCache } from './dependencyCache';
 import type { Diagnostic } from './diagnostics';
@@ -49,6 +50,15 @@ function listRenderers(context: RenderContext): RecordRenderer[] {
         getCachedRenderer(element, listDependencies(element, context), () => createRecordRenderer(element, context)),
       ),
   );
+}
+
+/**
+ * The first record of a run decodes font tables and starts the barcode encoders, which is too long for one time slice.
+ * This renders it element by element, so that `renderLabel` finds the results cached.
+ */
+export function prerenderLabel(context: RenderContext, signal: AbortSignal | undefined): Promise<void> {
+  const renderers = listRenderers(context);
+  return runInSlices(renderers.length, (index) => renderers[index](context), { signal });
 }
 
 /**

@@ -1,6 +1,7 @@
 import { memoizeByValue } from '../../boundedCache';
+import { formatCoordinate } from '../../geometry/path';
 import type { LinearBarcodeNode, MatrixBarcodeNode } from '../../render/displayList';
-import { formatImageTransform, formatNumber, formatTransform, isolateState } from './operators';
+import { formatImageTransform, formatTransform, isolateState } from './operators';
 import type { PdfFile } from './pdfFile';
 
 /** With one pixel for each module, a viewer that smooths enlarged images would blur whole modules into each other. */
@@ -20,41 +21,66 @@ const BARS_PER_CHARACTER: Partial<Record<LinearBarcodeNode['symbology'], number>
   codabar: 4,
   code39: 5,
 };
-const MAX_CACHED_FORM_COUNT = 20_000;
+/** A bar or space of those symbologies is 1 to 4 modules wide, so its width is one digit in this base. */
+const WIDTH_BASE = 5;
+const MAX_CACHED_STYLE_COUNT = 16;
 /** Contains the bars of the longest symbol, in the units of `formatBars`. */
 const CHARACTER_FORM_BOUNDS = { x: -1, y: -1, w: 10_000, h: 100 };
 
-/** Returns the content that fills `rectangles`. */
-export type RectangleFiller = (rectangles: string) => string;
+/** Returns the content that fills the bars of `node`, in the units of `formatBars`. */
+export type BarFiller = (node: LinearBarcodeNode) => string;
 
-function fillInline(rectangles: string): string {
+/** Fills the bars among `widths` from `startIndex` up to `endIndex`. The first is `startOffset` modules from the left. */
+function fillBarRange(node: LinearBarcodeNode, startIndex: number, endIndex: number, startOffset: number): string {
+  const { widths, guardIndexes } = node;
+  const relativeGuardHeight = formatCoordinate(node.guardHeight / node.height);
+  let rectangles = '';
+  let moduleOffset = startOffset;
+  for (let index = startIndex; index < Math.min(endIndex, widths.length); index += 2) {
+    rectangles += `${moduleOffset} 0 ${widths[index]} ${guardIndexes.has(index) ? relativeGuardHeight : '1'} re\n`;
+    moduleOffset += widths[index] + widths[index + 1];
+  }
   return `${rectangles}f\n`;
 }
 
+export function fillBarsInline(node: LinearBarcodeNode): string {
+  return fillBarRange(node, 0, node.widths.length, 0);
+}
+
 /** The symbols of a run repeat characters at the same offsets. One form for each leaves a third less to compress. */
-export function createCharacterFiller(file: PdfFile): RectangleFiller {
-  return memoizeByValue(MAX_CACHED_FORM_COUNT, (rectangles: string) =>
-    file.addForm(fillInline(rectangles), CHARACTER_FORM_BOUNDS),
-  );
+export function createCharacterFormFiller(file: PdfFile): BarFiller {
+  const getForms = memoizeByValue(MAX_CACHED_STYLE_COUNT, (_style: string) => new Map<number, string>());
+  return (node) => {
+    const { symbology, widths } = node;
+    const barCount = BARS_PER_CHARACTER[symbology];
+    if (!barCount) return fillBarsInline(node);
+
+    const forms = getForms(`${symbology} ${formatCoordinate(node.guardHeight / node.height)}`);
+    let content = '';
+    let moduleOffset = 0;
+    for (let startIndex = 0; startIndex < widths.length; startIndex += 2 * barCount) {
+      const endIndex = startIndex + 2 * barCount;
+      const startOffset = moduleOffset;
+      let key = startOffset;
+      for (let index = startIndex; index < endIndex; index++) {
+        const width = widths[index] ?? 0;
+        key = key * WIDTH_BASE + width;
+        moduleOffset += width;
+      }
+      let form = forms.get(key);
+      if (form === undefined) {
+        form = file.addForm(fillBarRange(node, startIndex, endIndex, startOffset), CHARACTER_FORM_BOUNDS);
+        forms.set(key, form);
+      }
+      content += form;
+    }
+    return content;
+  };
 }
 
 /** Fills the bars in the current colour. The units are one module across and one bar high, to keep numbers short. */
-export function formatBars(node: LinearBarcodeNode, fillCharacter: RectangleFiller | undefined): string {
-  const { x, y, widths, moduleWidth, height, guardIndexes, guardHeight } = node;
-  const relativeGuardHeight = formatNumber(guardHeight / height);
-  const barsPerCharacter = BARS_PER_CHARACTER[node.symbology] ?? Infinity;
-  let content = formatTransform([moduleWidth, 0, 0, height, x, y]);
-  let rectangles = '';
-  let moduleOffset = 0;
-  for (let index = 0, barCount = 1; index < widths.length; index += 2, barCount++) {
-    rectangles += `${moduleOffset} 0 ${widths[index]} ${guardIndexes.has(index) ? relativeGuardHeight : '1'} re\n`;
-    moduleOffset += widths[index] + widths[index + 1];
-    if (fillCharacter && barCount % barsPerCharacter === 0) {
-      content += fillCharacter(rectangles);
-      rectangles = '';
-    }
-  }
-  return isolateState(rectangles === '' ? content : content + fillInline(rectangles));
+export function formatBars(node: LinearBarcodeNode, fillBars: BarFiller): string {
+  return isolateState(formatTransform([node.moduleWidth, 0, 0, node.height, node.x, node.y]) + fillBars(node));
 }
 
 function encodeMaskRow({ modules, columnCount }: MatrixBarcodeNode, row: number): string {

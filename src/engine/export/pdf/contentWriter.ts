@@ -3,7 +3,7 @@ import type { SpotLayer } from '../../document/schema';
 import type { DisplayItem, DisplayNode } from '../../render/displayList';
 import type { ColorMode } from '../exportOptions';
 import type { SkiaApi } from '../raster/skiaApi';
-import { createCharacterFiller } from './barcodeContent';
+import { createCharacterFormFiller, fillBarsInline } from './barcodeContent';
 import { PROCESS_COLOR_SPACES, type ColorSpace } from './colorSpaces';
 import { createImageWriter } from './imageWriter';
 import { formatNode, type NodeContext } from './nodeContent';
@@ -50,14 +50,14 @@ export function createContentWriter({ title, skia, colorMode, dpi, spotLayers, s
   const textWriter = createTextWriter(file);
   const imageWriter = createImageWriter(file, skia, dpi);
   const formatGradient = createGradientFormatter(file);
-  const characterFiller = createCharacterFiller(file);
+  const fillBarsWithForms = createCharacterFormFiller(file);
   let variableItemCount = 0;
 
   function formatNodes(nodes: readonly DisplayNode[], colorSpace = processColorSpace, isVariable = false): string {
     // A static item is part of a form, which cannot draw other forms.
     const usesForms = isVariable && ++variableItemCount >= MIN_ITEM_COUNT_FOR_CHARACTER_FORMS;
-    const fillCharacter = usesForms ? characterFiller : undefined;
-    const context: NodeContext = { colorSpace, isVariable, textWriter, imageWriter, formatGradient, fillCharacter };
+    const fillBars = usesForms ? fillBarsWithForms : fillBarsInline;
+    const context: NodeContext = { colorSpace, isVariable, textWriter, imageWriter, formatGradient, fillBars };
     let content = '';
     for (const node of nodes) content += formatNode(node, context);
     return content;

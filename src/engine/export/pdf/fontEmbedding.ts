@@ -70,7 +70,8 @@ function addFontDescriptor(file: PdfFile, face: FontFace, fontName: string, font
     Descent: convertEms(face.descent),
     CapHeight: convertEms(face.capHeight),
     StemV: NOMINAL_STEM_WIDTH,
-    FontFile2: file.addStream(fontBytes, { Length1: fontBytes.length }),
+    // Outlines shrink by only a third, and compressing them takes longer than creating the subset.
+    FontFile2: file.addUncompressedStream(fontBytes, { Length1: fontBytes.length }),
   });
 }
 

@@ -1,3 +1,4 @@
+import { formatCoordinate } from '../../geometry/path';
 import {
   MITER_LIMIT,
   type DisplayNode,
@@ -6,10 +7,10 @@ import {
   type StrokeStyle,
   type TextNode,
 } from '../../render/displayList';
-import { formatBars, formatMatrixCode, type RectangleFiller } from './barcodeContent';
+import { formatBars, formatMatrixCode, type BarFiller } from './barcodeContent';
 import type { ColorSpace } from './colorSpaces';
 import type { ImageWriter } from './imageWriter';
-import { formatNumber, formatOperands, formatPath, isolateState } from './operators';
+import { formatOperands, formatPath, isolateState } from './operators';
 import type { GradientFormatter } from './shadings';
 import type { TextWriter } from './textWriter';
 
@@ -26,12 +27,11 @@ export interface NodeContext {
   textWriter: TextWriter;
   imageWriter: ImageWriter;
   formatGradient: GradientFormatter;
-  /** Undefined while barcodes are written in full. */
-  fillCharacter: RectangleFiller | undefined;
+  fillBars: BarFiller;
 }
 
 function formatStrokeStyle({ color, width, dashes, cap, join }: StrokeStyle, colorSpace: ColorSpace): string {
-  const lineStyle = `${formatNumber(width)} w ${LINE_CAPS[cap]} J ${LINE_JOINS[join]} j ${MITER_LIMIT} M`;
+  const lineStyle = `${formatCoordinate(width)} w ${LINE_CAPS[cap]} J ${LINE_JOINS[join]} j ${MITER_LIMIT} M`;
   return `${colorSpace.formatStrokeColor(color)}${lineStyle} [${formatOperands(dashes)}] 0 d\n`;
 }
 
@@ -72,7 +72,7 @@ export function formatNode(node: DisplayNode, context: NodeContext): string {
     case 'image':
       return context.imageWriter.formatImage(node, context.colorSpace, context.isVariable);
     case 'bars':
-      return context.colorSpace.formatFillColor(node.color) + formatBars(node, context.fillCharacter);
+      return context.colorSpace.formatFillColor(node.color) + formatBars(node, context.fillBars);
     case 'matrix':
       return context.colorSpace.formatFillColor(node.color) + formatMatrixCode(node);
   }

@@ -4,11 +4,14 @@ import type { Box } from '../../geometry/box';
 import { transformBounds, type Matrix } from '../../geometry/matrix';
 import { roundCoordinate } from '../../geometry/path';
 import { MILLIMETERS_PER_POINT } from '../../geometry/units';
+import { yieldToEventLoop } from '../../timeSlices';
 import { compressBytes, createCompressor } from './compression';
 
 const PRODUCER = 'Peelpress';
 /** The writer yields to the event loop after this many objects. */
 const OBJECTS_PER_SLICE = 50;
+/** A shorter stream would not become smaller. */
+const MIN_COMPRESSED_BYTE_COUNT = 100;
 
 /** In pdf-lib's literals, a string becomes a PDF name. */
 export type PdfDictionary = NonNullable<Parameters<PDFContext['stream']>[1]>;
@@ -45,6 +48,7 @@ export interface PdfFile {
   /** `reference` is one from `context.nextRef()`, for an object that content has named before it is complete. */
   addObject(dictionary: PdfDictionary, reference?: PDFRef): PDFRef;
   addStream(contents: string | Uint8Array, dictionary?: PdfDictionary): PDFRef;
+  addUncompressedStream(bytes: Uint8Array, dictionary: PdfDictionary): PDFRef;
   /** The filter is `FlateDecode` unless `dictionary` names another. */
   addCompressedStream(bytes: Uint8Array, dictionary: PdfDictionary, reference?: PDFRef): PDFRef;
   /** Returns the name, with its slash, by which every content stream of the file refers to `reference`. */
@@ -86,8 +90,13 @@ export function createPdfFile(title: string): PdfFile {
     return reference;
   }
 
+  function addUncompressedStream(bytes: Uint8Array, dictionary: PdfDictionary): PDFRef {
+    return context.register(context.stream(bytes, dictionary));
+  }
+
   function addStream(contents: string | Uint8Array, dictionary: PdfDictionary = {}): PDFRef {
     const bytes = typeof contents === 'string' ? latin1fromString(contents) : contents;
+    if (bytes.length < MIN_COMPRESSED_BYTE_COUNT) return addUncompressedStream(bytes, dictionary);
     return addCompressedStream(compressBytes(bytes), dictionary);
   }
 
@@ -131,7 +140,7 @@ export function createPdfFile(title: string): PdfFile {
       pages.push(page);
     }
 
-    // The scale multiplies every coordinate, so it needs more decimals than `formatNumber` keeps.
+    // The scale multiplies every coordinate, so it needs more decimals than `formatCoordinate` keeps.
     addContent(`${transform.map((value) => Number(value.toFixed(6))).join(' ')} cm\n`);
     return { addContent, finish };
   }
@@ -160,7 +169,8 @@ export function createPdfFile(title: string): PdfFile {
     addObject({ ...sharedResources, XObject: getResources('image', 'form') }, pageResources);
   }
 
-  function serialize(): Promise<Uint8Array> {
+  async function serialize(): Promise<Uint8Array> {
+    await yieldToEventLoop();
     const layers = Object.values(getResources('layer'));
     addResourceDictionaries();
     context.trailerInfo.Root = addObject({
@@ -173,6 +183,7 @@ export function createPdfFile(title: string): PdfFile {
       Title: PDFHexString.fromText(title),
       Producer: PDFHexString.fromText(PRODUCER),
     });
+    await yieldToEventLoop();
     return PDFWriter.forContext(context, OBJECTS_PER_SLICE).serializeToBuffer();
   }
 
@@ -180,6 +191,7 @@ export function createPdfFile(title: string): PdfFile {
     context,
     addObject,
     addStream,
+    addUncompressedStream,
     addCompressedStream,
     addResource,
     formatGraphicsState,

@@ -1,19 +1,22 @@
 import { PDFHexString, type PDFRef } from 'pdf-lib/cjs';
 import { memoizeByValue } from '../../boundedCache';
+import { formatCoordinate } from '../../geometry/path';
 import type { GlyphRun, GlyphSequence, ShapedGlyph } from '../../render/displayList';
 import type { FontFace } from '../../text/fontFace';
 import { getRunTransform } from '../../text/runTransform';
 import { runInSlices } from '../../timeSlices';
 import { embedFont, GLYPH_UNITS_PER_EM, type EmbeddedGlyph } from './fontEmbedding';
-import { formatNumber, formatOperands } from './operators';
+import { formatOperands } from './operators';
 import type { PdfFile } from './pdfFile';
 
 const MAX_CACHED_SEQUENCE_COUNT = 5000;
+/** fontkit creates a subset in one call, and this many ideographs fill a time slice on Hermes. */
+const FULL_SUBSET_GLYPH_COUNT = 80;
 
 export interface TextWriter {
   /** Returns one text object that shows `runs` in the current colours and rendering mode. */
   formatRuns(runs: readonly GlyphRun[]): string;
-  /** Embeds the subset of each font that `formatRuns` has used. */
+  /** Embeds the font subsets that `formatRuns` has used. */
   embedFonts(signal?: AbortSignal): Promise<void>;
 }
 
@@ -22,6 +25,7 @@ interface EncodedGlyph extends EmbeddedGlyph {
   literal: string;
 }
 
+/** One subset of a face. */
 interface Font {
   face: FontFace;
   name: string;
@@ -54,7 +58,7 @@ function encodeGlyphs(font: Font, glyphs: readonly ShapedGlyph[]): string {
     const adjustment = width - Math.round(glyph.advance * GLYPH_UNITS_PER_EM);
     if (glyph.rise) {
       // The rise cannot change inside an array, so the glyph gets an array of its own.
-      content += `${formatString(pendingLiteral)}]TJ ${formatNumber(glyph.rise)} Ts[(${literal})]TJ 0 Ts[`;
+      content += `${formatString(pendingLiteral)}]TJ ${formatCoordinate(glyph.rise)} Ts[(${literal})]TJ 0 Ts[`;
       pendingLiteral = '';
     } else {
       pendingLiteral += literal;
@@ -74,44 +78,59 @@ function addActualText(content: string, runs: readonly GlyphRun[]): string {
   return `/Span<</ActualText ${text}>> BDC\n${content}EMC\n`;
 }
 
-/** The font size is 1, so the matrix holds the size. It also flips the glyphs, whose y points up. */
-function formatTextMatrix(run: GlyphRun): string {
+/**
+ * The font size is 1, so the text matrix holds the size. It also flips the glyphs, whose y points up. A further line
+ * of the same size needs only its offset in ems, which is shorter.
+ */
+function formatRunPosition(run: GlyphRun, previousRun: GlyphRun | undefined): string {
+  const { x, y, rotation, fontSize } = run;
+  if (rotation === 0 && previousRun?.rotation === 0 && previousRun.fontSize === fontSize) {
+    return `${formatOperands([(x - previousRun.x) / fontSize, (previousRun.y - y) / fontSize])}Td`;
+  }
   const [a, b, c, d, e, f] = getRunTransform(run);
   return `${formatOperands([a, b, -c, -d, e, f])}Tm`;
 }
 
 export function createTextWriter(file: PdfFile): TextWriter {
-  const fonts = new Map<FontFace, Font>();
+  const fonts: Font[] = [];
 
   function addFont(face: FontFace): Font {
     const reference = file.context.nextRef();
     const font = { face, reference, name: file.addResource('font', reference), glyphs: new Map() };
-    fonts.set(face, font);
+    fonts.push(font);
     return font;
   }
 
-  function getFont(face: FontFace): Font {
-    return fonts.get(face) ?? addFont(face);
+  /** Returns the first subset that has all glyphs of the sequence or is not full yet. */
+  function selectFont({ face, glyphs }: GlyphSequence): Font {
+    const isSuitable = (font: Font): boolean =>
+      font.face === face &&
+      (font.glyphs.size < FULL_SUBSET_GLYPH_COUNT || glyphs.every((glyph) => font.glyphs.has(glyph.id)));
+    return fonts.find(isSuitable) ?? addFont(face);
   }
 
-  const encodeSequence = memoizeByValue(MAX_CACHED_SEQUENCE_COUNT, ({ face, glyphs }: GlyphSequence) =>
-    encodeGlyphs(getFont(face), glyphs),
-  );
+  const encodeSequence = memoizeByValue(MAX_CACHED_SEQUENCE_COUNT, (sequence: GlyphSequence) => {
+    const font = selectFont(sequence);
+    return { font, encodedGlyphs: encodeGlyphs(font, sequence.glyphs) };
+  });
 
   function formatRuns(runs: readonly GlyphRun[]): string {
     let content = 'BT\n';
-    let currentFace: FontFace | undefined;
+    let currentFont: Font | undefined;
+    let previousRun: GlyphRun | undefined;
     for (const run of runs) {
       let pendingGlyphs = '';
-      content += formatTextMatrix(run);
+      content += formatRunPosition(run, previousRun);
+      previousRun = run;
       for (const sequence of run.sequences) {
-        if (sequence.face !== currentFace) {
+        const { font, encodedGlyphs } = encodeSequence(sequence);
+        if (font !== currentFont) {
           if (pendingGlyphs !== '') content += `[${pendingGlyphs}]TJ`;
-          content += `${getFont(sequence.face).name} 1 Tf`;
-          currentFace = sequence.face;
+          content += `${font.name} 1 Tf`;
+          currentFont = font;
           pendingGlyphs = '';
         }
-        pendingGlyphs += encodeSequence(sequence);
+        pendingGlyphs += encodedGlyphs;
       }
       content += `[${pendingGlyphs}]TJ\n`;
     }
@@ -120,12 +139,11 @@ export function createTextWriter(file: PdfFile): TextWriter {
   }
 
   function embedFonts(signal?: AbortSignal): Promise<void> {
-    const usedFonts = [...fonts.values()];
     const embedFontAt = (index: number): void => {
-      const { reference, face, glyphs } = usedFonts[index];
+      const { reference, face, glyphs } = fonts[index];
       embedFont(file, reference, face, [...glyphs.values()]);
     };
-    return runInSlices(usedFonts.length, embedFontAt, { signal });
+    return runInSlices(fonts.length, embedFontAt, { signal });
   }
 
   return { formatRuns, embedFonts };

@@ -1,12 +1,13 @@
 import { memoizeByIdentity, memoizeByValue } from '../../boundedCache';
 import type { Point } from '../../geometry/box';
-import { transformPoint } from '../../geometry/matrix';
-import { roundCoordinate, transformPath, type Path } from '../../geometry/path';
+import { transformPoint, type Matrix } from '../../geometry/matrix';
+import { roundCoordinate, type Path, type PathSegment } from '../../geometry/path';
 import type { GlyphRun } from '../../render/displayList';
 import { getRunTransform } from '../../text/runTransform';
 
 const MAX_CACHED_SIZE_COUNT = 64;
 const MAX_CACHED_ROTATION_COUNT = 16;
+const RELATIVE_COMMANDS: Record<PathSegment['command'], string> = { M: 'm', L: 'l', C: 'c', Z: 'z' };
 
 interface RelativeOutline {
   start: Point;
@@ -14,26 +15,34 @@ interface RelativeOutline {
   data: string;
 }
 
-/** Rounds before it subtracts, so that rounding errors do not accumulate along the outline. */
-function createRelativeOutline(path: Path): RelativeOutline {
-  const start = path[0].coordinates.map(roundCoordinate);
-  let contourStart = start;
-  let position = start;
+/** Applies the scale and rotation of `transform`, whose translation is 0. */
+function createRelativeOutline([firstSegment, ...segments]: Path, transform: Matrix): RelativeOutline {
+  const [a, b, c, d] = transform;
+  let [x, y] = firstSegment.coordinates;
+  const start = transformPoint(transform, { x, y });
+  let contourStart = firstSegment.coordinates;
   let data = '';
-  for (const { command, coordinates } of path.slice(1)) {
-    const values = coordinates.map(roundCoordinate);
-    data +=
-      command.toLowerCase() + values.map((value, index) => roundCoordinate(value - position[index % 2])).join(' ');
-    position = command === 'Z' ? contourStart : values.slice(-2);
-    if (command === 'M') contourStart = position;
+  for (const { command, coordinates } of segments) {
+    let segmentData = RELATIVE_COMMANDS[command];
+    for (let index = 0; index < coordinates.length; index += 2) {
+      const deltaX = coordinates[index] - x;
+      const deltaY = coordinates[index + 1] - y;
+      if (index > 0) segmentData += ' ';
+      segmentData += `${roundCoordinate(a * deltaX + c * deltaY)} ${roundCoordinate(b * deltaX + d * deltaY)}`;
+    }
+    data += segmentData;
+    if (command === 'M') contourStart = coordinates;
+    const endCoordinates = command === 'Z' ? contourStart : coordinates;
+    x = endCoordinates[endCoordinates.length - 2];
+    y = endCoordinates[endCoordinates.length - 1];
   }
-  return { start: { x: start[0], y: start[1] }, data };
+  return { start, data };
 }
 
 const getOutlineCache = memoizeByValue(MAX_CACHED_SIZE_COUNT, (fontSize: number) =>
   memoizeByValue(MAX_CACHED_ROTATION_COUNT, (rotation: number) => {
     const transform = getRunTransform({ x: 0, y: 0, rotation, fontSize, sequences: [] });
-    return memoizeByIdentity((glyphPath: Path) => createRelativeOutline(transformPath(transform, glyphPath)));
+    return memoizeByIdentity((glyphPath: Path) => createRelativeOutline(glyphPath, transform));
   }),
 );
 
