@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../engine/limits';
-import { usePrintJob } from '../hooks/usePrintJob';
 import { useProGate } from '../hooks/useProGate';
 import { copyCountChanged } from '../store/editor/editorSlice';
 import { useAppDispatch } from '../store/hooks';
@@ -10,11 +9,10 @@ import { ListRow } from './ListRow';
 import { Stepper } from './Stepper';
 
 /** Sets the copies of the open document, or opens the Paywall. */
-export function CopiesRow(): ReactElement {
+export function CopiesRow({ copyCount }: { copyCount: number }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const { copyCount } = usePrintJob().options;
   const title = t('output.copies');
 
   if (useProGate().isLocked('sheets')) {

@@ -61,7 +61,7 @@ export function useRecordCheck(nextInput: RecordCheckInput, isPaused = false): R
     }
 
     checkRecords({ ...input, resources, signal: controller.signal, onProgress: reportProgress }).then(
-      (groups) => setResult({ input, problems: listProblems(input.document, groups, recordCount) }),
+      (groups) => setResult({ input, problems: listProblems(input.document, input.records, groups, recordCount) }),
       handleRejection,
     );
     return () => controller.abort();

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { RecordScope } from '../engine/export/exportOptions';
 import type { ProFeature } from '../engine/features';
 
 export type TabRoutes = {
@@ -18,7 +19,8 @@ export type StackRoutes = {
   Data: undefined;
   /** `rowIndex` opens that row for editing. */
   DataRows: { rowIndex: number } | undefined;
-  Layout: undefined;
+  /** Print / Export passes its `recordScope`, and Layout then returns to it. */
+  Layout: { recordScope: RecordScope } | undefined;
   Preview: undefined;
   Export: undefined;
   ScanCheck: undefined;

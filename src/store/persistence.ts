@@ -1,11 +1,12 @@
 import type { KeyValueStore } from '../services/files/keyValueStore';
 import { storedEntitlementSchema } from './entitlementSlice';
+import { storedExportSettingsSchema } from './exportSettingsSlice';
 import { storedSettingsSchema } from './settingsSlice';
 import { reportStorageError } from './storageErrors';
 import type { RootState, StartListening } from './store';
 import { storedSyncSettingsSchema } from './sync/syncSettingsSlice';
 
-const PERSISTED_SLICES = ['settings', 'entitlement', 'syncSettings'] as const;
+const PERSISTED_SLICES = ['settings', 'entitlement', 'syncSettings', 'exportSettings'] as const;
 type PersistedSliceName = (typeof PERSISTED_SLICES)[number];
 type PersistedState = Pick<RootState, PersistedSliceName>;
 
@@ -19,13 +20,14 @@ async function readSlice(keyValueStore: KeyValueStore, sliceName: PersistedSlice
 }
 
 export async function loadPersistedState(keyValueStore: KeyValueStore): Promise<PersistedState> {
-  const [settings, entitlement, syncSettings] = await Promise.all(
+  const [settings, entitlement, syncSettings, exportSettings] = await Promise.all(
     PERSISTED_SLICES.map((name) => readSlice(keyValueStore, name)),
   );
   return {
     settings: storedSettingsSchema.parse(settings),
     entitlement: storedEntitlementSchema.parse(entitlement),
     syncSettings: storedSyncSettingsSchema.parse(syncSettings),
+    exportSettings: storedExportSettingsSchema.parse(exportSettings),
   };
 }
 

@@ -12,6 +12,7 @@ import { editorSlice } from './editor/editorSlice';
 import { historyReducer } from './editor/history';
 import { saveSlice } from './editor/saveSlice';
 import { entitlementSlice } from './entitlementSlice';
+import { exportSettingsSlice } from './exportSettingsSlice';
 import { librarySlice } from './library/librarySlice';
 import { messageSlice } from './messageSlice';
 import { networkSlice } from './networkSlice';
@@ -25,6 +26,7 @@ import { syncSlice } from './sync/syncSlice';
 const rootReducer = combineReducers({
   editor: editorSlice.reducer,
   entitlement: entitlementSlice.reducer,
+  exportSettings: exportSettingsSlice.reducer,
   history: historyReducer,
   library: librarySlice.reducer,
   message: messageSlice.reducer,

@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import * as recordChecks from '../../src/engine/render/checkRecords';
 import { fill, launchApp, launchEditor, press, receiveFile } from '../support/app';
 import { decodeBitmap } from '../support/bitmaps';
@@ -219,7 +219,7 @@ describe('runs', () => {
       },
     });
     await launchExport(document, { isPro: true });
-    for (const name of ['Range', 'Fix', 'Fix record 2']) await press(name);
+    for (const name of ['Range', 'Fix', 'Fix row 2']) await press(name);
     await fill('Qty', '0');
     for (const name of ['Save', 'Print / Export', 'All']) await press(name);
     expect(await screen.findByRole('button', { name: 'Print', disabled: false })).toBeVisible();
@@ -229,7 +229,7 @@ describe('runs', () => {
     const { BottomSheetModal } = bottomSheet;
     const sheetSpy = jest
       .spyOn(bottomSheet, 'BottomSheetModal')
-      .mockImplementation((props) => <BottomSheetModal {...props} onChange={undefined} />);
+      .mockImplementation((props) => <BottomSheetModal {...props} onChange={() => undefined} />);
     const { printer } = await launchExport(SOLID_LABEL);
     const pdf = await receiveFile(printer.printPdf, 'Print');
     screen.unmount();
@@ -243,6 +243,43 @@ describe('runs', () => {
     await receiveFile(printer.printPdf, 'Print');
     await press('Close');
     expect(screen.getByRole('heading', { name: 'Print / Export' })).toBeVisible();
+  });
+});
+
+describe('the last format and options', () => {
+  function listCheckedOptions() {
+    return screen
+      .getAllByRole('radio', { checked: true })
+      .map((radio) => within(radio).getAllByText(/./)[0].props.children);
+  }
+
+  async function chooseCmykPdf() {
+    const services = await launchApp({
+      documents: [SOLID_LABEL, buildDocument({ id: 'plum', name: 'Plum' })],
+      isPro: true,
+    });
+    for (const name of ['Test label', 'Print', 'PDF', '600', 'CMYK']) await press(name);
+    return services;
+  }
+
+  it.each([
+    ['return with their label after a restart', 'Test label', ['PDF', '600', 'CMYK']],
+    ['do not apply to another label', 'Plum', ['Print']],
+  ])('%s', async (_name, labelName, expectedOptions) => {
+    const services = await chooseCmykPdf();
+    screen.unmount();
+    await launchApp({ services });
+    await press(labelName);
+    await press('Print');
+    expect(listCheckedOptions()).toEqual(expectedOptions);
+  });
+
+  it('give way to the free ones after a refund', async () => {
+    const { billing } = await chooseCmykPdf();
+    await press('Print');
+    await act(async () => billing.refundPurchase());
+    await press('PDF');
+    expect(listCheckedOptions()).toEqual(['PDF', '300', 'RGB']);
   });
 });
 

@@ -2,7 +2,7 @@ import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createSheetStock } from '../../src/engine/document/customStock';
-import { fill, flushPromises, launchEditor, press } from '../support/app';
+import { fill, flushPromises, launchEditor, press, receiveFile } from '../support/app';
 import { getInkBounds } from '../support/bitmaps';
 import { buildDocument } from '../support/documents';
 import { rasterizePdf } from '../support/pdf';
@@ -11,6 +11,7 @@ import { waitUntilSaved } from '../support/savedDocument';
 /** Screen points per millimetre of an A4 sheet on the test phone. */
 const A4_SCALE = 1.364;
 const AVERY_L7160 = { stockId: 'avery-l7160', die: { w: 63.5, h: 38.1 } };
+const DYMO_11354 = { stockId: 'dymo-11354', die: { w: 57, h: 32 } };
 const SQUARE = { type: 'shape', x: 5, y: 5, w: 10, h: 10 };
 
 async function openLayout(fields, options = {}) {
@@ -76,6 +77,32 @@ it('draws the 80 labels on a sheet of a 10,000-record run as one image', async (
   await openLayout({ stockId: 'avery-5167', die: { w: 44.45, h: 12.7 }, dataSource }, { isPro: true });
   const sheet = within(screen.getByRole('img', { name: 'Sheet 1 of 125' }));
   expect(await sheet.findAllByTestId('page-image')).toHaveLength(1);
+});
+
+it('draws only the range of records that Print / Export has', async () => {
+  const dataSource = { serial: { start: 1, step: 1, pad: 0, prefix: '' }, serialCount: 50 };
+  await openLayout({ ...AVERY_L7160, dataSource }, { isPro: true });
+  for (const name of ['Back', 'Print', 'Range']) await press(name);
+  await fill('To', '3');
+  await press(/Start position/);
+  expect(await screen.findByText('3 labels, 1 sheet')).toBeVisible();
+});
+
+describe('a roll design on plain paper', () => {
+  it('is drawn on a sheet when Print / Export has that option', async () => {
+    await openLayout(DYMO_11354);
+    for (const name of ['Back', 'Print', 'Plain paper', /Start position/]) await press(name);
+    expect(await screen.findByRole('img', { name: 'Sheet 1 of 1' })).toBeVisible();
+  });
+
+  it('prints on the tapped cell', async () => {
+    const { printer } = await openLayout(DYMO_11354);
+    await press('Plain paper');
+    await tapSheet({ x: 105, y: 60 });
+    for (const name of ['Back', 'Print']) await press(name);
+    const page = await rasterizePdf(await receiveFile(printer.printPdf, 'Print'), { dpi: 254 });
+    expect(getInkBounds(page)).toMatchObject({ x: 815, y: 500 });
+  });
 });
 
 describe('a custom stock', () => {

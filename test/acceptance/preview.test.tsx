@@ -8,8 +8,8 @@ import { readProof } from '../support/proof';
 const VALID_ROW = ['2001234567893', '1'];
 const MISTYPED_ROW = ['4006381333932', '1'];
 
-async function launchPreview(rows, symbology = 'ean13') {
-  const dataSource = { headers: ['Code', 'Qty'], rows, quantityColumn: 'Qty' };
+async function launchPreview(rows, { symbology = 'ean13', quantityColumn = null } = {}) {
+  const dataSource = { headers: ['Code', 'Qty'], rows, quantityColumn };
   await launchEditor(buildDocument({ elements: [{ type: 'barcode', symbology, payload: '{{Code}}' }], dataSource }), {
     isPro: true,
   });
@@ -62,19 +62,52 @@ it.each([
   ['Restore leading zeros', '0041234567891'],
   ['Add check digits', '0412345678910'],
 ])('solves a short UPC-A with "%s"', async (fix, expectedScan) => {
-  await launchPreview([['41234567891', '1']], 'upca');
+  await launchPreview([['41234567891', '1']], { symbology: 'upca' });
   await press(fix);
   expect(await scanProof()).toBe(expectedScan);
 });
 
 it('lists the rows that have a bad quantity', async () => {
-  await launchPreview([VALID_ROW, ['2001234567893', '-1'], ['2001234567893', 'x']]);
+  await launchPreview([VALID_ROW, ['2001234567893', '-1'], ['2001234567893', 'x']], { quantityColumn: 'Qty' });
   await screen.findByText('Invalid quantity');
   expect(screen.getAllByText(/^Row \d$/).map((chip) => chip.props.children)).toEqual(['Row 2', 'Row 3']);
 });
 
+describe('with a quantity column', () => {
+  beforeEach(() =>
+    launchPreview(
+      [
+        ['2001234567893', '4'],
+        ['4006381333932', '30'],
+        ['4006381333933', '2'],
+      ],
+      { quantityColumn: 'Qty' },
+    ),
+  );
+
+  it('counts an error once for its row', async () => {
+    expect(await screen.findByText('Problems in 2 rows')).toBeVisible();
+    expect(screen.getByText('2 errors')).toBeVisible();
+  });
+
+  it('jumps to the first record of the row of a chip', async () => {
+    await press('Row 3');
+    expect(screen.getByText('Record 35 of 36')).toBeVisible();
+  });
+
+  it('skips every label of the failing rows', async () => {
+    await press('Skip all 2');
+    expect(await screen.findByText('4 labels')).toBeVisible();
+  });
+
+  it('names the row that blocks Print / Export', async () => {
+    await press('Continue anyway');
+    expect(await screen.findByText('EAN-13 in row 2')).toBeVisible();
+  });
+});
+
 it('mounts only the first chips of thousands of failing records', async () => {
-  await launchPreview([VALID_ROW, ['4006381333932', '3000']]);
+  await launchPreview([VALID_ROW, ...Array(3000).fill(MISTYPED_ROW)]);
   await screen.findByText('Skip all 3,000');
   expect(screen.getAllByText(/^#\d+$/)).toHaveLength(10);
 });

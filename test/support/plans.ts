@@ -26,5 +26,5 @@ export async function findProblems(document, options = {}) {
   const { recordIndexes, renderOptions } = buildPlan(document, options);
   const resources = await loadNodeResources(document);
   const check = { document, records: createRecords(document), recordIndexes, resources, options: renderOptions };
-  return listProblems(document, await checkRecords(check), recordIndexes.length);
+  return listProblems(document, check.records, await checkRecords(check), recordIndexes.length);
 }

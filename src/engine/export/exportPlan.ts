@@ -95,7 +95,10 @@ function getDotPitch({ format, dpi, zplDpi }: ExportOptions): number | undefined
   return format === 'png' || format === 'jpeg' ? MILLIMETERS_PER_INCH / dpi : undefined;
 }
 
-export function getOutputStock({ document, stock }: ExportJob, { plainPaper }: ExportOptions): Stock {
+export function getOutputStock(
+  { document, stock }: Pick<ExportJob, 'document' | 'stock'>,
+  { plainPaper }: Pick<ExportOptions, 'plainPaper'>,
+): Stock {
   return stock.kind === 'roll' && plainPaper
     ? { ...createSheetStock(document.die, plainPaper), cutLines: true }
     : stock;

@@ -3,7 +3,7 @@ import { memoizeByIdentity, memoizeByValue } from '../boundedCache';
 import type { DataSource } from '../document/dataSourceSchema';
 import { LIMITS } from '../limits';
 import { resolveField } from './fields';
-import { expandRows, type QuantityProblem } from './quantities';
+import { expandRows, getQuantityColumnIndex, type QuantityProblem } from './quantities';
 import { formatSerial, getSerialNumber } from './serials';
 
 /** The values of one label of a run. */
@@ -21,6 +21,8 @@ export interface RecordSet {
   count: number;
   /** The length of `getSelectedIndexes()`. */
   selectedCount: number;
+  /** Whether a quantity column repeats the rows, so that a record and its row can have different indexes. */
+  hasQuantities: boolean;
   /** Bad quantities of selected rows. A run must not be output while there are any. */
   quantityProblems: readonly QuantityProblem[];
   /** An `index` of `count` or more gives a record with empty columns. */
@@ -88,6 +90,7 @@ function createRowRecordSet(dataSource: DataSource, createRecord: RecordFactory)
   return {
     count,
     selectedCount,
+    hasQuantities: getQuantityColumnIndex(dataSource) >= 0,
     quantityProblems: problems,
     getRecord: (index) => createRecord(index, index < count ? findRowIndex(recordOffsets, index) : null),
     getSelectedIndexes() {
@@ -110,6 +113,7 @@ export function createRecordSet(dataSource: DataSource | null, dates: RecordDate
   return {
     count,
     selectedCount: count,
+    hasQuantities: false,
     quantityProblems: [],
     getRecord: (index) => createRecord(index, null),
     getSelectedIndexes: () => createIndexRange(0, count),

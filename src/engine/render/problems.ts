@@ -1,6 +1,7 @@
 import type { LabelElement } from '../document/elementSchema';
 import type { LabelDocument } from '../document/schema';
 import { resolveField } from '../merge/fields';
+import type { RecordSet } from '../merge/records';
 import { getElementFields } from '../merge/tokens';
 import type { DiagnosticGroup, DiagnosticOccurrence } from './diagnosticGroups';
 import type { Diagnostic, Severity } from './diagnostics';
@@ -14,6 +15,8 @@ export interface Problem {
   recordIndexes: number[];
   /** One for each entry of `recordIndexes`. */
   diagnostics: Diagnostic[];
+  /** `recordIndexes` without the further records that a quantity column gives a row. */
+  distinctRecordIndexes: number[];
   /**
    * `design`: every record has it, whatever its values. `row`: editing a record's row can solve it.
    * `record`: only some records have it, but not because of a cell, as when a serial gains a digit.
@@ -71,9 +74,16 @@ function getScope(
   return isInEveryRecord ? 'design' : 'record';
 }
 
-/** `groups` is the result of checking `recordCount` records of `document`. Errors come first. */
+function omitRowRepeats(records: RecordSet, recordIndexes: number[]): number[] {
+  if (!records.hasQuantities) return recordIndexes;
+  const rowIndexes = recordIndexes.map((recordIndex) => records.getRecord(recordIndex).rowIndex);
+  return recordIndexes.filter((_, index) => rowIndexes[index] !== rowIndexes[index - 1]);
+}
+
+/** `groups` is the result of checking `recordCount` of the `records` of `document`. Errors come first. */
 export function listProblems(
   document: LabelDocument,
+  records: RecordSet,
   groups: readonly DiagnosticGroup[],
   recordCount: number,
 ): Problem[] {
@@ -82,6 +92,7 @@ export function listProblems(
     if (!element) return [];
     return Array.from(splitByCause(group), ([causeKey, cause]) => ({
       ...cause,
+      distinctRecordIndexes: omitRowRepeats(records, cause.recordIndexes),
       key: `${group.code} ${element.id} ${causeKey}`,
       element,
       severity: group.severity,
@@ -90,11 +101,11 @@ export function listProblems(
   });
 }
 
-/** A problem of the design counts once, and any other once for each record. */
+/** A problem of the design counts once, and any other once for each row, or for each record of a run without rows. */
 export function countProblems(problems: readonly Problem[], severity: Severity): number {
   return problems
     .filter((problem) => problem.severity === severity)
-    .reduce((count, problem) => count + (problem.scope === 'design' ? 1 : problem.recordIndexes.length), 0);
+    .reduce((count, problem) => count + (problem.scope === 'design' ? 1 : problem.distinctRecordIndexes.length), 0);
 }
 
 export function filterErrors(problems: readonly Problem[]): Problem[] {

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import type { ExportPlan, ExportRefusal } from '../../engine/export/exportPlan';
+import type { RecordSet } from '../../engine/merge/records';
 import type { Problem } from '../../engine/render/problems';
 import { useDiagnosticDescriber } from '../../hooks/useDiagnosticDescriber';
 import { useFixNavigation } from '../../hooks/useFixNavigation';
@@ -10,6 +12,12 @@ import { describeRefusal } from '../../i18n/diagnosticMessages';
 import { getElementName } from '../../i18n/elementNames';
 import { recordSelected } from '../../store/editor/editorSlice';
 import { useAppDispatch } from '../../store/hooks';
+
+interface ErrorNoticeProps {
+  plan: ExportPlan;
+  records: RecordSet;
+  error: Problem;
+}
 
 /** A refusal without an action is solved by the options on this screen. */
 export function RefusalNotice({ refusal }: { refusal: ExportRefusal }): ReactElement {
@@ -23,7 +31,16 @@ export function RefusalNotice({ refusal }: { refusal: ExportRefusal }): ReactEle
   return <Notice tone="error" message={describeRefusal(t, refusal)} action={actions[refusal.code]} />;
 }
 
-export function ErrorNotice({ plan, error }: { plan: ExportPlan; error: Problem }): ReactElement {
+function describeErrorSource(t: TFunction, error: Problem, records: RecordSet): string {
+  const name = getElementName(t, error.element);
+  if (error.scope === 'design') return name;
+  const { index, rowIndex } = records.getRecord(error.recordIndexes[0]);
+  return records.hasQuantities && rowIndex !== null
+    ? t('output.blocked.nameInRow', { name, number: rowIndex + 1 })
+    : t('output.blocked.nameInRecord', { name, number: index + 1 });
+}
+
+export function ErrorNotice({ plan, records, error }: ErrorNoticeProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -40,15 +57,10 @@ export function ErrorNotice({ plan, error }: { plan: ExportPlan; error: Problem 
     navigation.navigate('Preview');
   }
 
-  const elementName = getElementName(t, error.element);
-  const name =
-    error.scope === 'design'
-      ? elementName
-      : t('output.blocked.nameInRecord', { name: elementName, number: recordIndex + 1 });
   return (
     <Notice
       tone="error"
-      title={name}
+      title={describeErrorSource(t, error, records)}
       message={isResolutionError ? t('output.blocked.resolutionReason', { detail }) : detail}
       action={{ title: t('output.blocked.fix'), onPress: openFix }}
     />

@@ -4,26 +4,26 @@ import { Button } from '../../components/Button';
 import { FieldRow } from '../../components/FieldRow';
 import { Column } from '../../components/Stack';
 import { listErrorOverrides } from '../../engine/export/errorOverrides';
-import type { ExportOptions } from '../../engine/export/exportOptions';
-import type { PlanResult } from '../../engine/export/exportPlan';
+import type { ExportJob, PlanResult } from '../../engine/export/exportPlan';
 import { filterErrors, type Problem } from '../../engine/render/problems';
 import { ErrorNotice, RefusalNotice } from './BlockNotices';
 import { getOutputVerb } from './outputDescriptions';
 import type { OutputFlow } from './useOutputFlow';
 
 interface ExportFooterProps {
-  options: ExportOptions;
+  job: ExportJob;
   planResult: PlanResult;
   /** Null while the records are checked. The button does not wait for that, because the exporter checks them too. */
   problems: readonly Problem[] | null;
   flow: OutputFlow;
-  /** Whether a field shows an error, in which case `options` does not hold its value. */
+  /** Whether a field shows an error, in which case `job` does not hold its value. */
   isDisabled: boolean;
 }
 
 /** The output button, with the reason when it is blocked. */
-export function ExportFooter({ options, planResult, problems, flow, isDisabled }: ExportFooterProps): ReactElement {
+export function ExportFooter({ job, planResult, problems, flow, isDisabled }: ExportFooterProps): ReactElement {
   const { t } = useTranslation();
+  const { options, records } = job;
   const plan = planResult.status === 'ok' ? planResult.plan : null;
   const errors = filterErrors(problems ?? []);
   const overrides = useMemo(() => (plan && problems ? listErrorOverrides(plan, problems) : []), [plan, problems]);
@@ -32,7 +32,7 @@ export function ExportFooter({ options, planResult, problems, flow, isDisabled }
   return (
     <Column>
       {planResult.status === 'refused' && <RefusalNotice refusal={planResult.refusal} />}
-      {plan && errors.length > 0 && <ErrorNotice plan={plan} error={errors[0]} />}
+      {plan && errors.length > 0 && <ErrorNotice plan={plan} records={records} error={errors[0]} />}
       <FieldRow>
         {overrides.length > 0 && (
           <Button

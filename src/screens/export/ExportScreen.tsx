@@ -20,7 +20,7 @@ import { ZplPreview } from './ZplPreview';
 
 export function ExportScreen(): ReactElement {
   const { t } = useTranslation();
-  const [job, changeOptions] = useExportJob();
+  const { job, changeSettings, setRecordScope } = useExportJob();
   const [isRangeValid, setIsRangeValid] = useState(true);
   const flow = useOutputFlow(job);
   const planResult = useMemo(() => planExport(job), [job]);
@@ -42,7 +42,7 @@ export function ExportScreen(): ReactElement {
       <ScreenBody
         footer={
           <ExportFooter
-            options={job.options}
+            job={job}
             planResult={planResult}
             problems={check.problems}
             flow={flow}
@@ -50,10 +50,10 @@ export function ExportScreen(): ReactElement {
           />
         }
       >
-        <FormatPicker job={job} onChange={changeOptions} />
-        <FileOptions job={job} onChange={changeOptions} />
-        <RecordOptions job={job} onChange={changeOptions} onRangeValidityChange={setIsRangeValid} />
-        <StockOptions job={job} onChange={changeOptions} />
+        <FormatPicker job={job} onChange={changeSettings} />
+        <FileOptions job={job} onChange={changeSettings} />
+        <RecordOptions job={job} onChange={setRecordScope} onRangeValidityChange={setIsRangeValid} />
+        <StockOptions job={job} />
         {job.options.format === 'separations' && <StationList document={job.document} />}
         {plan && (
           <>

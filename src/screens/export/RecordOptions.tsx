@@ -6,16 +6,21 @@ import { RecordStepper } from '../../components/RecordStepper';
 import { Section } from '../../components/Section';
 import { SegmentedPicker } from '../../components/SegmentedPicker';
 import { hasExportOption, resolveExportOptions, type RecordScope } from '../../engine/export/exportOptions';
+import type { ExportJob } from '../../engine/export/exportPlan';
 import { useProGate } from '../../hooks/useProGate';
-import type { OptionSectionProps } from './useExportJob';
 
 const SCOPE_KINDS = ['current', 'all', 'range'] as const;
 
-interface RecordOptionsProps extends OptionSectionProps {
+interface ScopePickerProps {
+  job: ExportJob;
+  onChange: (recordScope: RecordScope) => void;
+}
+
+interface RecordOptionsProps extends ScopePickerProps {
   onRangeValidityChange: (isValid: boolean) => void;
 }
 
-function ScopePicker({ job, onChange }: OptionSectionProps): ReactElement {
+function ScopePicker({ job, onChange }: ScopePickerProps): ReactElement {
   const { t } = useTranslation();
   const { isLocked, runIfUnlocked } = useProGate();
   const selectedKind = job.options.recordScope.kind;
@@ -23,7 +28,7 @@ function ScopePicker({ job, onChange }: OptionSectionProps): ReactElement {
   function selectScope(kind: RecordScope['kind']): void {
     if (kind === selectedKind) return;
     const recordScope = kind === 'range' ? { kind, firstIndex: 0, lastIndex: job.records.count - 1 } : { kind };
-    runIfUnlocked(kind === 'current' ? 'singleLabel' : 'batch', () => onChange({ recordScope }));
+    runIfUnlocked(kind === 'current' ? 'singleLabel' : 'batch', () => onChange(recordScope));
   }
 
   return (
@@ -61,7 +66,7 @@ export function RecordOptions({ job, onChange, onRangeValidityChange }: RecordOp
               max={job.records.count}
               isInteger
               onValidityChange={onRangeValidityChange}
-              onChange={(recordNumber) => onChange({ recordScope: { ...recordScope, [bound]: recordNumber - 1 } })}
+              onChange={(recordNumber) => onChange({ ...recordScope, [bound]: recordNumber - 1 })}
             />
           ))}
         </FieldRow>

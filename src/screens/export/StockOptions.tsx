@@ -3,54 +3,41 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/Card';
 import { CopiesRow } from '../../components/CopiesRow';
-import { ListRow, ToggleRow } from '../../components/ListRow';
+import { ListRow } from '../../components/ListRow';
+import { PlainPaperRow } from '../../components/PlainPaperRow';
 import { Section } from '../../components/Section';
 import { hasExportOption } from '../../engine/export/exportOptions';
+import { getOutputStock, type ExportJob } from '../../engine/export/exportPlan';
 import { getCellCount, getCellPosition } from '../../engine/export/imposition';
 import { findFillCopyCount } from '../../engine/export/sheetFill';
-import { useLocale } from '../../hooks/useLocale';
-import { usePrintJob } from '../../hooks/usePrintJob';
 import { useProGate } from '../../hooks/useProGate';
 import { getStockName } from '../../i18n/stockNames';
 import { copyCountChanged } from '../../store/editor/editorSlice';
 import { useAppDispatch } from '../../store/hooks';
-import type { OptionSectionProps } from './useExportJob';
 
 /** Copies, start position and plain paper, for the formats that output onto the stock. */
-export function StockOptions({ job, onChange }: OptionSectionProps): ReactElement | null {
+export function StockOptions({ job }: { job: ExportJob }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const { paper } = useLocale();
   const { isLocked } = useProGate();
-  const printJob = usePrintJob();
   const { options, stock } = job;
   if (!hasExportOption(options, 'copyCount')) return null;
 
-  const { column, row } = getCellPosition(stock, options.skipCount, 0);
-  const fillCopyCount = isLocked('sheets') ? null : findFillCopyCount(job);
-  // `fill` follows a later change of the start position, but ignores this screen's record scope and plain paper.
-  const fillValue = fillCopyCount && (findFillCopyCount(printJob) === fillCopyCount ? 'fill' : fillCopyCount);
-  const fillAction = fillValue
-    ? { title: t('output.fillSheet'), onPress: () => dispatch(copyCountChanged(fillValue)) }
-    : undefined;
+  const outputStock = getOutputStock(job, options);
+  const { column, row } = getCellPosition(outputStock, options.skipCount, 0);
+  const canFillSheet = !isLocked('sheets') && findFillCopyCount(job) !== null;
+  const fillAction = { title: t('output.fillSheet'), onPress: () => dispatch(copyCountChanged('fill')) };
   return (
-    <Section title={getStockName(t, stock)} action={fillAction}>
+    <Section title={getStockName(t, stock)} action={canFillSheet ? fillAction : undefined}>
       <RowGroup>
-        <CopiesRow />
-        {hasExportOption(options, 'skipCount') && getCellCount(stock) > 1 && (
+        <CopiesRow copyCount={options.copyCount} />
+        {hasExportOption(options, 'plainPaper') && stock.kind === 'roll' && <PlainPaperRow />}
+        {hasExportOption(options, 'skipCount') && getCellCount(outputStock) > 1 && (
           <ListRow
             title={t('output.startPosition.title')}
             value={t('output.startPosition.value', { column: column + 1, row: row + 1 })}
-            onPress={() => navigation.navigate('Layout')}
-          />
-        )}
-        {hasExportOption(options, 'plainPaper') && stock.kind === 'roll' && (
-          <ToggleRow
-            title={t('output.plainPaper.title')}
-            subtitle={t('output.plainPaper.subtitle')}
-            value={options.plainPaper !== null}
-            onChange={(isOn) => onChange({ plainPaper: isOn ? paper : null })}
+            onPress={() => navigation.navigate('Layout', { recordScope: options.recordScope })}
           />
         )}
       </RowGroup>

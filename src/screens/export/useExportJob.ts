@@ -1,20 +1,27 @@
 import { useMemo, useState } from 'react';
-import type { ExportOptions } from '../../engine/export/exportOptions';
+import type { RecordScope } from '../../engine/export/exportOptions';
 import type { ExportJob } from '../../engine/export/exportPlan';
 import { usePrintJob } from '../../hooks/usePrintJob';
+import { changeExportSettings, selectExportSettings, type ExportSettings } from '../../store/exportSettingsSlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 
 export interface OptionSectionProps {
   job: ExportJob;
-  onChange: (changes: Partial<ExportOptions>) => void;
+  onChange: (changes: Partial<ExportSettings>) => void;
 }
 
-/** An option that the user has not chosen follows the store, so buying Pro on this screen selects every record. */
-export function useExportJob(): [ExportJob, OptionSectionProps['onChange']] {
-  const printJob = usePrintJob();
-  const [chosenOptions, setChosenOptions] = useState<Partial<ExportOptions>>({});
-  const job = useMemo(
-    () => ({ ...printJob, options: { ...printJob.options, ...chosenOptions } }),
-    [printJob, chosenOptions],
-  );
-  return [job, (changes) => setChosenOptions((previousOptions) => ({ ...previousOptions, ...changes }))];
+interface ExportJobState {
+  job: ExportJob;
+  changeSettings: OptionSectionProps['onChange'];
+  setRecordScope: (recordScope: RecordScope) => void;
+}
+
+/** The record scope follows the store until the user chooses one, so buying Pro on this screen selects every record. */
+export function useExportJob(): ExportJobState {
+  const dispatch = useAppDispatch();
+  const settings = useAppSelector(selectExportSettings);
+  const [recordScope, setRecordScope] = useState<RecordScope>();
+  const printJob = usePrintJob(recordScope);
+  const job = useMemo(() => ({ ...printJob, options: { ...printJob.options, ...settings } }), [printJob, settings]);
+  return { job, changeSettings: (changes) => dispatch(changeExportSettings(changes)), setRecordScope };
 }

@@ -66,7 +66,10 @@ export function useOutputFlow(job: ExportJob): OutputFlow {
     if (sliceOptions.signal?.aborted) return;
     if (result?.status === 'blocked') {
       offerOverrides(
-        listErrorOverrides(plan, listProblems(plan.document, result.diagnostics, plan.recordIndexes.length)),
+        listErrorOverrides(
+          plan,
+          listProblems(plan.document, job.records, result.diagnostics, plan.recordIndexes.length),
+        ),
       );
       return;
     }

@@ -1,4 +1,4 @@
-import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +7,12 @@ import { SummaryBar } from '../../components/SummaryBar';
 import type { ExportPlan } from '../../engine/export/exportPlan';
 import { getCellCount, getCellPosition } from '../../engine/export/imposition';
 import { getStockName } from '../../i18n/stockNames';
+
+interface LayoutFooterProps {
+  /** Null when the run cannot be output. */
+  plan: ExportPlan | null;
+  isAboveExport: boolean;
+}
 
 function describeRunSize(t: TFunction, plan: ExportPlan | null): string {
   const labels = t('output.labelCount', { count: plan?.labelCount ?? 0 });
@@ -20,18 +26,9 @@ function describeStart(t: TFunction, { stock, options }: ExportPlan): string {
   return t('layout.startPosition', { column: column + 1, row: row + 1 });
 }
 
-function useIsAboveExport(): boolean {
-  const { key } = useRoute();
-  return useNavigationState(
-    ({ routes }) => routes[routes.findIndex((route) => route.key === key) - 1]?.name === 'Export',
-  );
-}
-
-/** `plan` is null when the run cannot be output. */
-export function LayoutFooter({ plan }: { plan: ExportPlan | null }): ReactElement {
+export function LayoutFooter({ plan, isAboveExport }: LayoutFooterProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isAboveExport = useIsAboveExport();
   return (
     <SummaryBar title={describeRunSize(t, plan)} detail={plan && describeStart(t, plan)}>
       {isAboveExport ? (

@@ -9,14 +9,16 @@ import { CopiesRow } from '../../components/CopiesRow';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { PlainPaperRow } from '../../components/PlainPaperRow';
 import { Screen, ScreenBody } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import type { Stock } from '../../engine/document/schema';
-import { planExport } from '../../engine/export/exportPlan';
+import { getOutputStock, planExport } from '../../engine/export/exportPlan';
 import { getCellCount, isDesignRotated } from '../../engine/export/imposition';
 import { usePrintJob } from '../../hooks/usePrintJob';
 import { describeRefusal } from '../../i18n/diagnosticMessages';
 import { getMediaName, getStockName } from '../../i18n/stockNames';
+import type { ScreenProps } from '../../navigation/routes';
 import { skipCountChanged } from '../../store/editor/editorSlice';
 import { useAppDispatch } from '../../store/hooks';
 import { GridSheet } from './GridSheet';
@@ -57,15 +59,20 @@ function GridControl(): ReactElement {
   );
 }
 
-export function LayoutScreen(): ReactElement {
+export function LayoutScreen({ route }: ScreenProps<'Layout'>): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const job = usePrintJob();
+  const job = usePrintJob(route.params?.recordScope);
   const planResult = useMemo(() => planExport(job), [job]);
   const plan = planResult.status === 'ok' ? planResult.plan : null;
-  const pages = useRunPages(job, plan);
-  const { document, stock } = job;
+  const { document, options } = job;
+  const stock = useMemo(
+    () => getOutputStock({ document, stock: job.stock }, { plainPaper: options.plainPaper }),
+    [document, job.stock, options.plainPaper],
+  );
+  const pages = useRunPages(stock, options, plan);
   const isBuiltIn = findBuiltInStock(document.stockId) !== undefined;
+  const isRollDesign = job.stock.kind === 'roll';
   const isSheet = stock.kind === 'sheet';
 
   function changeSkipCount(skipCount: number): void {
@@ -76,18 +83,23 @@ export function LayoutScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={t('editor.layout')} exit="back">
-        <StockButton stock={stock} isBuiltIn={isBuiltIn} />
+        <StockButton stock={job.stock} isBuiltIn={isBuiltIn} />
       </ScreenHeader>
-      <ScreenBody footer={<LayoutFooter plan={plan} />}>
+      <ScreenBody footer={<LayoutFooter plan={plan} isAboveExport={route.params !== undefined} />}>
         {planResult.status === 'refused' && <Notice tone="error" message={describeRefusal(t, planResult.refusal)} />}
         {plan?.isCropped && <Notice tone="warning" message={t('output.notices.cropped')} />}
         <PageStage pages={pages} onSelectCell={changeSkipCount} />
+        {isRollDesign && (
+          <RowGroup>
+            <PlainPaperRow />
+          </RowGroup>
+        )}
         {getCellCount(stock) > 1 && <SheetControls job={job} onSkipCountChange={changeSkipCount} />}
         {isDesignRotated(document.die, stock) && <Notice tone="info" message={t('layout.rotated')} />}
         {isSheet && <SheetMetrics stock={stock} unit={document.unit} />}
-        {isSheet && !isBuiltIn && <GridControl />}
+        {!isRollDesign && !isBuiltIn && <GridControl />}
         <RowGroup>
-          <CopiesRow />
+          <CopiesRow copyCount={options.copyCount} />
         </RowGroup>
         {!isSheet && <RollMetrics stock={stock} unit={document.unit} />}
       </ScreenBody>

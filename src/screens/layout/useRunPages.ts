@@ -1,6 +1,8 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ExportJob, ExportPlan } from '../../engine/export/exportPlan';
+import type { Stock } from '../../engine/document/schema';
+import type { ExportOptions } from '../../engine/export/exportOptions';
+import type { ExportPlan } from '../../engine/export/exportPlan';
 import { getCellCount, getPageCount } from '../../engine/export/imposition';
 import { getDisplayStock, type RunLayout } from '../../engine/export/runLayout';
 
@@ -16,7 +18,7 @@ export interface RunPages {
   getPageName(pageIndex: number): string;
 }
 
-export function useRunPages({ stock, options }: ExportJob, plan: ExportPlan | null): RunPages {
+export function useRunPages(stock: Stock, options: ExportOptions, plan: ExportPlan | null): RunPages {
   const { t } = useTranslation();
   const { skipCount, copyCount } = options;
   const layout = useMemo(

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +10,8 @@ import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Section } from '../../components/Section';
 import { Column } from '../../components/Stack';
-import { getAffectedRecordIndexes } from '../../engine/render/problems';
+import type { RecordSet } from '../../engine/merge/records';
+import { getAffectedRecordIndexes, type Problem } from '../../engine/render/problems';
 import { useFixNavigation } from '../../hooks/useFixNavigation';
 import type { RecordCheck } from '../../hooks/useRecordCheck';
 import { useRecordSet } from '../../hooks/useRecords';
@@ -46,11 +48,19 @@ function NoProblemsState({ recordCount }: { recordCount: number }): ReactElement
   );
 }
 
+function describeProblemExtent(t: TFunction, problems: readonly Problem[], records: RecordSet): string {
+  const recordIndexes = getAffectedRecordIndexes(problems);
+  if (!records.hasQuantities) return t('preview.problemsInRecords', { count: recordIndexes.length });
+  const affectedRows = [...recordIndexes.map((index) => records.getRecord(index)), ...records.quantityProblems];
+  return t('preview.problemsInRows', { count: new Set(affectedRows.map(({ rowIndex }) => rowIndex)).size });
+}
+
 export function CheckResults({ problems, completedFraction }: RecordCheck): ReactElement {
   const { t } = useTranslation();
   const { openRow } = useFixNavigation();
   const { dataSource, elements } = useAppSelector(selectDocument);
-  const { selectedCount, quantityProblems } = useRecordSet(dataSource);
+  const records = useRecordSet(dataSource);
+  const { selectedCount, quantityProblems } = records;
 
   if (elements.every((element) => element.hidden)) return <Notice tone="warning" message={t('preview.blank')} />;
   if (selectedCount === 0) {
@@ -60,15 +70,8 @@ export function CheckResults({ problems, completedFraction }: RecordCheck): Reac
   if (!problems) return <ProgressCard recordCount={selectedCount} fraction={completedFraction} />;
   if (problems.length + quantityProblems.length === 0) return <NoProblemsState recordCount={selectedCount} />;
 
-  const hasRecordCount = selectedCount > 1 && quantityProblems.length === 0;
   return (
-    <Section
-      title={
-        hasRecordCount
-          ? t('preview.problemsInRecords', { count: getAffectedRecordIndexes(problems).length })
-          : t('preview.problems')
-      }
-    >
+    <Section title={selectedCount > 1 ? describeProblemExtent(t, problems, records) : t('preview.problems')}>
       <Column>
         {quantityProblems.length > 0 && (
           <QuantityCard column={dataSource?.quantityColumn ?? ''} problems={quantityProblems} />

@@ -42,7 +42,9 @@ function RecordActions({ problem }: { problem: Problem }): ReactElement {
   const setRowsSelected = useRowSelection();
   const { openRow } = useFixNavigation();
   const { records, record } = useCurrentRecord();
-  const { recordIndexes } = problem;
+  const { recordIndexes, distinctRecordIndexes } = problem;
+  const canSkipAll =
+    problem.severity === 'error' && distinctRecordIndexes.length > 1 && recordIndexes.length < records.selectedCount;
 
   function skipRecords(skippedIndexes: readonly number[]): void {
     const rowIndexes = skippedIndexes.flatMap((index) => records.getRecord(index).rowIndex ?? []);
@@ -53,28 +55,59 @@ function RecordActions({ problem }: { problem: Problem }): ReactElement {
     <>
       {recordIndexes.includes(record.index) && (
         <>
-          <Button variant="link" title={t('preview.editRecord')} onPress={() => openRow(record.rowIndex)} />
-          <Button variant="link" title={t('preview.skipRecord')} onPress={() => skipRecords([record.index])} />
+          <Button
+            variant="link"
+            title={t(records.hasQuantities ? 'preview.editRow' : 'preview.editRecord')}
+            onPress={() => openRow(record.rowIndex)}
+          />
+          <Button
+            variant="link"
+            title={t(records.hasQuantities ? 'preview.skipRow' : 'preview.skipRecord')}
+            onPress={() => skipRecords([record.index])}
+          />
         </>
       )}
-      {problem.severity === 'error' && recordIndexes.length > 1 && recordIndexes.length < records.selectedCount && (
+      {canSkipAll && (
         <Button
           variant="link"
-          title={t('preview.skipAll', { total: recordIndexes.length })}
-          onPress={() => skipRecords(recordIndexes)}
+          title={t('preview.skipAll', { total: distinctRecordIndexes.length })}
+          onPress={() => skipRecords(distinctRecordIndexes)}
         />
       )}
     </>
   );
 }
 
-export function DiagnosticCard({ problem }: { problem: Problem }): ReactElement {
+/** Shows the record at `recordIndex` in the proof. With a quantity column, it stands for all the records of its row. */
+function RecordChip({ recordIndex }: { recordIndex: number }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { records, record } = useCurrentRecord();
+  const { rowIndex } = records.getRecord(recordIndex);
+  const showRecord = (): void => void dispatch(recordSelected(recordIndex));
+
+  return records.hasQuantities && rowIndex !== null ? (
+    <Chip
+      label={t('preview.rowChip', { number: rowIndex + 1 })}
+      isSelected={rowIndex === record.rowIndex}
+      onPress={showRecord}
+    />
+  ) : (
+    <Chip
+      label={t('preview.recordChip', { number: recordIndex + 1 })}
+      accessibilityLabel={t('preview.recordName', { number: recordIndex + 1 })}
+      isSelected={recordIndex === record.index}
+      onPress={showRecord}
+    />
+  );
+}
+
+export function DiagnosticCard({ problem }: { problem: Problem }): ReactElement {
+  const { t } = useTranslation();
   const describeDiagnostic = useDiagnosticDescriber();
   const { openElement } = useFixNavigation();
   const { records, record } = useCurrentRecord();
-  const { element, scope, recordIndexes } = problem;
+  const { element, scope, distinctRecordIndexes } = problem;
   const { recordIndex, diagnostic } = getOccurrence(problem, record.index);
   const payloadProblem = diagnostic.code === 'invalidPayload' ? diagnostic.problem : null;
   const name = getElementName(t, element);
@@ -84,21 +117,17 @@ export function DiagnosticCard({ problem }: { problem: Problem }): ReactElement 
       {...describeDiagnostic(diagnostic)}
       severity={problem.severity}
       source={
-        recordIndexes.length > MAX_INLINE_CHIP_COUNT
-          ? t('preview.sourceInRecords', { name, total: recordIndexes.length })
+        distinctRecordIndexes.length > MAX_INLINE_CHIP_COUNT
+          ? t(records.hasQuantities ? 'preview.sourceInRows' : 'preview.sourceInRecords', {
+              name,
+              total: distinctRecordIndexes.length,
+            })
           : name
       }
       accessibilityHint={t('preview.selectElementHint')}
       onPress={() => openElement(element.id, recordIndex)}
-      chipIndexes={scope === 'design' || records.count < 2 ? [] : recordIndexes}
-      renderChip={(index) => (
-        <Chip
-          label={t('preview.recordChip', { number: index + 1 })}
-          accessibilityLabel={t('preview.recordName', { number: index + 1 })}
-          isSelected={index === record.index}
-          onPress={() => dispatch(recordSelected(index))}
-        />
-      )}
+      chipIndexes={scope === 'design' || records.count < 2 ? [] : distinctRecordIndexes}
+      renderChip={(index) => <RecordChip recordIndex={index} />}
     >
       {element.type === 'barcode' && payloadProblem?.code === 'lostLeadingZeros' ? (
         <ShortValueFixes element={element} canAddCheckDigits={payloadProblem.completedValue !== null} />

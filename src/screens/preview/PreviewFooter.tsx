@@ -25,11 +25,10 @@ function FixErrorButton({ errors }: { errors: readonly Problem[] }): ReactElemen
   const error = errors.find(({ recordIndexes }) => recordIndexes.includes(record.index)) ?? errors[0];
   const { recordIndex } = getOccurrence(error, record.index);
   const { rowIndex } = records.getRecord(recordIndex);
-  // With a quantity column, the row that opens has another number than its record.
   const fixTitle =
-    rowIndex === null || rowIndex === recordIndex
-      ? t('preview.fixRecord', { number: recordIndex + 1 })
-      : t('preview.fixRow', { number: rowIndex + 1 });
+    records.hasQuantities && rowIndex !== null
+      ? t('preview.fixRow', { number: rowIndex + 1 })
+      : t('preview.fixRecord', { number: recordIndex + 1 });
 
   function openRecord(): void {
     dispatch(recordSelected(recordIndex));

@@ -20,12 +20,6 @@ export function selectSelectedElement(state: RootState): LabelElement | undefine
   return selectDocument(state).elements.find((element) => element.id === state.editor.selectedElementId);
 }
 
-/** Stays within the sheet after a change of stock. */
-export function selectSkipCount(state: RootState): number {
-  const { cols, rows } = selectStock(state);
-  return Math.min(state.editor.skipCount, cols * rows - 1);
-}
-
 export function selectCanUndo(state: RootState): boolean {
   return state.history.past.length > 0;
 }
