@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fill, press } from '../support/app';
 import { decodeBitmap, getDifferenceRatio } from '../support/bitmaps';
 import { buildWorkbook } from '../support/dataFiles';
@@ -129,6 +129,30 @@ it('maps an unknown field to a column, and keeps that mapping for the next file'
   await press('Suggested');
   await importFile(services, 'Product name,Price\nQuince,3.20');
   expect(await exportRunLines(services)).toEqual(['Quince']);
+});
+
+it('previews only the first 50 rows of a file', async () => {
+  await launchData(buildNameLabel({ headers: ['Name'], rows: Array(51).fill(['Fig']) }));
+  fireEvent.scroll(screen.getByRole('row', { name: 'Row 1 · Fig' }), {
+    nativeEvent: { contentOffset: { x: 0, y: 2500 } },
+  });
+  expect(await screen.findByRole('row', { name: 'Row 50 · Fig' })).toBeVisible();
+  expect(screen.queryByRole('row', { name: 'Row 51 · Fig' })).toBeNull();
+  expect(screen.getByText('First 50 of 51 rows')).toBeVisible();
+});
+
+describe('a field with an empty cell', () => {
+  beforeEach(() => launchData(buildNameLabel({ headers: ['Name'], rows: [['Fig'], ['']] })));
+
+  it('gives a warning in Preview', async () => {
+    for (const name of ['Back', 'Preview']) await press(name);
+    expect(await screen.findByText('1 warning')).toBeVisible();
+  });
+
+  it('gives no warning once it is marked Optional', async () => {
+    for (const name of [/^Name/, 'Optional', 'Close', 'Back', 'Preview']) await press(name);
+    expect(await screen.findByText('Ready to print')).toBeVisible();
+  });
 });
 
 describe('quantities', () => {

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { createSheetStock } from '../../src/engine/document/customStock';
 import { createDocumentRepository } from '../../src/services/documents/documentRepository';
-import { fill, launchApp, launchEditor, press } from '../support/app';
+import { fill, launchApp, launchEditor, openTab, press } from '../support/app';
 import { buildDocument } from '../support/documents';
 import { findEditorTitle, listCardNames } from '../support/library';
 import { waitUntilSaved } from '../support/savedDocument';
@@ -83,6 +83,17 @@ describe('New label', () => {
     await openNewLabel();
     await fill('Width', '300');
     expect(screen.getByText(/^This size does not fit on A4/)).toBeVisible();
+  });
+
+  it('leads through "Use a template" to the Editor, and creates no blank label', async () => {
+    await openNewLabel();
+    await openTab('Use a template');
+    await press('Jam seal');
+    expect(await screen.findByRole('button', { name: 'Jam seal, Ø 60 mm. Name and settings' })).toBeVisible();
+
+    await press('Back');
+    await openTab('Library');
+    expect(listCardNames()).toEqual(['Jam seal']);
   });
 
   it('numbers the default name when a label already has it', async () => {
