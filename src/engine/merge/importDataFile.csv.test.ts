@@ -170,6 +170,15 @@ describe('settings', () => {
     expect((await importContent(bytes, { encoding })).rows).toEqual([[expectedCell]]);
   });
 
+  it('detects windows-1252 from a byte at the end of a long file', async () => {
+    const bytes = Buffer.from(`Name\n${'Fig\n'.repeat(2000)}Crème`, 'latin1');
+    expect((await importContent(bytes)).rows[2000]).toEqual(['Crème']);
+  });
+
+  it('detects UTF-8 when a character spans the end of the first 4,096 bytes', async () => {
+    expect((await importContent(`${'a'.repeat(4095)}茶`)).settings.encoding).toBe('utf-8');
+  });
+
   it('prefers a byte-order mark to the chosen encoding', async () => {
     expect((await importContent('\ufeffName\n梅', { encoding: 'big5' })).rows).toEqual([['梅']]);
   });

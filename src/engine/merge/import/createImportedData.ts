@@ -22,11 +22,19 @@ function selectCells(cells: string[], columnIndexes: readonly number[]): string[
   return isWholeRow ? cells : columnIndexes.map((columnIndex) => cells[columnIndex] ?? '');
 }
 
+function findRowIndexes(rows: readonly SourceRow[], predicate: (row: SourceRow) => boolean): number[] {
+  const rowIndexes: number[] = [];
+  for (let rowIndex = 0; rowIndex < rows.length; rowIndex++) {
+    if (predicate(rows[rowIndex])) rowIndexes.push(rowIndex);
+  }
+  return rowIndexes;
+}
+
 function collectNotices(dataRows: readonly SourceRow[], columnIndexes: readonly number[]): ImportNotice[] {
-  return dataRows.flatMap((row, rowIndex) =>
-    row.notices.map(({ code, columnIndex }) => ({
+  return findRowIndexes(dataRows, (row) => row.notices.length > 0).flatMap((rowIndex) =>
+    dataRows[rowIndex].notices.map(({ code, columnIndex }) => ({
       code,
-      cellAddress: `${getColumnLetters(columnIndex)}${row.rowNumber}`,
+      cellAddress: `${getColumnLetters(columnIndex)}${dataRows[rowIndex].rowNumber}`,
       rowIndex,
       columnIndex: columnIndexes.indexOf(columnIndex),
     })),
@@ -53,7 +61,7 @@ export function createImportedData(
     fileName,
     headers: createHeaders(headerRow?.cells ?? [], columnIndexes),
     rows: dataRows.map((row) => selectCells(row.cells, columnIndexes)),
-    hiddenRows: dataRows.flatMap((row, rowIndex) => (row.isHidden ? [rowIndex] : [])),
+    hiddenRows: findRowIndexes(dataRows, (row) => row.isHidden),
     notices: collectNotices(dataRows, columnIndexes),
     settings: { ...table.settings, headerRowNumber: headerRow?.rowNumber ?? null },
     headerCandidates: table.rows.slice(0, HEADER_CANDIDATE_COUNT).map(({ rowNumber, cells }) => ({ rowNumber, cells })),

@@ -28,7 +28,7 @@ function getRowWidth(row: NumberedRow): number {
   return cells.length <= 1 || isMetadata ? 1 : row.cells.lastIndexOf(cells[cells.length - 1]) + 1;
 }
 
-export function isAfterBlankRow(rows: readonly NumberedRow[], rowIndex: number): boolean {
+export function isAfterBlankRow(rows: readonly Pick<SourceRow, 'rowNumber'>[], rowIndex: number): boolean {
   return rows[rowIndex].rowNumber > rows[rowIndex - 1].rowNumber + 1;
 }
 

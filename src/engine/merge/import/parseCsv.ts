@@ -6,7 +6,6 @@ export interface CsvRow {
   rowNumber: number;
   /** The cells as written, before trimming. */
   fields: string[];
-  cells: string[];
 }
 
 interface ParsedCsv {
@@ -27,9 +26,13 @@ export const DELIMITER_CHARACTERS: Record<Delimiter, string> = {
 /** Exports write `="00501"` to make Excel keep the leading zeros. */
 const TEXT_FORMULA_PATTERN = /^="([^"]*)"$/;
 
-function convertToCell(field: string): string {
+export function convertToCell(field: string): string {
   const cell = field.trim();
   return cell[0] === '=' ? cell.replace(TEXT_FORMULA_PATTERN, '$1') : cell;
+}
+
+function isFilledField(field: string): boolean {
+  return convertToCell(field) !== '';
 }
 
 /** papaparse would split `Fig, "sweet, soft"` into three cells, because a space precedes the opening quote. */
@@ -54,8 +57,7 @@ export function parseCsv(text: string, delimiter: Delimiter, maxRowCount: number
     step({ data: fields, errors }, parser) {
       if (errors.length > 0) result.quoteErrorLineNumber ??= input.slice(0, errors[0].index).split('\n').length;
       rowNumber++;
-      const cells = fields.map(convertToCell);
-      if (cells.some((cell) => cell !== '')) result.rows.push({ rowNumber, fields, cells });
+      if (fields.some(isFilledField)) result.rows.push({ rowNumber, fields });
       if (result.rows.length === maxRowCount) parser.abort();
     },
   });

@@ -3,13 +3,13 @@ import { DELIMITERS, type Delimiter, type Encoding, type ImportOverrides } from 
 import { isRoundedNumber } from '../roundedNumber';
 import { detectDelimiter } from './detectDelimiter';
 import { ImportError } from './importError';
-import { DELIMITER_CHARACTERS, parseCsv } from './parseCsv';
+import { convertToCell, DELIMITER_CHARACTERS, parseCsv } from './parseCsv';
 import { createRowLimitError, MAX_SOURCE_ROW_COUNT, type SourceRow, type SourceTable } from './sourceTable';
 
 /** The start of a PDF, RTF, XML, HTML or JSON document. */
 const OTHER_DOCUMENT_PATTERN = /^\s*(%PDF-|\{\\rtf|<(\?xml|!doctype|html|table|svg)|(\[\s*)?\{\s*")/i;
 const CONTROL_CHARACTERS = /[\x01-\x08\x0e-\x1b]/g;
-const BINARY_SAMPLE_LENGTH = 4096;
+const SAMPLE_LENGTH = 4096;
 /** Compressed data has about 9% of these characters. */
 const MAX_CONTROL_CHARACTER_RATIO = 0.05;
 /** Excel's `sep=;` first line. */
@@ -18,6 +18,8 @@ const SEPARATOR_LINE_PATTERN = /^"?sep=(.)"?[,;\t ]*(?=\n|$)/i;
 /** Without `encoding`, bytes that are not valid UTF-8 are windows-1252. */
 function decodeText(bytes: Uint8Array, encoding?: Encoding): { text: string; encoding: Encoding } {
   try {
+    // Without a native decoder, an invalid byte throws only after the whole input is converted, so a sample goes first.
+    if (!encoding) new TextDecoder('utf-8', { fatal: true }).decode(bytes.subarray(0, SAMPLE_LENGTH), { stream: true });
     return { text: new TextDecoder(encoding, { fatal: !encoding }).decode(bytes), encoding: encoding ?? 'utf-8' };
   } catch {
     return decodeText(bytes, 'windows-1252');
@@ -25,7 +27,7 @@ function decodeText(bytes: Uint8Array, encoding?: Encoding): { text: string; enc
 }
 
 function isBinary(text: string): boolean {
-  const sample = text.slice(0, BINARY_SAMPLE_LENGTH);
+  const sample = text.slice(0, SAMPLE_LENGTH);
   const controlCharacterCount = sample.match(CONTROL_CHARACTERS)?.length ?? 0;
   return text.includes('\0') || controlCharacterCount > sample.length * MAX_CONTROL_CHARACTER_RATIO;
 }
@@ -46,17 +48,19 @@ function readRows(text: string, delimiter: Delimiter): SourceRow[] {
   if (rows.length > MAX_SOURCE_ROW_COUNT) throw createRowLimitError();
 
   const hasExponent = text.includes('E+') || text.includes('e+');
-  return rows.map(({ rowNumber, cells }) => ({
-    rowNumber,
-    cells,
-    isHidden: false,
-    notices: hasExponent ? findLostDigits(cells) : [],
-  }));
+  const hasTextFormula = text.includes('="');
+  return rows.map(({ rowNumber, fields: cells }) => {
+    // Converted in place, which takes half the time of `map` on Hermes.
+    for (let index = 0; index < cells.length; index++) {
+      cells[index] = hasTextFormula ? convertToCell(cells[index]) : cells[index].trim();
+    }
+    return { rowNumber, cells, isHidden: false, notices: hasExponent ? findLostDigits(cells) : [] };
+  });
 }
 
 export function readCsv(bytes: Uint8Array, overrides: ImportOverrides): SourceTable {
   const { text: decodedText, encoding } = decodeText(bytes, getBOMEncoding(bytes) ?? overrides.encoding);
-  const fileText = decodedText.replace(/\r\n?/g, '\n');
+  const fileText = decodedText.replaceAll('\r\n', '\n').replaceAll('\r', '\n');
   if (isBinary(fileText) || OTHER_DOCUMENT_PATTERN.test(fileText)) throw new ImportError({ code: 'unsupportedFormat' });
 
   const text = fileText.replace(SEPARATOR_LINE_PATTERN, '');
