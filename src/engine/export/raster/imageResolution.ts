@@ -1,6 +1,7 @@
+import { concatenateBytes } from '../../concatenateBytes';
 import { MILLIMETERS_PER_INCH } from '../../geometry/units';
 import type { ImageAsset } from '../../render/displayList';
-import { concatenateBytes, createPngChunk } from './pngChunk';
+import { createPngChunk } from './pngChunk';
 
 /** The signature and the IHDR chunk, which start every PNG file. */
 const PNG_HEADER_LENGTH = 33;

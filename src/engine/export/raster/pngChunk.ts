@@ -17,13 +17,3 @@ export function createPngChunk(type: string, data: Uint8Array): Uint8Array {
   view.setInt32(checksumOffset, computeCrc32(chunk.subarray(TYPE_OFFSET, checksumOffset)));
   return chunk;
 }
-
-export function concatenateBytes(parts: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
-  let offset = 0;
-  for (const part of parts) {
-    bytes.set(part, offset);
-    offset += part.length;
-  }
-  return bytes;
-}

@@ -1,6 +1,7 @@
 import { deflate } from 'pako';
+import { concatenateBytes } from '../../concatenateBytes';
 import type { DisplayList } from '../../render/displayList';
-import { concatenateBytes, createPngChunk, PNG_SIGNATURE } from '../raster/pngChunk';
+import { createPngChunk, PNG_SIGNATURE } from '../raster/pngChunk';
 import { getBytesPerRow, getRegionRow, type MonoBitmap } from './monoBitmap';
 import { createZplPage, getPageRegion, getProcessItems, rasterizeRegion, type ZplSettings } from './zplPage';
 

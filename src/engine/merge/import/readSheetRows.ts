@@ -18,12 +18,14 @@ function getNoticeCode(cell: CellObject): NoticeCode | null {
   return hasLostDigits(cell) ? 'digitsLost' : null;
 }
 
+function normalizeLineEndings(text: string): string {
+  return text.includes('\r') ? text.replace(/\r+\n?/g, '\n') : text;
+}
+
 function getCellText(cell: CellObject, formatNumber: FormatNumber): string {
   switch (cell.t) {
     case 's':
-      return String(cell.v ?? '')
-        .replace(/\r+\n?/g, '\n')
-        .trim();
+      return normalizeLineEndings(String(cell.v ?? '')).trim();
     case 'n':
       // Padded with zeros, a rounded number could pass for a valid code. Scientific notation cannot.
       return hasLostDigits(cell) ? Number(cell.v).toExponential(5).toUpperCase() : formatNumber(cell);

@@ -1,7 +1,9 @@
 import { isomorphicDecode } from '@exodus/bytes/encoding.js';
-import { unzipSync, zipSync, type Unzipped, type UnzipFileInfo } from 'fflate';
+import { buf as computeCrc32 } from 'crc-32';
+import { unzipSync, type Unzipped, type UnzipFileInfo } from 'fflate';
 import { convertToMegabytes, LIMITS } from '../../limits';
 import { ImportError } from './importError';
+import { CENTRAL_HEADER, createUncompressedZip } from './uncompressedZip';
 
 interface WorkbookArchive {
   /** An uncompressed archive of the verified entries. */
@@ -14,7 +16,6 @@ const WORKBOOK_ENTRY_PATTERN = /^\/?xl[\\/]workbook\w*\.(xml|bin)$/i;
 /** Entries that no cell value depends on. */
 const UNUSED_ENTRY_PATTERN = /^xl\/(media|theme|embeddings|pivotCache)\//;
 const WORKSHEET_DIRECTORY = 'xl/worksheets/';
-const CENTRAL_HEADER = { signature: 0x02014b50, checksumOffset: 16, byteLength: 46 };
 
 /** Reads the central directory and inflates nothing. */
 function listEntries(bytes: Uint8Array): UnzipFileInfo[] {
@@ -28,13 +29,13 @@ function listEntries(bytes: Uint8Array): UnzipFileInfo[] {
   return entries;
 }
 
-/** Returns the CRC-32 values of the central directory, which fflate does not expose. */
+/** Returns the central directory's checksums, which fflate does not expose, as the signed integers that crc-32 uses. */
 function readChecksums(bytes: Uint8Array, entryCount: number): number[] {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
   const checksums: number[] = [];
   for (let offset = bytes.length - CENTRAL_HEADER.byteLength; offset >= 0 && checksums.length < entryCount; offset--) {
     if (view.getUint32(offset, true) === CENTRAL_HEADER.signature) {
-      checksums.push(view.getUint32(offset + CENTRAL_HEADER.checksumOffset, true));
+      checksums.push(view.getInt32(offset + CENTRAL_HEADER.checksumOffset, true));
     }
   }
   return checksums;
@@ -63,11 +64,14 @@ export function expandArchive(bytes: Uint8Array): WorkbookArchive {
 
   // fflate allocates only the declared size, so an entry that understates its size fails the checksum.
   const contents = unzipSync(bytes, { filter: (entry) => !UNUSED_ENTRY_PATTERN.test(entry.name) });
-  const expandedBytes = zipSync(contents, { level: 0 });
+  const usedEntries = Object.entries(contents).map(([name, content]) => ({
+    name,
+    content,
+    checksum: computeCrc32(content),
+  }));
   const declaredChecksums = new Set(readChecksums(bytes, entries.length));
-  const actualChecksums = readChecksums(expandedBytes, Object.keys(contents).length);
-  if (actualChecksums.some((checksum) => !declaredChecksums.has(checksum))) {
+  if (usedEntries.some(({ checksum }) => !declaredChecksums.has(checksum))) {
     throw new ImportError({ code: 'damagedWorkbook' });
   }
-  return { bytes: expandedBytes, maxRowCount: getMaxRowCount(contents) };
+  return { bytes: createUncompressedZip(usedEntries), maxRowCount: getMaxRowCount(contents) };
 }
