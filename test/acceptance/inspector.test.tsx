@@ -82,10 +82,10 @@ describe('the payload field', () => {
   ])('answers a wrong or huge payload with "%s"', async (expectedMessage, fields, label, payload) => {
     await inspectElement(fields);
     await fill(label, payload);
-    expect(screen.getByText(expectedMessage)).toBeVisible();
+    expect(await screen.findByText(expectedMessage)).toBeVisible();
   });
 
-  it('keeps a long QR payload when the inspector closes right after the last key', async () => {
+  it('keeps a QR payload when the inspector closes right after the last key', async () => {
     const payload = `https://example.com/${'a'.repeat(60)}`;
     const services = await inspectElement({ type: 'qr' });
     fireEvent.changeText(screen.getByLabelText('Link or text'), payload);

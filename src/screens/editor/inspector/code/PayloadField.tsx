@@ -35,9 +35,6 @@ export interface CodePanelProps<Target extends CodeElement = CodeElement> extend
   diagnostics: readonly Diagnostic[];
 }
 
-/** Encoding a longer QR or Data Matrix payload at every key would make typing lag on a phone. */
-const MAX_LIVE_MATRIX_LENGTH = 50;
-
 const KEYPADS: Record<Symbology['keypad'], Pick<TextInputProps, 'keyboardType' | 'autoCapitalize'>> = {
   digits: { keyboardType: 'number-pad' },
   uppercase: { keyboardType: 'ascii-capable', autoCapitalize: 'characters' },
@@ -72,10 +69,8 @@ export function PayloadField({ element, context, diagnostics }: CodePanelProps):
     applyChanges(getPayloadChanges(element, text), interactionId);
   }
 
-  const draft = useDeferredText(
-    setPayload,
-    (text) => !isLinearSymbology(codeType) && text.length > MAX_LIVE_MATRIX_LENGTH,
-  );
+  // Encoding a QR or Data Matrix takes several frames on a phone, so doing it at every key would make typing lag.
+  const draft = useDeferredText(setPayload, !isLinearSymbology(codeType));
 
   // Until the user leaves the field, the check digit is only displayed, because the next key may be that digit.
   function storeAppendedDigit(): void {

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { ChangeHandler } from '../../../../hooks/useInteraction';
 
-const COMMIT_DELAY_MS = 500;
+const COMMIT_DELAY_MS = 400;
 
 interface DeferredText {
   /** The text that is not committed yet. */
@@ -10,8 +10,8 @@ interface DeferredText {
   commitText(): void;
 }
 
-/** Holds back a text for which `shouldDefer` is true, until typing pauses or the component unmounts. */
-export function useDeferredText(onCommit: ChangeHandler<string>, shouldDefer: (text: string) => boolean): DeferredText {
+/** While `isDeferred`, holds a text back until typing pauses or the component unmounts. */
+export function useDeferredText(onCommit: ChangeHandler<string>, isDeferred: boolean): DeferredText {
   const [draft, setDraft] = useState<{ text: string; interactionId?: number } | null>(null);
 
   function commitText(): void {
@@ -20,7 +20,6 @@ export function useDeferredText(onCommit: ChangeHandler<string>, shouldDefer: (t
   }
 
   function changeText(text: string, interactionId?: number): void {
-    const isDeferred = shouldDefer(text);
     setDraft(isDeferred ? { text, interactionId } : null);
     if (!isDeferred) onCommit(text, interactionId);
   }
