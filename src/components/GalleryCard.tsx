@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { Size } from '../engine/geometry/box';
 import { BORDER_WIDTHS, RADII, SPACING } from '../theme/metrics';
 import { createStyleHook } from '../theme/ThemeProvider';
-import { AppText } from './AppText';
+import { AppText, FontScaleLimit } from './AppText';
 import { Icon } from './Icon';
 import { ProLock, useLockHint } from './ProLock';
 import { Column } from './Stack';
@@ -52,15 +52,17 @@ export function GalleryCard(props: GalleryCardProps): ReactElement {
           {isLocked && <ProLock style={styles.lock} />}
         </View>
         <Column gap="none" style={styles.details}>
-          <AppText
-            variant="row"
-            numberOfLines={isSingleWord ? 1 : 2}
-            adjustsFontSizeToFit={isSingleWord}
-            style={menu && styles.nameBesideMenu}
-          >
-            {name}
-          </AppText>
-          {children}
+          <FontScaleLimit area="card">
+            <AppText
+              variant="row"
+              numberOfLines={isSingleWord ? 1 : 2}
+              adjustsFontSizeToFit={isSingleWord}
+              style={menu && styles.nameBesideMenu}
+            >
+              {name}
+            </AppText>
+            {children}
+          </FontScaleLimit>
         </Column>
       </Touchable>
       {menu && (

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { getAccentTint, type Accent } from '../theme/colors';
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../theme/metrics';
-import { MAX_FONT_SCALES } from '../theme/typography';
-import { AppText } from './AppText';
+import { AppText, useFontScale } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
@@ -32,10 +31,11 @@ const MAX_ACTION_WIDTH = 135;
 /** An inline message that stays until its cause is gone. */
 export function Notice({ tone, title, message, action, style }: NoticeProps): ReactElement {
   const { accent, icon } = TONES[tone];
-  const { fontScale } = useWindowDimensions();
+  const minContentWidth = MIN_CONTENT_WIDTH * useFontScale('caption');
+  const maxActionWidth = MAX_ACTION_WIDTH * useFontScale('button');
   return (
     <Row gap="small" aria-live="polite" style={[styles.notice, { backgroundColor: getAccentTint(accent) }, style]}>
-      <Row gap="small" style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}>
+      <Row gap="small" style={[styles.content, { flexBasis: minContentWidth }]}>
         <Icon name={icon} color={accent} />
         <Column gap="none" style={styles.message}>
           {title ? (
@@ -47,12 +47,7 @@ export function Notice({ tone, title, message, action, style }: NoticeProps): Re
         </Column>
       </Row>
       {action && (
-        <Button
-          variant="inverse"
-          isCompact
-          {...action}
-          style={[styles.action, { maxWidth: MAX_ACTION_WIDTH * Math.min(fontScale, MAX_FONT_SCALES.button) }]}
-        />
+        <Button variant="inverse" isCompact {...action} style={[styles.action, { maxWidth: maxActionWidth }]} />
       )}
     </Row>
   );

@@ -5,6 +5,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BORDER_WIDTHS, MAX_CONTENT_WIDTH, SPACING } from '../theme/metrics';
 import { createStyleHook } from '../theme/ThemeProvider';
+import { FontScaleLimit } from './AppText';
 
 /** Leaves room for a field's error message between the field and the keyboard. */
 const KEYBOARD_CLEARANCE = 64;
@@ -43,7 +44,9 @@ export function ScreenBody({ footer, children }: { footer?: ReactNode; children:
       </KeyboardAwareScrollView>
       {footer ? (
         <View style={[styles.footer, bottomPadding]}>
-          <View style={styles.column}>{footer}</View>
+          <FontScaleLimit area="panel">
+            <View style={styles.column}>{footer}</View>
+          </FontScaleLimit>
         </View>
       ) : null}
     </>

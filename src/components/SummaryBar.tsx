@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from './AppText';
+import { AppText, FontScaleLimit } from './AppText';
 import { Column, Row } from './Stack';
 
 interface SummaryBarProps {
@@ -14,19 +14,21 @@ interface SummaryBarProps {
 /** A screen footer that states the result beside the next step. */
 export function SummaryBar({ title, detail, children }: SummaryBarProps): ReactElement {
   return (
-    <Row>
-      <Column grow gap="none" aria-live="polite">
-        <AppText variant="row">{title}</AppText>
-        {typeof detail === 'string' ? (
-          <AppText variant="monoSmall" color="textSecondary">
-            {detail}
-          </AppText>
-        ) : (
-          detail
-        )}
-      </Column>
-      <View style={styles.action}>{children}</View>
-    </Row>
+    <FontScaleLimit area="bar">
+      <Row>
+        <Column grow gap="none" aria-live="polite">
+          <AppText variant="row">{title}</AppText>
+          {typeof detail === 'string' ? (
+            <AppText variant="monoSmall" color="textSecondary">
+              {detail}
+            </AppText>
+          ) : (
+            detail
+          )}
+        </Column>
+        <View style={styles.action}>{children}</View>
+      </Row>
+    </FontScaleLimit>
   );
 }
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
+import { FontScaleLimit } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { LoadingState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
@@ -79,7 +80,9 @@ export function LibraryScreen(): ReactElement {
         {labelCount > 0 && (
           <SearchField placeholder={t('library.search', { count: labelCount })} value={query} onChange={setQuery} />
         )}
-        <LibraryNotice />
+        <FontScaleLimit area="panel">
+          <LibraryNotice />
+        </FontScaleLimit>
       </Column>
       <DocumentGrid summaries={results} emptyState={renderEmptyState()} onOpen={openCard} onShowMenu={showMenu} />
       {menu && <DocumentMenu {...menu} onClose={() => setMenu({ ...menu, isOpen: false })} />}

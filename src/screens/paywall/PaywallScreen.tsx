@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
-import { AppText } from '../../components/AppText';
+import { AppText, FontScaleLimit } from '../../components/AppText';
 import { ExitButton } from '../../components/ScreenHeader';
 import { Column, Row } from '../../components/Stack';
 import { Surface } from '../../components/Surface';
@@ -81,7 +81,9 @@ export function PaywallScreen(): ReactElement {
       </ScrollView>
       <Surface style={[styles.footer, { paddingBottom: Math.max(insets.bottom, SPACING.tiny) }]}>
         <View style={styles.column}>
-          {isPro ? <UnlockConfirmation isNewlyUnlocked={!wasProOnOpen} /> : <PurchaseControls />}
+          <FontScaleLimit area="panel">
+            {isPro ? <UnlockConfirmation isNewlyUnlocked={!wasProOnOpen} /> : <PurchaseControls />}
+          </FontScaleLimit>
         </View>
       </Surface>
     </View>

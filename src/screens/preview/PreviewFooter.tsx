@@ -16,6 +16,9 @@ import { recordSelected } from '../../store/editor/editorSlice';
 import { useAppDispatch } from '../../store/hooks';
 import { SPACING } from '../../theme/metrics';
 
+/** How far the link's touch target extends over the title. */
+const TITLE_OVERLAP = SPACING.screen + SPACING.tiny;
+
 /** Leads to an error of the record in the proof, or else to the first of `errors`. */
 function FixErrorButton({ errors }: { errors: readonly Problem[] }): ReactElement {
   const { t } = useTranslation();
@@ -89,7 +92,6 @@ export function PreviewFooter({ problems }: { problems: readonly Problem[] | nul
 }
 
 const styles = StyleSheet.create({
-  // The touch target extends over the title.
-  link: { justifyContent: 'flex-end', marginTop: -SPACING.screen - SPACING.tiny },
+  link: { justifyContent: 'flex-end', marginTop: -TITLE_OVERLAP, paddingTop: TITLE_OVERLAP },
   linkText: { textDecorationLine: 'underline' },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { AppText, FontScaleLimit } from '../../components/AppText';
 import { RowGroup } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
 import { useBottomClearance } from '../../components/Screen';
@@ -27,20 +27,22 @@ export function ScanPanel({ icon, accent, title, message, actions, children }: S
   return (
     <Column gap="medium" style={[styles.panel, { paddingBottom: useBottomClearance() }]}>
       <ScrollView alwaysBounceVertical={false} style={styles.scrollView} contentContainerStyle={styles.content}>
-        <Row gap="medium">
-          <View style={[styles.disc, accent && { backgroundColor: ACCENTS[accent] }]}>
-            <Icon name={icon} size="large" color={accent ? 'onAccent' : 'selection'} />
-          </View>
-          <Column grow gap="none">
-            <AppText role="heading" variant="title" color={accent}>
-              {title}
-            </AppText>
-            <AppText variant="caption" color="textSecondary" aria-live="polite">
-              {message}
-            </AppText>
-          </Column>
-        </Row>
-        <RowGroup>{children}</RowGroup>
+        <FontScaleLimit area="panel">
+          <Row gap="medium">
+            <View style={[styles.disc, accent && { backgroundColor: ACCENTS[accent] }]}>
+              <Icon name={icon} size="large" color={accent ? 'onAccent' : 'selection'} />
+            </View>
+            <Column grow gap="none">
+              <AppText role="heading" variant="title" color={accent}>
+                {title}
+              </AppText>
+              <AppText variant="caption" color="textSecondary" aria-live="polite">
+                {message}
+              </AppText>
+            </Column>
+          </Row>
+          <RowGroup>{children}</RowGroup>
+        </FontScaleLimit>
       </ScrollView>
       {actions ? <Row style={styles.actions}>{actions}</Row> : null}
     </Column>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { AppText, FontScaleLimit } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { SchemeOverride } from '../../components/SchemeOverride';
 import { Column, Row } from '../../components/Stack';
@@ -23,7 +23,9 @@ export function ProCard(): ReactElement {
           <AppText role="heading" variant="title">
             Peelpress Pro
           </AppText>
-          <AppText variant="caption">{t(isPro ? 'settings.proCard.thanks' : 'settings.proCard.pitch')}</AppText>
+          <FontScaleLimit area="panel">
+            <AppText variant="caption">{t(isPro ? 'settings.proCard.thanks' : 'settings.proCard.pitch')}</AppText>
+          </FontScaleLimit>
           <Button
             variant={isPro ? 'secondary' : 'inverse'}
             icon={isPro ? 'checkmark-circle' : undefined}
