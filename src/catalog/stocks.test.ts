@@ -2,8 +2,11 @@ import { buildDocument } from '../../test/support/documents';
 import { findGridProblem } from '../engine/document/gridProblem';
 import { findBuiltInStock, getDefaultDie, getDocumentStock, STOCKS } from './stocks';
 
-it('has 17 stocks with distinct ids', () => {
+it('has 17 stocks', () => {
   expect(STOCKS).toHaveLength(17);
+});
+
+it('gives each stock a distinct id', () => {
   expect(new Set(STOCKS.map(({ id }) => id)).size).toBe(17);
 });
 

@@ -1,4 +1,4 @@
-import { describeDiagnostics } from '../../../scripts/support/templateDocuments';
+import { describeDiagnostics } from '../../../scripts/support/templateDiagnostics';
 import { ROLL_TEMPLATE_CASES, TEMPLATE_CASES } from '../../../test/support/templates';
 import { getUsedFields } from '../../engine/merge/tokens';
 import { LANGUAGES } from '../../i18n/languages';

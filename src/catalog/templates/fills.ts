@@ -16,11 +16,6 @@ export function createLinearFill(colors: readonly string[], angle = 90): Fill {
   return createFill('linear', colors, angle);
 }
 
-/** Spaces `colors` evenly from the centre outward. */
-export function createRadialFill(colors: readonly string[]): Fill {
-  return createFill('radial', colors);
-}
-
 export function resolveFill(style: FillStyle = BLACK): Fill {
   return typeof style === 'string' ? createFill('solid', [style]) : style;
 }

@@ -1,4 +1,10 @@
-import { createMirroredPair, positionPath, repeatAlongLine, repeatAroundCircle } from './pathTransforms';
+import {
+  createMirroredPair,
+  positionPath,
+  repeatAlongLine,
+  repeatAroundCircle,
+  repeatAtPlacements,
+} from './pathTransforms';
 
 it('scales and rotates a path about its origin before moving it', () => {
   expect(positionPath('M0 0L0-1', [10, 20], { scale: 3, rotation: 90 })).toBe('M10 20L13 20');
@@ -6,6 +12,12 @@ it('scales and rotates a path about its origin before moving it', () => {
 
 it('reflects a path in a vertical axis', () => {
   expect(createMirroredPair('M1 2L4 6', 10)).toEqual(['M1 2L4 6', 'M19 2L16 6']);
+});
+
+it('gives each copy its own placement', () => {
+  expect(repeatAtPlacements('M0 0L1 1', [{ position: [5, 0] }, { position: [0, 5], scale: 2 }])).toBe(
+    'M5 0L6 1M0 5L2 7',
+  );
 });
 
 it('repeats a path along a line, starting with the original', () => {

@@ -29,6 +29,14 @@ export function createMirroredPair(pathData: string, axisX: number): [string, st
   return [pathData, reflection.round(DECIMAL_COUNT).toString()];
 }
 
+/** Returns one copy for each of `placements`, which are the arguments of `positionPath`. */
+export function repeatAtPlacements(
+  pathData: string,
+  placements: readonly { position: PointTuple; scale?: number; rotation?: number }[],
+): string {
+  return placements.map(({ position, ...transform }) => positionPath(pathData, position, transform)).join('');
+}
+
 /** Returns `count` copies, each `step` from the one before. Nest two calls for a grid. */
 export function repeatAlongLine(pathData: string, count: number, step: PointTuple): string {
   return Array.from({ length: count }, (_, index) => positionPath(pathData, [index * step[0], index * step[1]])).join(

@@ -35,11 +35,12 @@ it("computes a template's elements once", () => {
   expect(template.createElements).toHaveBeenCalledTimes(1);
 });
 
-it('gives the elements new ids, ascending z values and translated names', () => {
-  expect(buildTemplateDocument().elements).toMatchObject([
-    { id: 'id-0', z: 0, name: 'BACKGROUND' },
-    { id: 'id-1', z: 1, name: '' },
-  ]);
+it.each([
+  ['new ids', [{ id: 'id-0' }, { id: 'id-1' }]],
+  ['ascending z values', [{ z: 0 }, { z: 1 }]],
+  ['translated names', [{ name: 'BACKGROUND' }, { name: '' }]],
+])('gives the elements %s', (_description, expectedElements) => {
+  expect(buildTemplateDocument().elements).toMatchObject(expectedElements);
 });
 
 it('grids a custom die on the given paper', () => {

@@ -2,7 +2,7 @@ import type { LabelDocument } from '../../engine/document/schema';
 
 export const TEMPLATE_FEATURES = ['data', 'serials', 'rules', 'tables', 'spotLayers'] as const;
 
-export type TemplateFeature = (typeof TEMPLATE_FEATURES)[number];
+type TemplateFeature = (typeof TEMPLATE_FEATURES)[number];
 
 const FEATURE_PREDICATES: Record<TemplateFeature, (document: LabelDocument) => boolean> = {
   data: ({ dataSource }) => dataSource !== null && dataSource.rows.length > 0,

@@ -2,8 +2,8 @@ import { createBackground, createDecoration, createPathShape, createText, type D
 import { drawSparkles, getPolarPoint } from '../pathShapes';
 import { createMirroredPair, repeatAroundCircle } from '../pathTransforms';
 import type { Template } from '../template';
+import { addFoilCopies, FOIL_GOLD } from './foilCopies';
 import { createSampleData } from './sampleData';
-import { addFoilCopies, FOIL_GOLD } from './spotCopies';
 
 const PEACOCK = '#07343a';
 const CREAM = '#fbf0d9';

@@ -20,7 +20,7 @@ function drawAwningStripe(index: number): string {
 
 export const deliCounter: Template = {
   id: 'deliCounter',
-  media: { stockId: 'brother-dk-11202', isRotated: false },
+  media: { stockId: 'brother-dk-11202' },
   dataSource: {
     ...createSampleData('counter.csv', [
       ['Dish', 'Ingredients', 'Allergens', 'Price', 'EAN'],

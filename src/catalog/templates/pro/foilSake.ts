@@ -3,8 +3,8 @@ import { createLinearFill, WHITE } from '../fills';
 import { drawRectangle } from '../pathShapes';
 import { positionPath } from '../pathTransforms';
 import type { PointTuple, Template } from '../template';
+import { addFoilCopies, FOIL_GOLD } from './foilCopies';
 import { createSampleData } from './sampleData';
-import { addFoilCopies, FOIL_GOLD } from './spotCopies';
 
 const INK = '#17203a';
 const PAPER = '#f7f1e3';

@@ -12,9 +12,9 @@ import { outlineStroke } from '../pathOutline';
 import { drawCircle, drawRectangle } from '../pathShapes';
 import { createMirroredPair, positionPath, repeatAlongLine } from '../pathTransforms';
 import type { BoxTuple, Template, TemplateElement } from '../template';
+import { addFoilCopies, FOIL_GOLD } from './foilCopies';
 import { addShowRule } from './rules';
 import { createSampleData } from './sampleData';
-import { addFoilCopies, FOIL_GOLD } from './spotCopies';
 
 const CHARCOAL = '#171615';
 const IVORY = '#f5efe4';

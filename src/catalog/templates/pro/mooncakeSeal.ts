@@ -12,8 +12,8 @@ import { outlineStroke } from '../pathOutline';
 import { drawCircle, drawEllipse, drawLeaf, drawRectangle } from '../pathShapes';
 import { createMirroredPair, positionPath, repeatAroundCircle } from '../pathTransforms';
 import type { Template } from '../template';
+import { addFoilCopies, FOIL_GOLD } from './foilCopies';
 import { createSampleData } from './sampleData';
-import { addFoilCopies, FOIL_GOLD } from './spotCopies';
 
 const RED = '#c01f25';
 const NIGHT = '#0f3542';

@@ -10,7 +10,7 @@ import {
 import { createLinearFill } from '../fills';
 import { outlineStroke } from '../pathOutline';
 import { drawCircle, drawLeaf } from '../pathShapes';
-import { positionPath, repeatAlongLine, repeatAroundCircle } from '../pathTransforms';
+import { repeatAlongLine, repeatAroundCircle, repeatAtPlacements } from '../pathTransforms';
 import type { Template } from '../template';
 import { addShowRule } from './rules';
 import { createSampleData } from './sampleData';
@@ -26,7 +26,7 @@ const FLOWERS = [
 ] as const;
 
 function drawOnFlowers(pathData: string): string {
-  return FLOWERS.map(({ position, ...transform }) => positionPath(pathData, position, transform)).join('');
+  return repeatAtPlacements(pathData, FLOWERS);
 }
 
 function drawPetals(count: number, startAngle: number): string {

@@ -4,8 +4,8 @@ import { outlineStroke } from '../pathOutline';
 import { drawCircle, drawLeaf, drawSparkles } from '../pathShapes';
 import { createMirroredPair, positionPath } from '../pathTransforms';
 import type { Template } from '../template';
+import { addFoilCopies, FOIL_GOLD } from './foilCopies';
 import { createSampleData } from './sampleData';
-import { addFoilCopies, FOIL_GOLD } from './spotCopies';
 
 const PLUM = '#43193f';
 const CAPITALS = { font: 'lora', letterSpacing: 0.24, lineHeight: 1, align: 'center', fill: PLUM } as const;

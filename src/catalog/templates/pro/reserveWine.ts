@@ -5,9 +5,9 @@ import { outlineStroke } from '../pathOutline';
 import { drawCircle, drawLeaf } from '../pathShapes';
 import { repeatAlongLine } from '../pathTransforms';
 import type { Template } from '../template';
+import { addFoilCopies, FOIL_GOLD } from './foilCopies';
 import { drawPolarCurve } from './polarCurve';
 import { createSampleData } from './sampleData';
-import { addFoilCopies, FOIL_GOLD } from './spotCopies';
 
 const IVORY = '#f7eedb';
 const OXBLOOD = '#3d0a1a';

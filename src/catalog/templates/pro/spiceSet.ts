@@ -13,12 +13,12 @@ const SERIF = { font: 'lora', lineHeight: 1, align: 'center', fill: BROWN } as c
 const PETAL = 'M-2.5-12.6C-3.4-15.6-1-16.6 0-18.4C1-16.6 3.4-15.6 2.5-12.6Z';
 
 /** A block-printed rosette that covers the label to its bleed line. */
-function createRosette(groundColor: string, outerColor: string, innerColor: string): TemplateElement {
+function createRosette(backgroundColor: string, outerColor: string, innerColor: string): TemplateElement {
   return createDecoration('pattern', [
-    [groundColor, drawCircle(CENTER, 21.5)],
+    [backgroundColor, drawCircle(CENTER, 21.5)],
     [outerColor, repeatAroundCircle(PETAL, 16, CENTER, { startAngle: 11.25 })],
     [innerColor, repeatAroundCircle(positionPath(PETAL, [0, 0], { scale: 0.93 }), 16, CENTER)],
-    [groundColor, repeatAroundCircle(drawLeaf([0, -13.2], 2.6, 1.2, 0), 16, CENTER), drawCircle(CENTER, 12.9)],
+    [backgroundColor, repeatAroundCircle(drawLeaf([0, -13.2], 2.6, 1.2, 0), 16, CENTER), drawCircle(CENTER, 12.9)],
     [CREAM, drawCircle(CENTER, 12.4), repeatAroundCircle(drawCircle([0, -18.3], 0.42), 16, CENTER)],
   ]);
 }

@@ -9,7 +9,7 @@ import {
 } from '../elements';
 import { createLinearFill, WHITE } from '../fills';
 import { drawCircle, drawLeaf, drawRectangle } from '../pathShapes';
-import { positionPath, repeatAroundCircle } from '../pathTransforms';
+import { repeatAroundCircle, repeatAtPlacements } from '../pathTransforms';
 import type { Template } from '../template';
 import { createSampleData } from './sampleData';
 
@@ -31,7 +31,7 @@ const NUTRIENTS = [
 ];
 
 function drawOnSlices(pathData: string): string {
-  return SLICES.map(({ position, ...transform }) => positionPath(pathData, position, transform)).join('');
+  return repeatAtPlacements(pathData, SLICES);
 }
 
 export const supplementFacts: Template = {

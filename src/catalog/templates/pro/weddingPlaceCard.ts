@@ -2,7 +2,7 @@ import type { Die } from '../../../engine/document/schema';
 import { createBackground, createDecoration, createSymbol, createText, getBleedBox } from '../elements';
 import { outlineStroke } from '../pathOutline';
 import { drawCircle, drawLeaf, drawRectangle, drawSparkles } from '../pathShapes';
-import { positionPath, repeatAlongLine, repeatAroundCircle } from '../pathTransforms';
+import { repeatAlongLine, repeatAroundCircle, repeatAtPlacements } from '../pathTransforms';
 import type { PointTuple, Template, TemplateElement } from '../template';
 import { addShowRule } from './rules';
 import { createSampleData } from './sampleData';
@@ -32,10 +32,10 @@ const BLOSSOMS: PointTuple[] = [
 ];
 
 function drawLemons(pathData: string): string {
-  return (
-    positionPath(pathData, [11.4, 21], { scale: 1.25, rotation: 8 }) +
-    positionPath(pathData, [20.6, 12.6], { rotation: -16 })
-  );
+  return repeatAtPlacements(pathData, [
+    { position: [11.4, 21], scale: 1.25, rotation: 8 },
+    { position: [20.6, 12.6], rotation: -16 },
+  ]);
 }
 
 function createLemonBranch(): TemplateElement {

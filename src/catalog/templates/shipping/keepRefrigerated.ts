@@ -3,7 +3,7 @@ import { createLinearFill, WHITE } from '../fills';
 import { outlineStroke } from '../pathOutline';
 import { drawCircle, drawRectangle, drawStar } from '../pathShapes';
 import { positionPath, repeatAlongLine, repeatAroundCircle } from '../pathTransforms';
-import type { Template } from '../template';
+import type { PointTuple, Template } from '../template';
 
 const NAVY = '#0c2750';
 const BLUE = '#0b63c4';
@@ -12,7 +12,7 @@ const HEADING = { font: 'oswald', weight: 700, lineHeight: 1, fill: NAVY } as co
 
 const SNOWFLAKE_ARM = 'M0 0V-16M-4.6-9.6L0-6.4L4.6-9.6M-3-13.8L0-11.4L3-13.8';
 
-function drawSnowflake(center: readonly [number, number], scale: number): string {
+function drawSnowflake(center: PointTuple, scale: number): string {
   return positionPath(repeatAroundCircle(outlineStroke(SNOWFLAKE_ARM, 1.5), 6, [0, 0]), center, { scale });
 }
 
