@@ -35,11 +35,13 @@ it('restores an earlier purchase', async () => {
   expect(await billing.restore()).toMatchObject({ outcome: 'ok', entitlement: { pro: true } });
 });
 
-it('reports an approval and a refund to subscribers', () => {
+it.each([
+  ['approvePurchase', true],
+  ['refundPurchase', false],
+] as const)('reports %s to subscribers', (methodName, expectedPro) => {
   const billing = createFakeBilling('pending');
   const reports: boolean[] = [];
   billing.subscribe(({ pro }) => reports.push(pro));
-  billing.approvePurchase();
-  billing.refundPurchase();
-  expect(reports).toEqual([true, false]);
+  billing[methodName]();
+  expect(reports).toEqual([expectedPro]);
 });

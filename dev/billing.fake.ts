@@ -14,7 +14,6 @@ type FakeBillingMode = (typeof FAKE_BILLING_MODES)[number];
 const SLOW_RESPONSE_DELAY_MS = 20_000;
 
 interface FakeBilling extends Billing {
-  getMode(): FakeBillingMode;
   setMode(mode: FakeBillingMode): void;
   /** Completes a purchase outside the app, as an Ask to Buy approval or another device does. */
   approvePurchase(): void;
@@ -57,7 +56,6 @@ export function createFakeBilling(initialMode: FakeBillingMode): FakeBilling {
         listeners.delete(listener);
       };
     },
-    getMode: () => mode,
     setMode(nextMode) {
       mode = nextMode;
     },

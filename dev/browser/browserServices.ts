@@ -8,18 +8,9 @@ import { createBrowserFileStore } from './browserFileStore';
 import { browserGraphics } from './browserGraphics';
 import { browserIncomingFiles, sendIncomingFile } from './browserIncomingFiles';
 import { showBrowserMenu } from './browserMenu';
+import { browserNetwork } from './browserNetwork';
 import { browserFilePicker, browserImagePicker } from './browserPickers';
 import { createBrowserScanner } from './browserScanner';
-
-const browserNetwork: Services['network'] = {
-  subscribe(listener) {
-    const subscription = new AbortController();
-    listener(navigator.onLine);
-    window.addEventListener('online', () => listener(true), { signal: subscription.signal });
-    window.addEventListener('offline', () => listener(false), { signal: subscription.signal });
-    return () => subscription.abort();
-  },
-};
 
 /** Removes the differences between react-native-web and a phone that the app's components would expose. */
 function alignWithPhoneBehavior(): void {
