@@ -27,14 +27,14 @@ export interface DeviceLocale {
   currencyCode: string | null;
 }
 
-const TRADITIONAL_CHINESE_REGIONS = ['TW', 'HK', 'MO'];
+const HANT_REGION_CODES = ['TW', 'HK', 'MO'];
 
 function findLanguage({ languageTag, regionCode }: DeviceLocale): Language | undefined {
   const [languageCode, ...subtags] = languageTag.split('-');
   if (languageCode !== 'zh') return LANGUAGES.find((language) => language === languageCode);
   if (subtags.includes('Hans')) return 'zh-Hans';
   if (subtags.includes('Hant')) return 'zh-Hant';
-  return TRADITIONAL_CHINESE_REGIONS.includes(subtags[0] ?? regionCode) ? 'zh-Hant' : 'zh-Hans';
+  return HANT_REGION_CODES.includes(subtags[0] ?? regionCode) ? 'zh-Hant' : 'zh-Hans';
 }
 
 /** Returns the first supported language of `locales`, which are in order of preference. */
