@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { PageView } from '../../components/PageView';
 import { Column } from '../../components/Stack';
+import { TAB_LIST_PROPS } from '../../components/tabListProps';
 import { Touchable } from '../../components/Touchable';
 import { getPageCells, type PageCells, type RunLayout } from '../../engine/export/runLayout';
 import { clamp, getFitScale } from '../../engine/geometry/box';
@@ -75,7 +76,7 @@ export function PageList({ pages }: { pages: RunPages }): ReactElement | null {
   if (pages.pageCount === 1 && pages.layout.stock.kind === 'roll') return null;
   return (
     <Column gap="tiny" style={styles.list}>
-      <Column gap="small" role="tablist">
+      <Column gap="small" {...TAB_LIST_PROPS}>
         {listThumbnailIndexes(pages).map((pageIndex, position) => (
           <PageThumbnail key={position} pages={pages} pageIndex={pageIndex} />
         ))}
