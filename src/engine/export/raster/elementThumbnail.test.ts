@@ -29,6 +29,15 @@ describe('getElementBackdrop', () => {
     expect(await getFrontBackdrop([BLUE_PANEL, { type: 'text' }])).toBe('#0000ff');
   });
 
+  it('changes when the panel behind an unchanged element is removed', async () => {
+    const document = buildDocument({ elements: [BLUE_PANEL, { type: 'text' }] });
+    const { displayList, resources } = await renderDocument(document);
+    const scene = createScene(document.elements, displayList.items);
+    getElementBackdrop(resources.skia, scene, 1);
+
+    expect(getElementBackdrop(resources.skia, scene.slice(1), 0)).toBe('#ffffff');
+  });
+
   it('is the colour behind the outline of a frame, not the one inside it', async () => {
     const innerPanel = { type: 'shape', x: 3, y: 3, w: 44, h: 24 };
     const frame = { type: 'shape', x: 2, y: 2, w: 46, h: 26, filled: false, stroke: { color: '#000000', width: 0.2 } };

@@ -3,7 +3,7 @@ import { centerBox, getArcRadius, type SceneElement } from '../../canvas/scene';
 import { formatHexColor } from '../../color/hexColor';
 import type { LabelElement, TextElement } from '../../document/elementSchema';
 import type { LabelDocument } from '../../document/schema';
-import { expandBox, getBoundingBox, getBoxCenter, getFitScale, type Box } from '../../geometry/box';
+import { doBoxesOverlap, expandBox, getBoundingBox, getBoxCenter, getFitScale, type Box } from '../../geometry/box';
 import { transformBounds } from '../../geometry/matrix';
 import { MILLIMETERS_PER_POINT } from '../../geometry/units';
 import type { DisplayItem, DisplayNode, ImageAsset } from '../../render/displayList';
@@ -59,11 +59,23 @@ function getBackdropArea({ element, item }: SceneElement): Box {
   return getBoundingBox(quads[Math.floor(quads.length / 2)]);
 }
 
-/** Returns the printed colour behind `scene[index]`. */
+/** The last backdrop of each element, with the items that it depends on. */
+const backdropCache = new WeakMap<LabelElement, { dependencies: readonly unknown[]; color: string }>();
+
+/** Returns the printed colour behind `scene[index]`. It rasterises again only after an edit that can change it. */
 export function getElementBackdrop(skia: SkiaApi, scene: readonly SceneElement[], index: number): string {
-  const area = expandBox(getBackdropArea(scene[index]), MIN_MARGIN);
-  const itemsBehind = scene.slice(0, index).flatMap(({ item }) => (item && !item.spotLayer ? [item] : []));
-  return formatHexColor(sampleBackdropColor(skia, itemsBehind, area));
+  const target = scene[index];
+  const area = expandBox(getBackdropArea(target), MIN_MARGIN);
+  const itemsBehind = scene
+    .slice(0, index)
+    .flatMap(({ item }) => (item && !item.spotLayer && doBoxesOverlap(item.bounds, area) ? [item] : []));
+  const dependencies = [itemsBehind.length, target.item, ...itemsBehind];
+  const cached = backdropCache.get(target.element);
+  if (cached?.dependencies.every((value, valueIndex) => value === dependencies[valueIndex])) return cached.color;
+
+  const color = formatHexColor(sampleBackdropColor(skia, itemsBehind, area));
+  backdropCache.set(target.element, { dependencies, color });
+  return color;
 }
 
 function widenStroke(node: DisplayNode, minWidth: number): DisplayNode {
