@@ -95,6 +95,13 @@ describe('a roll design on plain paper', () => {
     expect(await screen.findByRole('img', { name: 'Sheet 1 of 1' })).toBeVisible();
   });
 
+  it('skips a cell of the sheet through the stepper', async () => {
+    await openLayout(DYMO_11354);
+    await press('Plain paper');
+    await press('Increase Skip used labels');
+    expect(screen.getByText('Starts at column 2, row 1')).toBeVisible();
+  });
+
   it('prints on the tapped cell', async () => {
     const { printer } = await openLayout(DYMO_11354);
     await press('Plain paper');

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/Card';
 import { ListRow, ToggleRow } from '../../components/ListRow';
 import { Stepper } from '../../components/Stepper';
-import type { ExportJob } from '../../engine/export/exportPlan';
+import { getOutputStock, type ExportJob } from '../../engine/export/exportPlan';
 import { getCellCount } from '../../engine/export/imposition';
 import { findFillCopyCount } from '../../engine/export/sheetFill';
 import { useProGate } from '../../hooks/useProGate';
@@ -28,7 +28,7 @@ export function SheetControls({ job, onSkipCountChange }: SheetControlsProps): R
           label={t('layout.skip.title')}
           value={job.options.skipCount}
           min={0}
-          max={getCellCount(job.stock) - 1}
+          max={getCellCount(getOutputStock(job, job.options)) - 1}
           isInteger
           onChange={onSkipCountChange}
         />
