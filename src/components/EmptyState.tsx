@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { getAccentTint } from '../theme/colors';
+import { getAccentTint, type Accent } from '../theme/colors';
 import { BORDER_WIDTHS, RADII, SPACING } from '../theme/metrics';
 import { createStyleHook, useTheme } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
@@ -10,20 +10,22 @@ import { Column } from './Stack';
 
 interface EmptyStateProps {
   picture: IconName | ReactElement;
+  /** The colour of an icon `picture`. */
+  accent?: Accent;
   title: string;
   message: string;
   /** Buttons for what to do next. */
   children?: ReactNode;
 }
 
-export function EmptyState({ picture, title, message, children }: EmptyStateProps): ReactElement {
+export function EmptyState({ picture, accent = 'selection', title, message, children }: EmptyStateProps): ReactElement {
   const styles = useStyles();
   return (
     <Column style={styles.container}>
       {typeof picture === 'string' ? (
         <View style={styles.ring}>
-          <View style={styles.disc}>
-            <Icon name={picture} size="huge" color="selection" />
+          <View style={[styles.disc, { backgroundColor: getAccentTint(accent) }]}>
+            <Icon name={picture} size="huge" color={accent} />
           </View>
         </View>
       ) : (
@@ -66,7 +68,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.round,
-    backgroundColor: getAccentTint('selection'),
   },
   message: { maxWidth: 340 },
   actions: { width: '100%', maxWidth: 280, marginTop: SPACING.medium },

@@ -21,7 +21,12 @@ function RecoveryScreen({ onRecover }: { onRecover: () => void }): ReactElement 
   return (
     <Screen>
       <ScreenBody>
-        <EmptyState picture="bandage-outline" title={t('common.crash.title')} message={t('common.crash.message')}>
+        <EmptyState
+          picture="bandage-outline"
+          accent="warning"
+          title={t('common.crash.title')}
+          message={t('common.crash.message')}
+        >
           <Button title={t('common.crash.action')} onPress={onRecover} />
         </EmptyState>
       </ScreenBody>

@@ -11,6 +11,7 @@ export function LibraryLoadError(): ReactElement {
   return (
     <EmptyState
       picture="alert-circle-outline"
+      accent="error"
       title={t('library.loadError.title')}
       message={t('library.loadError.message')}
     >

@@ -14,7 +14,12 @@ export function LockedScreen(): ReactElement {
     <Screen>
       <ScreenHeader title={t('data.title')} exit="back" />
       <ScreenBody>
-        <EmptyState picture="lock-closed-outline" title={t('data.locked.title')} message={t('data.locked.message')}>
+        <EmptyState
+          picture="lock-closed-outline"
+          accent="pro"
+          title={t('data.locked.title')}
+          message={t('data.locked.message')}
+        >
           <Button title={t('data.locked.action')} onPress={() => navigation.navigate('Paywall', { feature: 'data' })} />
         </EmptyState>
       </ScreenBody>

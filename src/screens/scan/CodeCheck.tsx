@@ -23,10 +23,10 @@ interface CodeCheckProps {
   onSelect: (selection: ScanSelection | null) => void;
 }
 
-const CAMERA_ICONS = {
-  undetermined: 'camera-outline',
-  denied: 'camera-off-outline',
-  failed: 'alert-circle-outline',
+const CAMERA_ICON_PROPS = {
+  undetermined: { picture: 'camera-outline' },
+  denied: { picture: 'camera-off-outline', accent: 'warning' },
+  failed: { picture: 'alert-circle-outline', accent: 'error' },
 } as const;
 
 /** Says why the code cannot be scanned yet, and what to do. */
@@ -42,6 +42,7 @@ function BlockedState({ expected, camera, onEditCode }: BlockedStateProps): Reac
     return (
       <EmptyState
         picture="alert-circle-outline"
+        accent="error"
         title={t('scan.invalidCode')}
         message={describePayloadProblem(t, expected.problem)}
       >
@@ -52,7 +53,7 @@ function BlockedState({ expected, camera, onEditCode }: BlockedStateProps): Reac
   if (status === 'checking' || status === 'granted') return <LoadingState />;
   return (
     <EmptyState
-      picture={CAMERA_ICONS[status]}
+      {...CAMERA_ICON_PROPS[status]}
       title={t(`scan.camera.${status}.title`)}
       message={t(`scan.camera.${status}.message`)}
     >
