@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-export interface LicenseSource {
+interface LicenseSource {
   name: string;
   /** An SPDX expression. */
   license: string;

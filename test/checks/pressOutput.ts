@@ -3,12 +3,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { PNG } from 'pngjs';
 import { createRollStock } from '../../src/engine/document/customStock';
-import { documentSchema, SCHEMA_VERSION } from '../../src/engine/document/schema';
-import { exportDocument } from '../../src/engine/export/exportDocument';
-import { DEFAULT_EXPORT_OPTIONS, type ExportFormat } from '../../src/engine/export/exportOptions';
-import { createRecordSet } from '../../src/engine/merge/records';
+import { buildDocument } from '../support/documents';
+import { exportTestFile } from '../support/export';
 import { measureInkCoverage, separatePlates, type Plates } from '../support/ghostscript';
-import { loadNodeResources } from '../../scripts/support/nodeResources';
 
 const DPI = 254;
 const PIXELS_PER_MILLIMETER = 10;
@@ -49,30 +46,9 @@ function createCutOut(): Uint8Array {
   return new Uint8Array(PNG.sync.write(png));
 }
 
-async function exportCmyk(format: ExportFormat, elements: object[], spotLayers: object[] = []): Promise<Uint8Array> {
-  const outputDate = new Date();
-  const document = documentSchema.parse({
-    schemaVersion: SCHEMA_VERSION,
-    id: 'press-check',
-    name: 'Press check',
-    createdAt: outputDate.toISOString(),
-    updatedAt: outputDate.toISOString(),
-    unit: 'mm',
-    stockId: 'custom',
-    die: DIE,
-    spotLayers,
-    elements: elements.map((element, index) => ({ ...element, id: String(index), z: index })),
-  });
-  const result = await exportDocument({
-    document,
-    stock: createRollStock(DIE),
-    records: createRecordSet(null, { outputDate, formatDate: String }),
-    resources: await loadNodeResources(document, { 'cut-out.png': createCutOut() }),
-    options: { ...DEFAULT_EXPORT_OPTIONS, format, colorMode: 'cmyk' },
-    isPro: true,
-  });
-  assert(result.status === 'ok', `Expected a file, received ${JSON.stringify(result.status)}`);
-  return result.file.bytes;
+function exportCmyk(format: PressFormat, elements: object[], spotLayers: object[] = []): Promise<Uint8Array> {
+  const document = buildDocument({ die: DIE, customStock: createRollStock(DIE), spotLayers, elements });
+  return exportTestFile(document, { format, colorMode: 'cmyk' }, { assets: { 'cut-out.png': createCutOut() } });
 }
 
 /** The spot elements lie beneath the process art, where a knockout would erase them. */

@@ -77,10 +77,14 @@ function definePrivacyChecks(appDirectory: string): void {
     });
   }
 
-  it('declares no tracking and no collected data', () => {
-    const manifest = readPlist(join(appDirectory, 'PrivacyInfo.xcprivacy'));
-    assert.equal(manifest.NSPrivacyTracking, false);
-    assert.deepEqual(manifest.NSPrivacyCollectedDataTypes, []);
+  const manifestPath = join(appDirectory, 'PrivacyInfo.xcprivacy');
+
+  it('declares no tracking', () => {
+    assert.equal(readPlist(manifestPath).NSPrivacyTracking, false);
+  });
+
+  it('declares no collected data', () => {
+    assert.deepEqual(readPlist(manifestPath).NSPrivacyCollectedDataTypes, []);
   });
 }
 

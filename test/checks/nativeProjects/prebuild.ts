@@ -5,7 +5,7 @@ import { join } from 'node:path';
 const REPOSITORY_ROOT = join(__dirname, '../../..');
 const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'assets', 'locales', 'modules', 'plugins', 'targets'];
 
-export interface AutolinkingResult {
+interface AutolinkingResult {
   configuration: { buildFromSource: string[] };
   modules: {
     packageName: string;
