@@ -3,11 +3,12 @@
 // Usage: npm run generate-cmyk-table -- [PROFILE_PATH]
 import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
-import path from 'node:path';
+import { join } from 'node:path';
+import { resolveCallerPath } from './support/callerPath';
 
 const RGB_PROFILE = '*sRGB';
-const CMYK_PROFILE = process.argv[2] ?? '/usr/share/scribus/profiles/ISOcoated_v2_300_bas.icc';
-const OUTPUT_PATH = path.join(__dirname, '../src/engine/color/cmykTables.json');
+const CMYK_PROFILE = resolveCallerPath(process.argv[2] ?? '/usr/share/scribus/profiles/ISOcoated_v2_300_bas.icc');
+const OUTPUT_PATH = join(__dirname, '../src/engine/color/cmykTables.json');
 
 /** Terse output, relative colorimetric intent, black point compensation. */
 const TRANSICC_FLAGS = ['-n', '-t1', '-b'];

@@ -19,24 +19,25 @@ function runRender(documentText, flags) {
   return spawnSync(process.execPath, args, { encoding: 'utf8', env: { ...process.env, INIT_CWD: directory } });
 }
 
-it("replaces the rows with --data and keeps the document's mapping", async () => {
+function renderBatchPdf(rows, flags) {
   const document = buildDocument({
     stockId: 'avery-l7160',
-    dataSource: { headers: ['Product'], rows: [['Old']], mapping: { Name: 'Product' } },
+    dataSource: { headers: ['Product'], rows, mapping: { Name: 'Product' } },
     elements: [{ type: 'text', content: '{{Name}}' }],
   });
-  writeFileSync(join(directory, 'rows.csv'), 'Price,Product\n1,Fig\n2,Plum\n');
-  const result = runRender(JSON.stringify(document), [
-    '--format',
-    'batch-pdf',
-    '--data',
-    'rows.csv',
-    '--skip-count',
-    '20',
-  ]);
-
+  const result = runRender(JSON.stringify(document), ['--format', 'batch-pdf', ...flags]);
   expect(result).toMatchObject({ status: 0, stderr: '' });
-  expect(await extractPdfText(readFileSync(join(directory, 'out.pdf')), { pageIndex: 1 })).toBe('Plum');
+  return readFileSync(join(directory, 'out.pdf'));
+}
+
+it("replaces the rows with --data and keeps the document's mapping", async () => {
+  writeFileSync(join(directory, 'rows.csv'), 'Price,Product\n1,Fig\n');
+  expect(await extractPdfText(renderBatchPdf([['Old']], ['--data', 'rows.csv']))).toBe('Fig');
+});
+
+it('starts in the last of 21 cells with --skip-count 20', async () => {
+  const pdf = renderBatchPdf([['Fig'], ['Plum']], ['--skip-count', '20']);
+  expect(await extractPdfText(pdf, { pageIndex: 1 })).toBe('Plum');
 });
 
 it('reports an error diagnostic, exits with 1 and writes nothing', () => {

@@ -1,23 +1,17 @@
-import { readFile, stat, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import { getDocumentStock } from '../src/catalog/stocks';
-import { parseLabelFile, type LabelFile } from '../src/engine/document/labelFile';
 import type { LabelDocument, Stock } from '../src/engine/document/schema';
 import { exportDocument } from '../src/engine/export/exportDocument';
 import { resolveExportOptions, type ExportOptions } from '../src/engine/export/exportOptions';
 import { getCellCount } from '../src/engine/export/imposition';
-import { LIMITS } from '../src/engine/limits';
 import { applyImport } from '../src/engine/merge/dataSourceEdits';
 import { createRecordSet } from '../src/engine/merge/records';
 import { loadNodeResources } from './support/nodeResources';
-import { formatSystemDate, readDataFile } from './support/readDataFile';
+import { readDataFile } from './support/readDataFile';
+import { readLabelFile } from './support/readLabelFile';
 import { parseRenderArguments, RENDER_USAGE, type RenderArguments } from './support/renderArguments';
-import {
-  describeDiagnosticGroup,
-  describeInvalidFields,
-  describeRefusal,
-  LABEL_FILE_PROBLEM_TEXTS,
-  listStockWarnings,
-} from './support/renderMessages';
+import { describeDiagnosticGroup, describeRefusal, listStockWarnings } from './support/renderMessages';
+import { formatSystemDate } from './support/systemDate';
 
 function readArguments(): RenderArguments {
   try {
@@ -26,19 +20,6 @@ function readArguments(): RenderArguments {
     console.error(RENDER_USAGE);
     throw error;
   }
-}
-
-async function readLabelFile(path: string): Promise<LabelFile> {
-  const stats = await stat(path);
-  if (stats.isDirectory()) throw new Error(`${path}: expected a file, found a directory`);
-  if (stats.size > LIMITS.documentFileBytes) throw new Error(`${path}: ${LABEL_FILE_PROBLEM_TEXTS.tooLarge}`);
-
-  const text = await readFile(path, 'utf8');
-  const file = parseLabelFile(text);
-  if (file.status === 'damaged')
-    throw new Error(`${path}: ${LABEL_FILE_PROBLEM_TEXTS.damaged}${describeInvalidFields(text)}`);
-  if (file.status !== 'ok') throw new Error(`${path}: ${LABEL_FILE_PROBLEM_TEXTS[file.status]}`);
-  return file;
 }
 
 async function replaceRows(document: LabelDocument, dataPath: string): Promise<LabelDocument> {

@@ -10,7 +10,8 @@ import { renderLabel } from '../src/engine/render/renderLabel';
 import { resolveCallerPath } from './support/callerPath';
 import { createContactSheet, type ContactSheetCell } from './support/contactSheet';
 import { loadNodeResources } from './support/nodeResources';
-import { createEnglishTemplateDocument, createSampleRecords, describeDiagnostics } from './support/templateDocuments';
+import { describeDiagnostics } from './support/templateDiagnostics';
+import { createEnglishTemplateDocument, createSampleRecords } from './support/templateDocuments';
 
 const USAGE = `Usage: npm run render-templates -- OUTPUT_DIRECTORY [--category ${TEMPLATE_CATEGORIES.join('|')}]`;
 const TEMPLATE_DPI = 400;
@@ -51,7 +52,6 @@ async function renderCategory(category: TemplateCategory, outputDirectory: strin
     cells.push({ assetPath: id, caption: `${name} · ${die.w.toFixed(1)} × ${die.h.toFixed(1)} mm · ${stockId}` });
   }
 
-  if (cells.length === 0) return;
   const contactSheet = await renderPng(createContactSheet(category, cells), CONTACT_SHEET_DPI, images);
   await writeFile(join(outputDirectory, `${category}.png`), contactSheet);
 }

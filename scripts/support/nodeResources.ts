@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { LabelDocument } from '../../src/engine/document/schema';
 import { createResourceLoader, type RenderResources, type ResourceLoader } from '../../src/engine/render/resources';
 import { loadNodeSkia, readNodeFontFile } from './nodeGraphics';
+import { formatSystemDate } from './systemDate';
 
 let sharedLoader: ResourceLoader | undefined;
 /** The assets of each `loadNodeResources` call in progress. */
@@ -17,7 +18,7 @@ export async function loadNodeResources(
     skia,
     readFontFile: readNodeFontFile,
     readAsset: async (documentId, assetPath) => assetsByDocumentId.get(documentId)?.get(assetPath) ?? null,
-    formatDate: (date) => date.toLocaleDateString(),
+    formatDate: formatSystemDate,
   });
   // The loader caches images by document id, and two calls may pass the same id with different assets.
   const id = randomUUID();

@@ -2,18 +2,13 @@ import { readFile, stat } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { checkDataFileSize, importDataFile } from '../../src/engine/merge/importDataFile';
 import type { ImportedData, ImportProblem, NoticeCode } from '../../src/engine/merge/importResult';
+import { formatSystemDate } from './systemDate';
 
 const NOTICE_TEXTS: Record<NoticeCode, string> = {
   digitsLost: 'the spreadsheet lost digits of this number',
   uncachedFormula: 'the formula has no cached value and imports as an empty cell',
   errorCell: 'the cell holds an error and imports as an empty cell',
 };
-
-const systemDateFormat = new Intl.DateTimeFormat();
-
-export function formatSystemDate(date: Date): string {
-  return systemDateFormat.format(date);
-}
 
 function describeProblem(problem: ImportProblem): string {
   switch (problem.code) {
