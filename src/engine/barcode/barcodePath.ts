@@ -21,7 +21,8 @@ function getBarRectangles(node: LinearBarcodeNode): Box[] {
 }
 
 function getModuleRectangles(node: MatrixBarcodeNode): Box[] {
-  const { modules, columnCount, moduleWidth } = node;
+  const { columnCount, moduleWidth } = node;
+  const modules = node.getModules();
   const rectangles: Box[] = [];
   for (let row = 0; row < node.rowCount; row++) {
     let runStart = 0;

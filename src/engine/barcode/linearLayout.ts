@@ -2,7 +2,7 @@ import type { BarcodeElement } from '../document/elementSchema';
 import { clamp, type Box } from '../geometry/box';
 import type { LinearBarcodeNode } from '../render/displayList';
 import { EAN_UPC_STRUCTURES } from './eanUpcStructures';
-import { encodeBars } from './encodeSymbol';
+import { encodeBars } from './encodeBars';
 import { fitBars } from './fitBars';
 import {
   CAPTION_METRICS,

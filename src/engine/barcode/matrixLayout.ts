@@ -1,4 +1,4 @@
-import { encodeValidMatrix } from './encodeSymbol';
+import { encodeValidMatrix } from './encodeMatrix';
 import {
   CAPTION_METRICS,
   floorToDots,
@@ -23,7 +23,7 @@ export function layoutMatrixSymbol(
   dotPitch: number | undefined,
 ): SymbolLayout {
   const symbology = element.type === 'qr' ? 'qr' : 'datamatrix';
-  const { columnCount, rowCount, modules } = encodeValidMatrix(element, data);
+  const { columnCount, rowCount, getModules } = encodeValidMatrix(element, data);
   const quietZone = SYMBOLOGIES[symbology].quietZone.left;
   const moduleCount = columnCount + 2 * quietZone;
   const captionHeight = getMatrixCaptionHeight(element);
@@ -42,7 +42,7 @@ export function layoutMatrixSymbol(
   const color = getSymbolColor(element);
   const baselineY = top + side + CAPTION_METRICS.baseline * CAPTION_FONT_SIZE;
   return {
-    node: { kind: 'matrix', symbology, data, x, y, moduleWidth, color, columnCount, rowCount, modules },
+    node: { kind: 'matrix', symbology, data, x, y, moduleWidth, color, columnCount, rowCount, getModules },
     bearerBars: [],
     captions:
       captionHeight > 0 && side > 0 ? [{ text, centerX: element.w / 2, baselineY, fontSize: CAPTION_FONT_SIZE }] : [],

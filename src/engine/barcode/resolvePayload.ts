@@ -4,7 +4,7 @@ import { EMPTY_RECORD, getColumnValues, type MergeRecord } from '../merge/record
 import { isRoundedNumber } from '../merge/roundedNumber';
 import { getTokenNames, parseTokens, substituteTokens } from '../merge/tokens';
 import { findInvalidCharacter } from './characterSets';
-import { encodeMatrix } from './encodeSymbol';
+import { encodeMatrix } from './encodeMatrix';
 import { resolveGs1Payload } from './gs1Payload';
 import { resolveGtin, resolveMergedGtin } from './gtinPayload';
 import {

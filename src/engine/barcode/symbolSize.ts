@@ -1,6 +1,7 @@
 import type { BarcodeElement } from '../document/elementSchema';
 import { clamp, type Size } from '../geometry/box';
-import { encodeBars, encodeValidMatrix } from './encodeSymbol';
+import { encodeBars } from './encodeBars';
+import { encodeValidMatrix } from './encodeMatrix';
 import { countModules } from './fitBars';
 import { getMatrixCaptionHeight } from './matrixLayout';
 import { resolvePayload, type PayloadContext } from './resolvePayload';

@@ -133,8 +133,8 @@ export interface MatrixBarcodeNode extends BaseBarcodeNode {
   symbology: 'qr' | 'datamatrix';
   columnCount: number;
   rowCount: number;
-  /** Row by row from the top; 1 is a dark module. */
-  modules: ArrayLike<number>;
+  /** Row by row from the top; 1 is a dark module. A function, because a symbol that is only checked is not encoded. */
+  getModules(): ArrayLike<number>;
 }
 
 export type BarcodeNode = LinearBarcodeNode | MatrixBarcodeNode;

@@ -32,10 +32,10 @@ function getUnreadableRectangles(node: BarcodeNode): Box[] {
   }
   const side = node.columnCount;
   const isInMiddleThird = (index: number): boolean => index >= side / 3 && index < (2 * side) / 3;
-  const modules = Array.from(node.modules, (module, index) =>
+  const modules = Array.from(node.getModules(), (module, index) =>
     isInMiddleThird(index % side) || isInMiddleThird(Math.floor(index / side)) ? 1 - module : module,
   );
-  return getBarcodeRectangles({ ...node, modules });
+  return getBarcodeRectangles({ ...node, getModules: () => modules });
 }
 
 function createNodes(

@@ -83,14 +83,15 @@ export function formatBars(node: LinearBarcodeNode, fillBars: BarFiller): string
   return isolateState(formatTransform([node.moduleWidth, 0, 0, node.height, node.x, node.y]) + fillBars(node));
 }
 
-function encodeMaskRow({ modules, columnCount }: MatrixBarcodeNode, row: number): string {
+function encodeMaskRow({ getModules, columnCount }: MatrixBarcodeNode, row: number): string {
+  const modules = getModules();
   const end = (row + 1) * columnCount;
-  const bytes: string[] = [];
+  let bytes = '';
   for (let index = row * columnCount; index < end; index += 2) {
     const nextModule = index + 1 < end ? modules[index + 1] : 0;
-    bytes.push(MODULE_PAIR_BYTES[2 * modules[index] + nextModule]);
+    bytes += MODULE_PAIR_BYTES[2 * modules[index] + nextModule];
   }
-  return bytes.join('');
+  return bytes;
 }
 
 /** Paints the dark modules in the current colour through an inline image mask, which has no seams between them. */

@@ -179,7 +179,7 @@ describe('matrix symbols', () => {
       color: buildColor('#000000'),
       columnCount: 21,
       rowCount: 21,
-      modules,
+      getModules: () => modules,
     };
     const item = buildItem([node], { transform: getElementTransform({ ...FULL_BOX, rotation }) });
 

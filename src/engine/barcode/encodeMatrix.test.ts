@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 import { decodeBarcodes } from '../../../test/support/decodeBarcodes';
-import { encodeValidMatrix } from './encodeSymbol';
+import { encodeValidMatrix } from './encodeMatrix';
 
 const PIXELS_PER_MODULE = 2;
 const QUIET_ZONE_PIXELS = 8;
 
-function drawMatrix({ columnCount, modules }) {
+function drawMatrix({ columnCount, getModules }) {
   const side = columnCount * PIXELS_PER_MODULE + 2 * QUIET_ZONE_PIXELS;
   const pixels = new Uint32Array(side * side).fill(0xffffffff);
-  modules.forEach((module, index) => {
+  getModules().forEach((module, index) => {
     const column = index % columnCount;
     const row = (index - column) / columnCount;
     for (let offset = 0; module === 1 && offset < PIXELS_PER_MODULE; offset++) {
@@ -49,4 +49,11 @@ it('gives each QR payload of a run its smallest symbol, whatever was encoded bef
     (data) => encodeValidMatrix({ type: 'qr', payload: '{{Code}}', ecLevel: 'M' }, data).columnCount,
   );
   expect(columnCounts).toEqual([29, 21, 25, 29, 21, 25]);
+});
+
+it('decodes a QR payload whose size is known from an earlier payload', async () => {
+  const settings = { type: 'qr', payload: '{{Code}}', ecLevel: 'Q' };
+  encodeValidMatrix(settings, 'Größe AB-0001');
+  const matrix = encodeValidMatrix(settings, 'Blöße XY-9876');
+  expect(await decodeBarcodes(drawMatrix(matrix))).toMatchObject([{ text: 'Blöße XY-9876' }]);
 });
