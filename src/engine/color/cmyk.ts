@@ -19,7 +19,6 @@ const decodeSamples = memoizeByIdentity((table: { samples: string }) => fromBase
 export function convertPixelsToCmyk(rgba: Uint8Array): Uint8Array {
   const samples = decodeSamples(tables.rgbToCmyk);
   const { gridSize } = tables.rgbToCmyk;
-  const { floor, max, min, round } = Math;
   const blueStride = CMYK_CHANNEL_COUNT;
   const greenStride = blueStride * gridSize;
   const redStride = greenStride * gridSize;
@@ -27,32 +26,36 @@ export function convertPixelsToCmyk(rgba: Uint8Array): Uint8Array {
   const lastCellIndex = gridSize - 2;
   const cmyk = new Uint8Array(rgba.length);
 
-  for (let offset = 0; offset < rgba.length; offset += CMYK_CHANNEL_COUNT) {
+  // The loop calls no `Math` function, because on Hermes those calls would take longer than all of its arithmetic.
+  for (let offset = 0, end = rgba.length; offset < end; offset += CMYK_CHANNEL_COUNT) {
     const red = rgba[offset] * gridScale;
     const green = rgba[offset + 1] * gridScale;
     const blue = rgba[offset + 2] * gridScale;
-    const redIndex = min(floor(red), lastCellIndex);
-    const greenIndex = min(floor(green), lastCellIndex);
-    const blueIndex = min(floor(blue), lastCellIndex);
+    const redIndex = red < lastCellIndex ? red | 0 : lastCellIndex;
+    const greenIndex = green < lastCellIndex ? green | 0 : lastCellIndex;
+    const blueIndex = blue < lastCellIndex ? blue | 0 : lastCellIndex;
     const redFraction = red - redIndex;
     const greenFraction = green - greenIndex;
     const blueFraction = blue - blueIndex;
 
     // Tetrahedral interpolation: four corners of the grid cell, reached along the axes by descending fraction.
-    const high = max(redFraction, greenFraction, blueFraction);
-    const low = min(redFraction, greenFraction, blueFraction);
+    let high = redFraction > greenFraction ? redFraction : greenFraction;
+    let low = redFraction > greenFraction ? greenFraction : redFraction;
+    if (blueFraction > high) high = blueFraction;
+    if (blueFraction < low) low = blueFraction;
     const middle = redFraction + greenFraction + blueFraction - high - low;
     const first = redIndex * redStride + greenIndex * greenStride + blueIndex * blueStride;
     const fourth = first + redStride + greenStride + blueStride;
     const second = first + (redFraction === high ? redStride : greenFraction === high ? greenStride : blueStride);
     const third = fourth - (blueFraction === low ? blueStride : greenFraction === low ? greenStride : redStride);
     for (let channel = 0; channel < CMYK_CHANNEL_COUNT; channel++) {
-      cmyk[offset + channel] = round(
+      // The array truncates, so adding 0.5 rounds.
+      cmyk[offset + channel] =
         (1 - high) * samples[first + channel] +
-          (high - middle) * samples[second + channel] +
-          (middle - low) * samples[third + channel] +
-          low * samples[fourth + channel],
-      );
+        (high - middle) * samples[second + channel] +
+        (middle - low) * samples[third + channel] +
+        low * samples[fourth + channel] +
+        0.5;
     }
   }
   return cmyk;

@@ -54,6 +54,8 @@ export function transformCorners(matrix: Matrix, box: Box): Point[] {
 
 /** Returns the axis-aligned bounds of the transformed `box`. */
 export function transformBounds(matrix: Matrix, box: Box): Box {
+  const isTranslation = matrix[0] === 1 && matrix[1] === 0 && matrix[2] === 0 && matrix[3] === 1;
+  if (isTranslation) return { x: box.x + matrix[4], y: box.y + matrix[5], w: box.w, h: box.h };
   return getBoundingBox(transformCorners(matrix, box));
 }
 

@@ -1,16 +1,17 @@
 import { Deflate } from 'pako';
 
 /** Level 1 takes a fraction of the default's time without a JIT, for slightly larger streams. */
-const DEFLATE_OPTIONS = { level: 1, memLevel: 6 } as const;
+const DEFLATE_OPTIONS = { level: 1, memLevel: 5 } as const;
 
 /** Compresses a stream for the `FlateDecode` filter, one chunk at a time. */
-interface Compressor {
+export interface Compressor {
   addChunk(bytes: Uint8Array): void;
   finish(): Uint8Array;
 }
 
-export function createCompressor(): Compressor {
-  const deflate = new Deflate(DEFLATE_OPTIONS);
+/** With `isCompressible` false, the stream stores its bytes as they are. */
+export function createCompressor({ isCompressible = true } = {}): Compressor {
+  const deflate = new Deflate(isCompressible ? DEFLATE_OPTIONS : { level: 0 });
   return {
     addChunk(bytes) {
       deflate.push(bytes);
@@ -20,10 +21,4 @@ export function createCompressor(): Compressor {
       return deflate.result;
     },
   };
-}
-
-export function compressBytes(bytes: Uint8Array): Uint8Array {
-  const compressor = createCompressor();
-  compressor.addChunk(bytes);
-  return compressor.finish();
 }

@@ -71,7 +71,7 @@ function addFontDescriptor(file: PdfFile, face: FontFace, fontName: string, font
     CapHeight: convertEms(face.capHeight),
     StemV: NOMINAL_STEM_WIDTH,
     // Outlines shrink by only a third, and compressing them takes longer than creating the subset.
-    FontFile2: file.addUncompressedStream(fontBytes, { Length1: fontBytes.length }),
+    FontFile2: file.addEncodedStream(fontBytes, { Length1: fontBytes.length }),
   });
 }
 
@@ -86,7 +86,7 @@ export function embedFont(file: PdfFile, reference: PDFRef, face: FontFace, glyp
     BaseFont: fontName,
     CIDSystemInfo: { Registry: PDFString.of('Adobe'), Ordering: PDFString.of('Identity'), Supplement: 0 },
     FontDescriptor: addFontDescriptor(file, face, fontName, bytes),
-    CIDToGIDMap: file.addStream(createCodeToGlyphMap(subsetGlyphIds)),
+    CIDToGIDMap: file.addEncodedStream(createCodeToGlyphMap(subsetGlyphIds), {}),
     W: [0, glyphs.map((glyph) => glyph.width)],
   });
   const font = {

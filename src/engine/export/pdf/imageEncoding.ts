@@ -60,6 +60,7 @@ function createImageDictionary({ width, height }: PixelSize, colorSpace: ColorSp
     ColorSpace: colorSpace,
     BitsPerComponent: 8,
     Interpolate: true,
+    Filter: 'FlateDecode',
   };
 }
 
@@ -83,7 +84,7 @@ function addJpeg(file: PdfFile, skia: SkiaApi, { reference, image, size }: Image
   const jpeg = drawToImage(skia, { format: 'jpeg', width: size.w, height: size.h }, (canvas) =>
     drawImage(skia, canvas, image, { x: 0, y: 0, ...size }),
   );
-  file.addCompressedStream(jpeg.bytes, { ...createImageDictionary(jpeg, 'DeviceRGB'), Filter: 'DCTDecode' }, reference);
+  file.addEncodedStream(jpeg.bytes, { ...createImageDictionary(jpeg, 'DeviceRGB'), Filter: 'DCTDecode' }, reference);
 }
 
 /** Returns short tasks that, run in order, write the image as the object `request.reference`. */
@@ -95,25 +96,29 @@ export function createImageTasks(file: PdfFile, skia: SkiaApi, request: ImageReq
 
   const bitmap = readImagePixels(skia, image, size);
   const { colorSpace, convertPixels, extractMask } = getPixelFormat(encoding);
-  const colorCompressor = createCompressor();
+  // A JPEG has no transparency, and deflate would save little of a photo while taking most of the export's time.
+  const isPhoto = image.format === 'jpeg' && encoding.kind === 'pixels';
+  const colorCompressor = createCompressor({ isCompressible: !isPhoto });
   const maskCompressor = createCompressor();
   let isOpaque = true;
 
   function compressChunk(chunkIndex: number): void {
     const start = chunkIndex * PIXELS_PER_TASK * RGBA_CHANNEL_COUNT;
     const rgba = bitmap.data.subarray(start, start + PIXELS_PER_TASK * RGBA_CHANNEL_COUNT);
-    if (encoding.kind === 'pixels') fillTransparentPixels(bitmap, start, start + rgba.length);
-    const mask = extractMask(rgba);
-    isOpaque &&= isMaskOpaque(mask);
-    maskCompressor.addChunk(mask);
+    if (!isPhoto) {
+      if (encoding.kind === 'pixels') fillTransparentPixels(bitmap, start, start + rgba.length);
+      const mask = extractMask(rgba);
+      isOpaque &&= isMaskOpaque(mask);
+      maskCompressor.addChunk(mask);
+    }
     colorCompressor.addChunk(convertPixels(rgba));
   }
 
   function addImage(): void {
     const maskDictionary = createImageDictionary(bitmap, 'DeviceGray');
-    const softMask = isOpaque ? undefined : file.addCompressedStream(maskCompressor.finish(), maskDictionary);
+    const softMask = isOpaque ? undefined : file.addEncodedStream(maskCompressor.finish(), maskDictionary);
     const dictionary = { ...createImageDictionary(bitmap, colorSpace), SMask: softMask };
-    file.addCompressedStream(colorCompressor.finish(), dictionary, reference);
+    file.addEncodedStream(colorCompressor.finish(), dictionary, reference);
   }
 
   const chunkCount = Math.ceil((size.w * size.h) / PIXELS_PER_TASK);

@@ -1,17 +1,14 @@
-import { latin1fromString } from '@exodus/bytes/single-byte.js';
 import { PDFContext, PDFHexString, PDFName, PDFWriter, type PDFRef } from 'pdf-lib/cjs';
 import type { Box } from '../../geometry/box';
 import { transformBounds, type Matrix } from '../../geometry/matrix';
 import { roundCoordinate } from '../../geometry/path';
 import { MILLIMETERS_PER_POINT } from '../../geometry/units';
 import { yieldToEventLoop } from '../../timeSlices';
-import { compressBytes, createCompressor } from './compression';
+import { createStreamWriter, type StreamWriter } from './streamWriter';
 
 const PRODUCER = 'Peelpress';
 /** The writer yields to the event loop after this many objects. */
 const OBJECTS_PER_SLICE = 50;
-/** A shorter stream would not become smaller. */
-const MIN_COMPRESSED_BYTE_COUNT = 100;
 
 /** In pdf-lib's literals, a string becomes a PDF name. */
 export type PdfDictionary = NonNullable<Parameters<PDFContext['stream']>[1]>;
@@ -37,7 +34,6 @@ interface PageBoxes {
 
 export type PdfPage = PageBoxes & { content: string };
 
-/** Compresses content as it arrives, which keeps a run's memory near its file size and its time slices short. */
 export interface PageStream {
   addContent(content: string): void;
   finish(): void;
@@ -47,10 +43,9 @@ export interface PdfFile {
   context: PDFContext;
   /** `reference` is one from `context.nextRef()`, for an object that content has named before it is complete. */
   addObject(dictionary: PdfDictionary, reference?: PDFRef): PDFRef;
-  addStream(contents: string | Uint8Array, dictionary?: PdfDictionary): PDFRef;
-  addUncompressedStream(bytes: Uint8Array, dictionary: PdfDictionary): PDFRef;
-  /** The filter is `FlateDecode` unless `dictionary` names another. */
-  addCompressedStream(bytes: Uint8Array, dictionary: PdfDictionary, reference?: PDFRef): PDFRef;
+  addStream(content: string, dictionary?: PdfDictionary): PDFRef;
+  /** `bytes` are stored as they are, so `dictionary` names their `Filter` if they have one. */
+  addEncodedStream(bytes: Uint8Array, dictionary: PdfDictionary, reference?: PDFRef): PDFRef;
   /** Returns the name, with its slash, by which every content stream of the file refers to `reference`. */
   addResource(kind: ResourceKind, reference: PDFRef): string;
   /** Returns the content that sets the graphics state `parameters`. Equal parameters share one resource. */
@@ -85,19 +80,20 @@ export function createPdfFile(title: string): PdfFile {
     return reference;
   }
 
-  function addCompressedStream(bytes: Uint8Array, dictionary: PdfDictionary, reference = context.nextRef()): PDFRef {
-    context.assign(reference, context.stream(bytes, { Filter: 'FlateDecode', ...dictionary }));
+  function addEncodedStream(bytes: Uint8Array, dictionary: PdfDictionary, reference = context.nextRef()): PDFRef {
+    context.assign(reference, context.stream(bytes, dictionary));
     return reference;
   }
 
-  function addUncompressedStream(bytes: Uint8Array, dictionary: PdfDictionary): PDFRef {
-    return context.register(context.stream(bytes, dictionary));
+  function finishStream(writer: StreamWriter, dictionary: PdfDictionary = {}): PDFRef {
+    const { bytes, filter } = writer.finish();
+    return addEncodedStream(bytes, { ...dictionary, Filter: filter });
   }
 
-  function addStream(contents: string | Uint8Array, dictionary: PdfDictionary = {}): PDFRef {
-    const bytes = typeof contents === 'string' ? latin1fromString(contents) : contents;
-    if (bytes.length < MIN_COMPRESSED_BYTE_COUNT) return addUncompressedStream(bytes, dictionary);
-    return addCompressedStream(compressBytes(bytes), dictionary);
+  function addStream(content: string, dictionary?: PdfDictionary): PDFRef {
+    const writer = createStreamWriter();
+    writer.addContent(content);
+    return finishStream(writer, dictionary);
   }
 
   function addResource(kind: ResourceKind, reference: PDFRef): string {
@@ -119,13 +115,9 @@ export function createPdfFile(title: string): PdfFile {
   }
 
   function beginPage({ mediaBox, bleedBox, trimBox }: PageBoxes): PageStream {
-    const compressor = createCompressor();
+    const writer = createStreamWriter();
     const transform = getPageTransform(mediaBox);
     const convertBox = (box: Box): number[] => convertToRectangle(transformBounds(transform, box));
-
-    function addContent(content: string): void {
-      compressor.addChunk(latin1fromString(content));
-    }
 
     function finish(): void {
       const page = addObject({
@@ -135,14 +127,14 @@ export function createPdfFile(title: string): PdfFile {
         MediaBox: convertBox(mediaBox),
         BleedBox: bleedBox && convertBox(bleedBox),
         TrimBox: trimBox && convertBox(trimBox),
-        Contents: addCompressedStream(compressor.finish(), {}),
+        Contents: finishStream(writer),
       });
       pages.push(page);
     }
 
     // The scale multiplies every coordinate, so it needs more decimals than `formatCoordinate` keeps.
-    addContent(`${transform.map((value) => Number(value.toFixed(6))).join(' ')} cm\n`);
-    return { addContent, finish };
+    writer.addContent(`${transform.map((value) => Number(value.toFixed(6))).join(' ')} cm\n`);
+    return { addContent: writer.addContent, finish };
   }
 
   function addPage({ content, ...boxes }: PdfPage): void {
@@ -191,8 +183,7 @@ export function createPdfFile(title: string): PdfFile {
     context,
     addObject,
     addStream,
-    addUncompressedStream,
-    addCompressedStream,
+    addEncodedStream,
     addResource,
     formatGraphicsState,
     addForm,
