@@ -1,6 +1,7 @@
-import { resolve } from 'node:path';
+import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
+import { resolveCallerPath } from '../scripts/support/callerPath';
 import { LANGUAGES } from '../src/i18n/languages';
 import { runScenarios } from './support/runScenarios';
 
@@ -18,7 +19,7 @@ const { values, positionals } = parseArgs({
 });
 if (positionals.length !== 1) throw new Error(USAGE);
 
-const outputDirectory = resolve(process.env.INIT_CWD ?? '', positionals[0]);
+const outputDirectory = resolveCallerPath(positionals[0]);
 const devices = z.array(z.enum(['small', 'phone', 'tablet'])).parse(values.device);
 const themes = z.array(z.enum(['light', 'dark'])).parse(values.theme);
 const languages = z.array(z.enum(LANGUAGES)).parse(values.language);
@@ -29,7 +30,7 @@ void runScenarios({
     themes.flatMap((theme) => languages.map((language) => ({ device, theme, language }))),
   ),
   async onCapture(page, captureName, { device, theme, language }) {
-    const path = resolve(outputDirectory, `${device}-${theme}-${language}`, `${captureName}.png`);
+    const path = join(outputDirectory, `${device}-${theme}-${language}`, `${captureName}.png`);
     await page.screenshot({ path, style: '#dev-menu { display: none }' });
   },
 });

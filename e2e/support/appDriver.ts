@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from 'playwright-core';
+import { chooseFile, type InputFile } from './fileChooser';
 
 const CONTROL_ROLES = ['button', 'tab', 'radio', 'switch', 'checkbox'] as const;
 const AUTOSAVE_WAIT_MS = 2000;
@@ -17,12 +18,12 @@ export interface AppDriver {
   waitForText(text: string | RegExp): Promise<void>;
   runDevCommand(title: string): Promise<void>;
   /** Presses a control that opens the file picker, and picks `file`. */
-  pickFile(controlName: string | RegExp, file: { name: string; content: string | Uint8Array }): Promise<void>;
+  pickFile(controlName: string | RegExp, file: InputFile): Promise<void>;
   /** Presses a control that prints or shares, and returns the file. */
   receiveFile(controlName: string | RegExp): Promise<{ name: string; bytes: Uint8Array }>;
   /** Closes the app once it has saved, and starts it again. */
   restart(): Promise<void>;
-  /** Marks a state of the screen. `capture-screenshots` saves a picture of it. */
+  /** Marks a state of the screen. `capture-screenshots` saves a screenshot of it. */
   capture(stateName: string): Promise<void>;
 }
 
@@ -59,10 +60,7 @@ export function createAppDriver(page: Page, t: TFunction, capture: AppDriver['ca
       await page.reload();
       await page.getByRole('tablist').waitFor();
     },
-    async pickFile(controlName, { name, content }) {
-      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(controlName)]);
-      await chooser.setFiles({ name, mimeType: '', buffer: Buffer.from(content) });
-    },
+    pickFile: (controlName, file) => chooseFile(page, file, () => press(controlName)),
     async receiveFile(controlName) {
       const [download] = await Promise.all([page.waitForEvent('download'), press(controlName)]);
       return { name: download.suggestedFilename(), bytes: new Uint8Array(await readFile(await download.path())) };
