@@ -42,9 +42,16 @@ export async function checkRun(input: RunInput): Promise<{ longestSliceMs: numbe
   return { longestSliceMs };
 }
 
-export function timeExports({ cases, fontFiles }: { cases: ExportCase[]; fontFiles: FontFiles }): Promise<number[]> {
-  return mapInSequence(cases, async (exportCase) => {
-    const labels = await mapInSequence([exportCase, exportCase, exportCase], (input) => loadLabel(input, fontFiles));
-    return measureMilliseconds((sampleIndex) => exportLabel(labels[sampleIndex], exportCase.options), labels.length);
+/** Returns the median time of three exports of each case, and the longest slice of all three. */
+export function timeExports(input: {
+  cases: ExportCase[];
+  fontFiles: FontFiles;
+}): Promise<{ milliseconds: number; longestSliceMs: number }[]> {
+  return mapInSequence(input.cases, async (exportCase) => {
+    const labels = await mapInSequence([1, 2, 3], () => loadLabel(exportCase, input.fontFiles));
+    const { value: milliseconds, longestSliceMs } = await measureSlices(() =>
+      measureMilliseconds((sampleIndex) => exportLabel(labels[sampleIndex], exportCase.options), labels.length),
+    );
+    return { milliseconds, longestSliceMs };
   });
 }
