@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IsFocusableContext } from '../hooks/useAccessibilityFocus';
+import { useFocusedInputReveal } from '../hooks/useFocusedInputReveal';
 import { useSheetPresentation, type SheetPresentationOptions } from '../hooks/useSheetPresentation';
 import { applyOpacity } from '../theme/colors';
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from '../theme/metrics';
@@ -71,6 +72,7 @@ export function Sheet({
   const { width } = useWindowDimensions();
   const { isCovered } = useModalOverlay(isOpen, onClose);
   const { hasOpened, modalProps } = useSheetPresentation({ isOpen, onClose, onOpened });
+  const { scrollViewProps, contentProps } = useFocusedInputReveal();
 
   const renderBackdrop = useCallback(
     (backdropProps: BottomSheetBackdropProps) => (
@@ -107,8 +109,9 @@ export function Sheet({
       handleComponent={SheetHandle}
       style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView {...scrollViewProps} keyboardShouldPersistTaps="handled">
         <Surface
+          {...contentProps}
           role="dialog"
           aria-label={title}
           // Android ignores the `aria-modal` of a dialog above the sheet.

@@ -1,11 +1,11 @@
-import { createContext, useContext, type ReactElement } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { createContext, useContext, type ComponentPropsWithRef, type ReactElement } from 'react';
+import { View, type ViewStyle } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
 
 const IsOnSurfaceContext = createContext(false);
 
 /** A card, sheet or panel background. Controls inside it are raised one level. */
-export function Surface({ style, ...viewProps }: ViewProps): ReactElement {
+export function Surface({ style, ...viewProps }: ComponentPropsWithRef<typeof View>): ReactElement {
   const background = useControlBackground();
   return (
     <IsOnSurfaceContext value>

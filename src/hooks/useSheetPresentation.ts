@@ -46,9 +46,6 @@ export function useSheetPresentation({ isOpen, onClose, onOpened }: SheetPresent
     if (!isOpen) dismissModal();
   }
 
-  const updateModal = useEffectEvent(() => (isOpen ? presentModal() : dismissModal()));
-  useEffect(() => updateModal(), [isOpen]);
-
   // A closing modal receives no new props, so its callbacks must read the latest `isOpen` themselves.
   const onAnimate = useLatestCallback((_fromIndex: number, toIndex: number) => {
     if (toIndex >= 0) handleOpening();
@@ -68,6 +65,9 @@ export function useSheetPresentation({ isOpen, onClose, onOpened }: SheetPresent
     if (isClosedByGesture) onClose();
     else presentModal();
   });
+
+  const updateModal = useEffectEvent(() => (isOpen ? presentModal() : dismissModal()));
+  useEffect(() => updateModal(), [isOpen]);
 
   return { hasOpened, modalProps: { ref, onAnimate, onChange, onDismiss } };
 }
