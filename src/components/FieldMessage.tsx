@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Severity } from '../engine/render/diagnostics';
 import { useLiveRegion } from '../hooks/useLiveRegion';
-import { AppText } from './AppText';
+import { AppText, FontScaleLimit } from './AppText';
 import { Icon } from './Icon';
 import { TONES } from './Notice';
 import { Row } from './Stack';
@@ -13,9 +13,11 @@ export function FieldMessage({ severity, message }: { severity: Severity; messag
   return (
     <Row gap="tiny" role="alert" aria-live="polite">
       <Icon name={TONES[severity].icon} size="small" color={severity} />
-      <AppText variant="caption" color={severity} style={styles.message}>
-        {message}
-      </AppText>
+      <FontScaleLimit area="panel">
+        <AppText variant="caption" color={severity} style={styles.message}>
+          {message}
+        </AppText>
+      </FontScaleLimit>
     </Row>
   );
 }

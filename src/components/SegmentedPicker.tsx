@@ -48,7 +48,7 @@ const Segment = memoizeControl(
         onPress={onPress}
         style={styles.segment}
       >
-        <View style={[styles.face, isSelected && styles.selectedFace]}>
+        <View style={[styles.face, role === 'tab' && styles.tabFace, isSelected && styles.selectedFace]}>
           {icon ? (
             <Icon name={icon} color={color} />
           ) : (
@@ -103,6 +103,8 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingHorizontal: SPACING.small,
     borderRadius: RADII.round,
   },
+  // Tabs fill their row, so their padding is only a minimum.
+  tabFace: { paddingHorizontal: SPACING.tiny },
   selectedFace: { backgroundColor: ACCENTS.selection },
   label: { flexShrink: 1 },
 }));

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FontScaleLimit } from '../../components/AppText';
 import { SheetHandle } from '../../components/Sheet';
 import { Surface } from '../../components/Surface';
 import { BORDER_WIDTHS, RADII, SHADOWS, SPACING } from '../../theme/metrics';
@@ -23,7 +24,7 @@ export function BottomDock({ panel, isAboveKeyboard, children }: DockProps & { p
       style={[styles.bottom, styles[panel], isAboveKeyboard && styles.aboveKeyboard, useBottomPadding(isAboveKeyboard)]}
     >
       {panel !== 'insert' && <SheetHandle />}
-      {children}
+      <FontScaleLimit area="panel">{children}</FontScaleLimit>
     </Surface>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { FontScaleLimit } from '../../components/AppText';
 import { LoadingState } from '../../components/EmptyState';
 import { HiddenPanelTitle } from '../../components/PanelTitle';
 import { Screen } from '../../components/Screen';
@@ -51,14 +52,18 @@ export function EditorScreen(): ReactElement {
   return (
     <Screen>
       <View style={isTyping && height - keyboardHeight < MIN_HEIGHT_WITH_HEADER && styles.hidden}>
-        <EditorHeader errorCount={errorCount} />
+        <FontScaleLimit area="bar">
+          <EditorHeader errorCount={errorCount} />
+        </FontScaleLimit>
         {(isTablet || !isTyping) && <NavigationRow isLayersOpen={panel === 'layers'} onToggleLayers={toggleLayers} />}
         <SaveFailureNotice />
       </View>
       {label ? (
         <View style={[styles.body, isTyping && { marginBottom: keyboardHeight }]}>
           <Column grow gap="none">
-            <Canvas label={label} isCompact={isTyping || (panel === 'layers' && !isTablet)} onEditText={editText} />
+            <FontScaleLimit area="bar">
+              <Canvas label={label} isCompact={isTyping || (panel === 'layers' && !isTablet)} onEditText={editText} />
+            </FontScaleLimit>
             <BottomDock panel={isTablet ? 'insert' : panel} isAboveKeyboard={isTyping}>
               {panel === 'insert' && hasPanelChanged && <HiddenPanelTitle title={t('layers.insert.title')} />}
               {isTablet ? <InsertBar /> : panelContent}

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { AppText, useFontScale } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
 import { memoizeControl } from '../../components/memoizeControl';
 import { ProLock, useLockHint } from '../../components/ProLock';
@@ -12,6 +12,9 @@ import { useProGate } from '../../hooks/useProGate';
 import { getAccentTint } from '../../theme/colors';
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from '../../theme/metrics';
 import { useIsNarrowWindow } from './useIsNarrowWindow';
+
+/** At the default font size. In a narrower window, the icons give their space to the titles. */
+const MIN_WIDTH_WITH_ICONS = 350;
 
 interface NavigationButtonProps {
   title: string;
@@ -27,6 +30,7 @@ interface NavigationRowProps {
 }
 
 function NavigationButton({ title, icon, onPress, isLocked, isExpanded }: NavigationButtonProps): ReactElement {
+  const hasIcon = useWindowDimensions().width / useFontScale('button') >= MIN_WIDTH_WITH_ICONS;
   return (
     <Touchable
       role="button"
@@ -36,7 +40,7 @@ function NavigationButton({ title, icon, onPress, isLocked, isExpanded }: Naviga
       onPress={onPress}
     >
       <Row style={[styles.face, useIsNarrowWindow() && styles.narrowFace, isExpanded && styles.expandedFace]}>
-        <Icon name={icon} size="small" color={isExpanded ? 'selection' : 'textSecondary'} />
+        {hasIcon && <Icon name={icon} size="small" color={isExpanded ? 'selection' : 'textSecondary'} />}
         <AppText variant="button" color={isExpanded ? 'selection' : 'text'}>
           {title}
         </AppText>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { FontScaleLimit } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
 import { saveOpenDocument } from '../../store/editor/autosave';
 import { selectSaveFailure } from '../../store/editor/saveSlice';
@@ -14,11 +15,13 @@ export function SaveFailureNotice(): ReactElement | null {
   if (!failure) return null;
   return (
     <View style={styles.container}>
-      <Notice
-        tone="error"
-        message={t(`editor.saveFailure.${failure}`)}
-        action={{ title: t('common.tryAgain'), onPress: () => void dispatch(saveOpenDocument()) }}
-      />
+      <FontScaleLimit area="panel">
+        <Notice
+          tone="error"
+          message={t(`editor.saveFailure.${failure}`)}
+          action={{ title: t('common.tryAgain'), onPress: () => void dispatch(saveOpenDocument()) }}
+        />
+      </FontScaleLimit>
     </View>
   );
 }

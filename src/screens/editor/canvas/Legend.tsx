@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { AppText, useFontScale } from '../../../components/AppText';
 import { Row } from '../../../components/Stack';
 import { ACCENTS, PAPER_COLORS } from '../../../theme/colors';
 import { SPACING } from '../../../theme/metrics';
@@ -42,7 +42,8 @@ export const Legend = memo(function Legend(): ReactElement {
     { text: t('editor.legend.bleed'), color: ACCENTS.primary },
     { text: t('editor.legend.safe'), color: PAPER_COLORS.safeLine, isDashed: true },
   ];
-  const isStacked = entries.map(({ text }) => text).join('').length > MAX_INLINE_CHARACTER_COUNT;
+  const characterCount = entries.map(({ text }) => text).join('').length;
+  const isStacked = characterCount * useFontScale('monoSmall') > MAX_INLINE_CHARACTER_COUNT;
   return (
     <FloatingPill
       aria-hidden

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FieldRow } from '../../../components/FieldRow';
+import { StyleSheet } from 'react-native';
+import { useFontScale } from '../../../components/AppText';
 import { Icon, type IconName } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { OptionTile } from '../../../components/OptionTile';
 import { Sheet, type SheetProps } from '../../../components/Sheet';
-import { Column } from '../../../components/Stack';
+import { Column, Row } from '../../../components/Stack';
 import { BASIC_SHAPES, type BasicShape } from '../../../engine/insertion/newGraphics';
 
 export type ShapeChoice = BasicShape | 'background' | 'symbol';
@@ -25,6 +26,7 @@ const SHAPE_ICONS: Record<BasicShape, IconName> = {
 /** Closes before it calls `onSelect`. */
 export function ShapeSheet({ isOpen, onClose, onSelect }: ShapeSheetProps): ReactElement {
   const { t } = useTranslation();
+  const tileStyle = useFontScale('tile') > 1 ? styles.wideTile : styles.tile;
 
   function selectChoice(choice: ShapeChoice): void {
     onClose();
@@ -33,13 +35,18 @@ export function ShapeSheet({ isOpen, onClose, onSelect }: ShapeSheetProps): Reac
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('layers.insert.shapeTitle')}>
-      <FieldRow>
+      <Row gap="small" style={styles.tiles}>
         {BASIC_SHAPES.map((shape) => (
-          <OptionTile key={shape} title={t(`common.elementTypes.${shape}`)} onPress={() => selectChoice(shape)}>
+          <OptionTile
+            key={shape}
+            title={t(`common.elementTypes.${shape}`)}
+            onPress={() => selectChoice(shape)}
+            style={tileStyle}
+          >
             <Icon name={SHAPE_ICONS[shape]} size="large" />
           </OptionTile>
         ))}
-      </FieldRow>
+      </Row>
       <Column gap="none">
         <ListRow
           title={t('layers.symbols.title')}
@@ -59,3 +66,9 @@ export function ShapeSheet({ isOpen, onClose, onSelect }: ShapeSheetProps): Reac
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  tiles: { flexWrap: 'wrap' },
+  tile: { flex: 1 },
+  wideTile: { flexGrow: 1, flexBasis: '30%' },
+});

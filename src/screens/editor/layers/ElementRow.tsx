@@ -19,7 +19,7 @@ import { playHaptic } from '../../../services/haptics';
 import { updateElement } from '../../../store/editor/edits';
 import { useAppDispatch } from '../../../store/hooks';
 import { getAccentTint } from '../../../theme/colors';
-import { BORDER_WIDTHS, COMPACT_CONTROL_SIZE, RADII, SPACING } from '../../../theme/metrics';
+import { BORDER_WIDTHS, COMPACT_CONTROL_SIZE, RADII, SPACING, TOUCH_TARGET_SIZE } from '../../../theme/metrics';
 import { createStyleHook } from '../../../theme/ThemeProvider';
 import { describeElement } from './elementDetails';
 import { ElementThumbnail } from './ElementThumbnail';
@@ -43,6 +43,7 @@ interface ElementRowProps extends ElementSummaryProps {
 
 /** A drag that began on touch-down could reach the UI thread after a quick tap had ended, and would never finish. */
 const HANDLE_DRAG_DELAY_MS = 40;
+const HANDLE_HIT_SLOP = { left: TOUCH_TARGET_SIZE - COMPACT_CONTROL_SIZE };
 
 function useDragStart(): () => void {
   const startDrag = useReorderableDrag();
@@ -120,7 +121,13 @@ export const ElementRow = memo(function ElementRow({ onOpenMenu, ...summaryProps
   return (
     <View style={styles.cell}>
       <Row gap="none" style={[styles.row, isSelected && styles.selectedRow]}>
-        <Pressable aria-hidden delayLongPress={HANDLE_DRAG_DELAY_MS} onLongPress={startDrag} style={styles.handle}>
+        <Pressable
+          aria-hidden
+          hitSlop={HANDLE_HIT_SLOP}
+          delayLongPress={HANDLE_DRAG_DELAY_MS}
+          onLongPress={startDrag}
+          style={styles.handle}
+        >
           <Icon name="reorder-two-outline" color="textSecondary" />
         </Pressable>
         <ElementSummary {...summaryProps} />

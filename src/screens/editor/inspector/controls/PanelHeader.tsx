@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { FontScaleLimit } from '../../../../components/AppText';
 import { Row } from '../../../../components/Stack';
 import { SPACING } from '../../../../theme/metrics';
 
@@ -7,7 +8,7 @@ import { SPACING } from '../../../../theme/metrics';
 export function PanelHeader({ children }: { children: ReactNode }): ReactElement {
   return (
     <Row gap="tiny" style={styles.header}>
-      {children}
+      <FontScaleLimit area="bar">{children}</FontScaleLimit>
     </Row>
   );
 }

@@ -11,6 +11,7 @@ import type { Rule } from '../../../../engine/document/elementSchema';
 import { listDataFields } from '../../../../engine/merge/fields';
 import { doRulesPass } from '../../../../engine/merge/rules';
 import { getElementFields } from '../../../../engine/merge/tokens';
+import { useLiveRegion } from '../../../../hooks/useLiveRegion';
 import { useElementUpdate, type PanelProps } from '../panel';
 import { RuleCard } from './RuleCard';
 
@@ -22,6 +23,8 @@ export function RulesPanel({ element, context }: PanelProps): ReactElement {
   const { document, record } = context;
   const fields = listDataFields(document.dataSource);
   const outcome = doRulesPass(rules, record) ? 'shown' : 'hidden';
+  const outcomeText = rules.length > 0 ? t(`inspector.rules.${outcome}`, { number: record.index + 1 }) : null;
+  useLiveRegion(outcomeText);
 
   function addRule(): void {
     const field = getElementFields(element).find((usedField) => fields.includes(usedField)) ?? fields[0];
@@ -52,11 +55,11 @@ export function RulesPanel({ element, context }: PanelProps): ReactElement {
         />
       ))}
       <Row gap="small" style={styles.footer}>
-        {rules.length > 0 && (
+        {outcomeText !== null && (
           <>
             <Icon name={outcome === 'shown' ? 'eye-outline' : 'eye-off-outline'} color="textSecondary" />
             <AppText variant="caption" aria-live="polite" style={styles.outcome}>
-              {t(`inspector.rules.${outcome}`, { number: record.index + 1 })}
+              {outcomeText}
             </AppText>
           </>
         )}
@@ -81,4 +84,7 @@ export function RulesPanel({ element, context }: PanelProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ outcome: { flex: 1 }, footer: { justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  outcome: { flexGrow: 1, flexShrink: 1, flexBasis: '35%' },
+  footer: { flexWrap: 'wrap', justifyContent: 'center' },
+});
