@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { getDefaultDie, type BuiltInStock } from '../../catalog/stocks';
 import { Icon } from '../../components/Icon';
 import { OptionTile } from '../../components/OptionTile';
+import { useContentWidth } from '../../components/Screen';
 import { ScrollStrip } from '../../components/ScrollStrip';
 import { Section } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
@@ -60,6 +61,7 @@ export function StockSection({ form }: { form: SetupForm }): ReactElement {
   const { t } = useTranslation();
   const { setup } = form;
   const stocks = listStockGroups(useLocale().paper).flatMap((group) => group.stocks);
+  const screenMargin = (useWindowDimensions().width - useContentWidth()) / 2;
   const [isListOpen, setIsListOpen] = useState(false);
   // Keys the strip, which scrolls to the selected tile when it mounts.
   const [listSelectionCount, setListSelectionCount] = useState(0);
@@ -81,6 +83,7 @@ export function StockSection({ form }: { form: SetupForm }): ReactElement {
     >
       <ScrollStrip
         key={listSelectionCount}
+        margin={screenMargin}
         initialIndex={stocks.findIndex((stock) => stock === setup.builtInStock) + 1}
       >
         <CustomTile isSelected={setup.builtInStock === null} onPress={() => selectStock(null)} />
