@@ -4,22 +4,27 @@ import { jamSeal } from '../../src/catalog/templates/home/jamSeal';
 import { documentSchema, type DocumentInput, type LabelDocument } from '../../src/engine/document/schema';
 import type { AppDriver, Scenario } from '../support/appDriver';
 import { openLabel } from '../support/openLabel';
+import { mergeTemplate } from '../support/runLabels';
 
 const SHELF_LABEL = createEnglishTemplateDocument(shelfEdge);
-const PRODUCT_NAMES = ['Wildflower Honey', 'Sourdough Crisps', 'Smoked Paprika', 'Green Olives', 'Fig Chutney'];
+const HEADERS = ['Name', 'Price', 'EAN'];
+const PRODUCTS = [
+  ['Wildflower Honey', '$6.80', '2041735011044'],
+  ['Sourdough Crisps', '$3.25', '2041735012119'],
+  ['Smoked Paprika', '$2.95', '2041735013284'],
+  ['Green Olives', '$4.10', '2041735014359'],
+  ['Fig Chutney', '$4.50', '2041735015424'],
+];
 
-const SHELF_RUN = documentSchema.parse({
-  ...SHELF_LABEL,
-  elements: SHELF_LABEL.elements.map((element) =>
-    element.type === 'text' && element.content === PRODUCT_NAMES[0] ? { ...element, content: '{{Name}}' } : element,
-  ),
-  dataSource: {
+function createProductRun(quantity: number): LabelDocument {
+  const tokens = Object.fromEntries(PRODUCTS[0].map((sample, index) => [sample, `{{${HEADERS[index]}}}`]));
+  return mergeTemplate(shelfEdge, tokens, {
     fileName: 'products.csv',
-    headers: ['Name', 'Qty'],
-    rows: PRODUCT_NAMES.map((name) => [name, '4']),
+    headers: [...HEADERS, 'Qty'],
+    rows: PRODUCTS.map((product) => [...product, String(quantity)]),
     quantityColumn: 'Qty',
-  },
-});
+  });
+}
 
 function createSerialRun(stockId: string, { w, h }: Pick<DocumentInput['die'], 'w' | 'h'>): LabelDocument {
   return documentSchema.parse({
@@ -67,7 +72,7 @@ async function tapPage(app: AppDriver, pageCount: number, x: number, y: number):
 export const scenarios: Record<string, Scenario> = {
   async run(app) {
     await app.runDevCommand('Store: grant Pro');
-    await openLayout(app, SHELF_RUN);
+    await openLayout(app, createProductRun(4));
     await tapPage(app, 1, 0.8, 0.24);
     await app.waitForText(app.t('layout.startPosition', { column: 3, row: 2 }));
     await app.capture('two-sheets');
@@ -77,8 +82,21 @@ export const scenarios: Record<string, Scenario> = {
     await app.capture('long');
     await openLayout(app, createSerialRun('dymo-99010', { w: 89, h: 28 }));
     await app.capture('rotated-roll');
-    await openLayout(app, { ...SHELF_RUN, id: 'cropped', stockId: 'dymo-11354' });
+    await openLayout(app, { ...createProductRun(4), id: 'cropped', stockId: 'dymo-11354' });
     await app.capture('cropped-roll');
+  },
+
+  async empty(app) {
+    const { t } = app;
+    await app.runDevCommand('Store: grant Pro');
+    await openLabel(app, createProductRun(0));
+    await app.press(t('editor.layout'));
+    await app.waitForText(t('output.refusal.noLabels'));
+    await app.capture('no-labels');
+    await app.press(t('common.back'));
+    await app.press(t('editor.print'));
+    await app.getControl(t('output.blocked.chooseRows')).waitFor();
+    await app.capture('export-no-labels');
   },
 
   async single(app) {

@@ -15,7 +15,7 @@ const PRODUCTS = [
 ];
 
 /** Replaces each sample text of `template` that is a key of `tokens`. */
-function mergeTemplate(
+export function mergeTemplate(
   template: Template,
   tokens: Record<string, string>,
   dataSource: DocumentInput['dataSource'],
