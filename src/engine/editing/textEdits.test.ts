@@ -49,6 +49,11 @@ describe('shrunk text', () => {
     expect(findShrunkSize(element, renderEdit(element).item)).toBeCloseTo(9.92);
   });
 
+  it('reports exactly 6 pt for 12 pt text at its minimum size', async () => {
+    const { element, renderEdit } = await prepareEdit({ ...LONG_TEXT, size: 12, w: 1 });
+    expect(findShrunkSize(element, renderEdit(element).item)).toBe(6);
+  });
+
   it('gets a box for its full size', async () => {
     const { element, context } = await prepareEdit(LONG_TEXT);
     expect(getRoundedBox(enlargeTextBox(element, context))).toEqual([4, 4, 30, 6]);

@@ -50,5 +50,6 @@ export function findShrunkSize(element: TextElement, item: DisplayItem | undefin
   const runs = item?.nodes.flatMap((node) => (node.kind === 'text' ? node.runs : [])) ?? [];
   const fontSize = runs.reduce((maxSize, run) => Math.max(maxSize, run.fontSize), 0);
   const isShrunk = element.autoShrink && fontSize > 0 && fontSize < element.size * MILLIMETERS_PER_POINT;
-  return isShrunk ? fontSize / MILLIMETERS_PER_POINT : null;
+  // Without rounding, 6 pt converts to millimetres and back as 5.999… pt.
+  return isShrunk ? Number((fontSize / MILLIMETERS_PER_POINT).toFixed(3)) : null;
 }
