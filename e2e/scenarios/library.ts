@@ -85,6 +85,16 @@ export const scenarios: Record<string, Scenario> = {
     await app.page.reload();
     await app.waitForText(app.t('library.loadError.title'));
     await app.capture('load-error');
+    await app.press(app.t('common.tabs.scan'));
+    await app.waitForText(app.t('scan.title'));
+    await app.getControl(app.t('common.tryAgain')).hover();
+    await app.capture('scan-load-error');
+
+    // A request that never completes holds the loading state.
+    await app.page.addInitScript('IDBObjectStore.prototype.getAllKeys = () => ({})');
+    await app.page.reload();
+    await app.page.getByRole('progressbar', { name: app.t('common.loading') }).waitFor();
+    await app.capture('loading');
   },
 
   async grid(app) {
@@ -110,6 +120,8 @@ export const scenarios: Record<string, Scenario> = {
       'void (IDBObjectStore.prototype.put = () => { throw new DOMException("", "QuotaExceededError") })',
     );
     await app.press(app.t('layers.insert.text'));
+    await app.waitForText(app.t('editor.saveFailure.full'));
+    await app.capture('editor-disk-full');
     await app.page
       .getByRole('button', { name: app.t('common.back'), exact: true })
       .first()

@@ -18,6 +18,10 @@ export const scenarios: Record<string, Scenario> = {
     await app.waitForText(app.t('preview.ready.title'));
     await app.capture('no-problems');
 
+    await openPreview(app, { ...createEnglishTemplateDocument(jamSeal), id: 'blank', elements: [] });
+    await app.waitForText(app.t('preview.blank'));
+    await app.capture('blank');
+
     await openPreview(app, createShelfRun(10_000));
     await app.capture('checking');
   },

@@ -1,5 +1,6 @@
 import { createEnglishTemplateDocument } from '../../scripts/support/templateDocuments';
 import { assetTag } from '../../src/catalog/templates/industrial/assetTag';
+import type { Rule } from '../../src/engine/document/elementSchema';
 import type { AppDriver, Scenario } from '../support/appDriver';
 import { openLabel } from '../support/openLabel';
 import { createShelfRun } from '../support/runLabels';
@@ -41,6 +42,19 @@ export const scenarios: Record<string, Scenario> = {
     await scanValue(app, '2041735011082');
     await app.press(t('scan.openRecord', { number: 5 }));
     await app.waitForText(t('common.record.position', { number: 5, total: 20 }));
+  },
+
+  async hidden(app) {
+    const { t } = app;
+    const run = createShelfRun(2);
+    const rules: Rule[] = [{ field: 'Name', op: 'notEmpty', value: '', action: 'hide' }];
+    const elements = run.elements.map((element) => (element.type === 'barcode' ? { ...element, rules } : element));
+    await openLabel(app, { ...run, elements });
+    await app.press(t('common.back'));
+    await app.press(t('common.tabs.scan'));
+    await app.press(run.name);
+    await app.waitForText(t('scan.hiddenCode.title'));
+    await app.capture('code');
   },
 
   async route(app) {
