@@ -80,7 +80,7 @@ export const SliderRow = memoizeControl(
 );
 
 const styles = StyleSheet.create({
-  label: { minWidth: 60, maxWidth: '45%' },
+  label: { minWidth: '29%', maxWidth: '45%' },
   slider: { flex: 1, height: TOUCH_TARGET_SIZE },
   value: { minWidth: 60 },
 });
