@@ -44,7 +44,7 @@ export const COLLAGE_LAYOUTS: Record<'library' | 'paywall' | 'proCard', CollageL
   paywall: {
     size: { w: 390, h: 226 },
     minScale: 0.55,
-    maxScale: 1.5,
+    maxScale: 1.8,
     labels: [
       { id: 'giftTag', x: 64, y: 114, width: 76, rotation: -19 },
       { id: 'wine', x: 124, y: 98, width: 102, rotation: -9 },

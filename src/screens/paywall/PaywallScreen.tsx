@@ -9,6 +9,7 @@ import { ExitButton } from '../../components/ScreenHeader';
 import { Column, Row } from '../../components/Stack';
 import { Surface } from '../../components/Surface';
 import { TemplateCollage } from '../../components/TemplateCollage';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectIsPro } from '../../store/entitlementSlice';
 import { useAppSelector } from '../../store/hooks';
@@ -60,6 +61,7 @@ export function PaywallScreen(): ReactElement {
   const feature = useRoute<ScreenProps<'Paywall'>['route']>().params?.feature;
   const isPro = useAppSelector(selectIsPro);
   const [wasProOnOpen] = useState(isPro);
+  const isTablet = useIsTablet();
 
   return (
     <View style={styles.screen}>
@@ -67,9 +69,9 @@ export function PaywallScreen(): ReactElement {
       <View style={[styles.exit, { top: insets.top + SPACING.tiny }]}>
         <ExitButton exit="close" />
       </View>
-      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+      <ScrollView bounces={false} contentContainerStyle={[styles.content, isTablet && styles.tabletContent]}>
         <Hero />
-        <Column gap="small" style={[styles.column, styles.pitch]}>
+        <Column gap="small" style={[styles.column, styles.pitch, isTablet && styles.tabletPitch]}>
           <Wordmark />
           <AppText color={feature ? 'text' : 'textSecondary'} align="center">
             {t(feature ? `paywall.leads.${feature}` : 'paywall.tagline')}
@@ -95,12 +97,14 @@ const useStyles = createStyleHook(({ colors }) => ({
   statusBar: { backgroundColor: colors.surfaceRaised },
   exit: { position: 'absolute', right: SPACING.screen, zIndex: 1 },
   content: { flexGrow: 1, paddingBottom: SPACING.medium },
+  tabletContent: { paddingBottom: 2 * SPACING.large },
   column: { width: '100%', maxWidth: MAX_TEXT_WIDTH, alignSelf: 'center', paddingHorizontal: SPACING.screen },
   hero: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: SPACING.tiny },
   heroBackground: { position: 'absolute', top: 0, left: 0, right: 0, bottom: SPACING.screen },
   // Overlaps the curve, so that pixel rounding leaves no seam.
   heroFill: { flex: 1, marginBottom: -1, backgroundColor: colors.surfaceRaised },
   pitch: { paddingTop: SPACING.tiny, paddingBottom: SPACING.medium },
+  tabletPitch: { paddingTop: SPACING.large, paddingBottom: SPACING.large },
   wordmark: { justifyContent: 'center' },
   proTag: {
     paddingHorizontal: SPACING.small,
