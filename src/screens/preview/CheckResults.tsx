@@ -15,7 +15,7 @@ import { getAffectedRecordIndexes, type Problem } from '../../engine/render/prob
 import { useFixNavigation } from '../../hooks/useFixNavigation';
 import type { RecordCheck } from '../../hooks/useRecordCheck';
 import { useRecordSet } from '../../hooks/useRecords';
-import { selectDocument } from '../../store/editor/selectors';
+import { selectDocument, selectIsLabelBlank } from '../../store/editor/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { ACCENTS } from '../../theme/colors';
 import { RADII } from '../../theme/metrics';
@@ -58,11 +58,12 @@ function describeProblemExtent(t: TFunction, problems: readonly Problem[], recor
 export function CheckResults({ problems, completedFraction }: RecordCheck): ReactElement {
   const { t } = useTranslation();
   const { openRow } = useFixNavigation();
-  const { dataSource, elements } = useAppSelector(selectDocument);
+  const { dataSource } = useAppSelector(selectDocument);
+  const isBlank = useAppSelector(selectIsLabelBlank);
   const records = useRecordSet(dataSource);
   const { selectedCount, quantityProblems } = records;
 
-  if (elements.every((element) => element.hidden)) return <Notice tone="warning" message={t('preview.blank')} />;
+  if (isBlank) return <Notice tone="warning" message={t('preview.blank')} />;
   if (selectedCount === 0) {
     const action = { title: t('output.blocked.chooseRows'), onPress: () => openRow(null) };
     return <Notice tone="error" message={t('output.refusal.noLabels')} action={action} />;

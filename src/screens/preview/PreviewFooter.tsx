@@ -13,7 +13,8 @@ import { usePrintJob } from '../../hooks/usePrintJob';
 import { useCurrentRecord } from '../../hooks/useRecords';
 import { summarizeProblems } from '../../i18n/diagnosticMessages';
 import { recordSelected } from '../../store/editor/editorSlice';
-import { useAppDispatch } from '../../store/hooks';
+import { selectIsLabelBlank } from '../../store/editor/selectors';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { SPACING } from '../../theme/metrics';
 
 /** How far the link's touch target extends over the title. */
@@ -58,6 +59,7 @@ export function PreviewFooter({ problems }: { problems: readonly Problem[] | nul
   const { t } = useTranslation();
   const navigation = useNavigation();
   const job = usePrintJob();
+  const isBlank = useAppSelector(selectIsLabelBlank);
   const planResult = useMemo(() => planExport(job), [job]);
   const labelCount = planResult.status === 'ok' ? planResult.plan.labelCount : job.records.selectedCount;
   const { quantityProblems } = job.records;
@@ -67,7 +69,10 @@ export function PreviewFooter({ problems }: { problems: readonly Problem[] | nul
 
   if (errors.length + quantityProblems.length === 0) {
     return (
-      <SummaryBar title={t('output.labelCount', { count: labelCount })} detail={labelCount > 0 ? summary : null}>
+      <SummaryBar
+        title={t('output.labelCount', { count: labelCount })}
+        detail={labelCount > 0 && !isBlank ? summary : null}
+      >
         <Button icon="print" title={t('output.title')} onPress={openExport} />
       </SummaryBar>
     );

@@ -20,6 +20,10 @@ export function selectSelectedElement(state: RootState): LabelElement | undefine
   return selectDocument(state).elements.find((element) => element.id === state.editor.selectedElementId);
 }
 
+export function selectIsLabelBlank(state: RootState): boolean {
+  return selectDocument(state).elements.every((element) => element.hidden);
+}
+
 export function selectCanUndo(state: RootState): boolean {
   return state.history.past.length > 0;
 }
