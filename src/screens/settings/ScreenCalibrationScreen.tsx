@@ -10,6 +10,7 @@ import { Section } from '../../components/Section';
 import { Column, Row } from '../../components/Stack';
 import { Stepper } from '../../components/Stepper';
 import { MILLIMETERS_PER_INCH } from '../../engine/geometry/units';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { useScreenScale } from '../../hooks/useScreenScale';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { settingsChanged } from '../../store/settingsSlice';
@@ -39,6 +40,7 @@ export function ScreenCalibrationScreen(): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const paddingBottom = useBottomClearance();
+  const isTablet = useIsTablet();
   const scale = useScreenScale();
   const isCalibrated = useAppSelector((state) => state.settings.screenScale !== null);
 
@@ -69,7 +71,7 @@ export function ScreenCalibrationScreen(): ReactElement {
               <DensityStepper scale={scale} onChange={saveScale} />
             </Row>
           </Section>
-          <Column gap="tiny" style={styles.actions}>
+          <Column gap="tiny" style={!isTablet && styles.bottomActions}>
             <Button title={t('common.done')} onPress={navigation.goBack} />
             <Button
               variant="plain"
@@ -86,8 +88,8 @@ export function ScreenCalibrationScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  columns: { flex: 1, flexDirection: 'row', justifyContent: 'space-between', overflow: 'hidden' },
-  controls: { flex: 1, maxWidth: 440 },
+  columns: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
+  controls: { flex: 1, maxWidth: 440, marginHorizontal: 'auto' },
   content: {
     flexGrow: 1,
     gap: SPACING.screen,
@@ -95,5 +97,5 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.screen,
     paddingRight: SPACING.small,
   },
-  actions: { marginTop: 'auto' },
+  bottomActions: { marginTop: 'auto' },
 });
