@@ -46,6 +46,7 @@ export const scenarios: Record<string, Scenario> = {
     await app.press(/^Name./);
     await app.capture('placement');
     await app.press(/^Wildflower Honey/);
+    await replaceWithField(app, 'Price', '$6.80');
     await replaceWithField(app, 'EAN', '2041735011044');
     await app.press(new RegExp(t('data.quantity.title')));
     await app.capture('quantity');
