@@ -70,6 +70,14 @@ describe('cell text', () => {
     expect((await importContent(bytes)).rows).toEqual([[expectedText], [expectedText]]);
   });
 
+  it('imports a sheet whose entry has a name outside ASCII', async () => {
+    const { [SHEET_ENTRY]: sheet, ...entries } = unzipSync(buildWorkbook([{ rows: FRUIT_ROWS }]));
+    const relationshipsEntry = 'xl/_rels/workbook.xml.rels';
+    const relationships = strToU8(strFromU8(entries[relationshipsEntry]).replace('sheet1.xml', 'Größe.xml'));
+    const bytes = zipSync({ ...entries, [relationshipsEntry]: relationships, 'xl/worksheets/Größe.xml': sheet });
+    expect((await importContent(bytes)).rows).toEqual([['Fig'], ['Plum']]);
+  });
+
   it('imports a Boolean as Excel displays it', async () => {
     expect((await importCell(false)).rows).toEqual([['FALSE']]);
   });

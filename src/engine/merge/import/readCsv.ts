@@ -18,8 +18,6 @@ const SEPARATOR_LINE_PATTERN = /^"?sep=(.)"?[,;\t ]*(?=\n|$)/i;
 /** Without `encoding`, bytes that are not valid UTF-8 are windows-1252. */
 function decodeText(bytes: Uint8Array, encoding?: Encoding): { text: string; encoding: Encoding } {
   try {
-    // Without a native decoder, an invalid byte throws only after the whole input is converted, so a sample goes first.
-    if (!encoding) new TextDecoder('utf-8', { fatal: true }).decode(bytes.subarray(0, SAMPLE_LENGTH), { stream: true });
     return { text: new TextDecoder(encoding, { fatal: !encoding }).decode(bytes), encoding: encoding ?? 'utf-8' };
   } catch {
     return decodeText(bytes, 'windows-1252');
@@ -32,9 +30,13 @@ function isBinary(text: string): boolean {
   return text.includes('\0') || controlCharacterCount > sample.length * MAX_CONTROL_CHARACTER_RATIO;
 }
 
-function findDeclaredDelimiter(text: string): Delimiter | undefined {
-  const character = SEPARATOR_LINE_PATTERN.exec(text)?.[1];
-  return DELIMITERS.find((delimiter) => DELIMITER_CHARACTERS[delimiter] === character);
+/** Matches a sample, because Hermes copies the whole input of a regular expression. */
+function removeSeparatorLine(text: string): { text: string; declaredDelimiter: Delimiter | undefined } {
+  const [separatorLine = '', character] = SEPARATOR_LINE_PATTERN.exec(text.slice(0, SAMPLE_LENGTH)) ?? [];
+  return {
+    text: text.slice(separatorLine.length),
+    declaredDelimiter: DELIMITERS.find((delimiter) => DELIMITER_CHARACTERS[delimiter] === character),
+  };
 }
 
 function findLostDigits(cells: readonly string[]): SourceRow['notices'] {
@@ -60,11 +62,12 @@ function readRows(text: string, delimiter: Delimiter): SourceRow[] {
 
 export function readCsv(bytes: Uint8Array, overrides: ImportOverrides): SourceTable {
   const { text: decodedText, encoding } = decodeText(bytes, getBOMEncoding(bytes) ?? overrides.encoding);
-  const fileText = decodedText.replaceAll('\r\n', '\n').replaceAll('\r', '\n');
+  const fileText = decodedText.includes('\r')
+    ? decodedText.replaceAll('\r\n', '\n').replaceAll('\r', '\n')
+    : decodedText;
   if (isBinary(fileText) || OTHER_DOCUMENT_PATTERN.test(fileText)) throw new ImportError({ code: 'unsupportedFormat' });
 
-  const text = fileText.replace(SEPARATOR_LINE_PATTERN, '');
-  const delimiter =
-    overrides.delimiter ?? findDeclaredDelimiter(fileText) ?? detectDelimiter(text, overrides.headerRowNumber ?? 1);
+  const { text, declaredDelimiter } = removeSeparatorLine(fileText);
+  const delimiter = overrides.delimiter ?? declaredDelimiter ?? detectDelimiter(text, overrides.headerRowNumber ?? 1);
   return { rows: readRows(text, delimiter), settings: { format: 'csv', delimiter, encoding } };
 }

@@ -3,11 +3,10 @@ import { buf as computeCrc32 } from 'crc-32';
 import { unzipSync, type Unzipped, type UnzipFileInfo } from 'fflate';
 import { convertToMegabytes, LIMITS } from '../../limits';
 import { ImportError } from './importError';
-import { CENTRAL_HEADER, createUncompressedZip } from './uncompressedZip';
 
 interface WorkbookArchive {
-  /** An uncompressed archive of the verified entries. */
-  bytes: Uint8Array;
+  /** The verified entries, by name. */
+  contents: Unzipped;
   /** Row elements in the longest worksheet. Formatted blank rows count too. */
   maxRowCount: number;
 }
@@ -16,6 +15,7 @@ const WORKBOOK_ENTRY_PATTERN = /^\/?xl[\\/]workbook\w*\.(xml|bin)$/i;
 /** Entries that no cell value depends on. */
 const UNUSED_ENTRY_PATTERN = /^xl\/(media|theme|embeddings|pivotCache)\//;
 const WORKSHEET_DIRECTORY = 'xl/worksheets/';
+const CENTRAL_HEADER = { signature: 0x02014b50, checksumOffset: 16, byteLength: 46 };
 
 /** Reads the central directory and inflates nothing. */
 function listEntries(bytes: Uint8Array): UnzipFileInfo[] {
@@ -64,14 +64,9 @@ export function expandArchive(bytes: Uint8Array): WorkbookArchive {
 
   // fflate allocates only the declared size, so an entry that understates its size fails the checksum.
   const contents = unzipSync(bytes, { filter: (entry) => !UNUSED_ENTRY_PATTERN.test(entry.name) });
-  const usedEntries = Object.entries(contents).map(([name, content]) => ({
-    name,
-    content,
-    checksum: computeCrc32(content),
-  }));
   const declaredChecksums = new Set(readChecksums(bytes, entries.length));
-  if (usedEntries.some(({ checksum }) => !declaredChecksums.has(checksum))) {
+  if (Object.values(contents).some((content) => !declaredChecksums.has(computeCrc32(content)))) {
     throw new ImportError({ code: 'damagedWorkbook' });
   }
-  return { bytes: createUncompressedZip(usedEntries), maxRowCount: getMaxRowCount(contents) };
+  return { contents, maxRowCount: getMaxRowCount(contents) };
 }
