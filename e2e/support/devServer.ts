@@ -4,7 +4,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 const PORT = 8097;
 const STARTUP_TIMEOUT_MS = 120_000;
 
-export interface DevServer {
+interface DevServer {
   url: string;
   stop(): void;
 }

@@ -6,7 +6,7 @@ import { launchChromium } from './chromium';
 import { startDevServer } from './devServer';
 import { FAILED_STEP_PREFIX, runScenario, type ScenarioOptions } from './runScenario';
 
-export type Variant = Pick<ScenarioOptions, 'device' | 'theme' | 'language'>;
+type Variant = Pick<ScenarioOptions, 'device' | 'theme' | 'language'>;
 
 interface SuiteOptions {
   /** Runs only the scenarios whose name starts with it. */

@@ -1,7 +1,7 @@
 import type { FileStore } from '../../src/services/files/fileStore';
 import { StorageError } from '../../src/services/files/storageError';
 
-export interface MemoryFileStore extends FileStore {
+interface MemoryFileStore extends FileStore {
   /** File contents by path. */
   contents: Map<string, string | Uint8Array>;
   /** While true, a write leaves a partial file and rejects with `diskFull`. */

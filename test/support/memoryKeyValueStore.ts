@@ -1,6 +1,6 @@
 import type { KeyValueStore } from '../../src/services/files/keyValueStore';
 
-export interface MemoryKeyValueStore extends KeyValueStore {
+interface MemoryKeyValueStore extends KeyValueStore {
   items: Map<string, string>;
 }
 

@@ -6,7 +6,7 @@ import { renderLabel } from '../../../src/engine/render/renderLabel';
 import { mapInSequence, measureMilliseconds } from '../../benchmark/timing';
 import { loadLabel, type FontFiles, type LabelInput, type LoadedLabel } from './jobResources';
 
-export interface EditCase extends LabelInput {
+interface EditCase extends LabelInput {
   elementIndex: number;
   /** Applied one after another. */
   edits: Partial<LabelElement>[];

@@ -6,7 +6,7 @@ import { mapInSequence, measureMilliseconds, measureSlices } from '../../benchma
 import { loadLabel, type FontFiles, type LabelInput, type LoadedLabel } from './jobResources';
 
 type RunInput = LabelInput & { fontFiles: FontFiles };
-export type ExportCase = LabelInput & { options: Partial<ExportOptions> };
+type ExportCase = LabelInput & { options: Partial<ExportOptions> };
 
 /** Exports every record as a Pro user, with validation. */
 export async function exportLabel(

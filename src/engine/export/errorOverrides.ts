@@ -3,7 +3,7 @@ import { filterErrors, getAffectedRecordIndexes, type Problem } from '../render/
 import type { ExportOptions } from './exportOptions';
 import type { ExportPlan } from './exportPlan';
 
-export interface CheckDigitCorrection {
+interface CheckDigitCorrection {
   value: string;
   correctedValue: string;
 }

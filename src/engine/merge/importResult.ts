@@ -26,7 +26,7 @@ export interface ImportOverrides {
 export type FormatSettings =
   { format: 'csv'; delimiter: Delimiter; encoding: Encoding } | { format: 'workbook'; sheetName: string };
 
-export type ImportSettings = FormatSettings & { headerRowNumber: number | null };
+type ImportSettings = FormatSettings & { headerRowNumber: number | null };
 
 /** A number whose digits were lost imports in scientific notation. The other two import as empty cells. */
 export type NoticeCode = 'digitsLost' | 'uncachedFormula' | 'errorCell';

@@ -15,7 +15,7 @@ export interface DocumentRecord {
   ancestors: string[];
 }
 
-export interface UnreadableRecord {
+interface UnreadableRecord {
   status: UnreadableStatus;
   name: string | null;
 }

@@ -6,7 +6,7 @@ import { copyAssets, readAsset, removeUnreferencedAssets, writeAssets } from './
 import { openDocumentStorage, type DocumentStorage } from './documentStorage';
 import type { DocumentSummary, ReadableSummary } from './documentSummary';
 
-export type LoadResult =
+type LoadResult =
   { status: 'ok'; document: LabelDocument; revision: number } | { status: UnreadableStatus | 'missing' };
 
 /** The documents on this device. Operations run one at a time in call order, and reject with a `StorageError`. */

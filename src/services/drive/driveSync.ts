@@ -12,7 +12,7 @@ export interface ReadableDriveEntry {
   isOverQuota: boolean;
 }
 
-export interface UnreadableDriveEntry {
+interface UnreadableDriveEntry {
   /** `unavailable` is temporary: the content is not on this device yet. */
   status: LabelFileProblem | 'unavailable';
   id: string;

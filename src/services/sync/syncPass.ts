@@ -7,7 +7,7 @@ import { pullDocument, pushDocument, type SyncPassContext } from './documentTran
 export type SyncFailure = DriveErrorCode | 'deviceFull' | 'deviceFailure';
 
 /** A document that cannot be synced until the user acts. */
-export interface SyncProblem {
+interface SyncProblem {
   id: string;
   code: LabelFileProblem;
   /** The name of the file on the drive, or that of a local label which is too large to upload. */

@@ -32,7 +32,7 @@ interface PageBoxes {
   trimBox?: Box;
 }
 
-export type PdfPage = PageBoxes & { content: string };
+type PdfPage = PageBoxes & { content: string };
 
 export interface PageStream {
   addContent(content: string): void;
