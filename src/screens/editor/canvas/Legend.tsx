@@ -27,7 +27,7 @@ function LegendEntry({ text, color, isDashed, isStacked }: LegendEntryProps): Re
         {dash}
         {isDashed && dash}
       </View>
-      <AppText variant="monoSmall" color="textSecondary">
+      <AppText variant="monoSmall" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
         {text}
       </AppText>
     </Row>
@@ -67,8 +67,8 @@ const styles = StyleSheet.create({
   },
   narrowLegend: { columnGap: 6, paddingHorizontal: SPACING.small },
   line: { width: 11, flexDirection: 'row', gap: 2 },
-  stackedLegend: { columnGap: SPACING.gap },
-  stackedEntry: { flexDirection: 'column', paddingTop: SPACING.tiny },
+  stackedLegend: { flexWrap: 'nowrap', columnGap: SPACING.gap },
+  stackedEntry: { flexShrink: 1, flexDirection: 'column', paddingTop: SPACING.tiny },
   stackedLine: { width: 22 },
   dash: { flex: 1, height: 2 },
 });

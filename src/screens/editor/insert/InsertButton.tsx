@@ -11,6 +11,8 @@ import type { ElementType } from '../../../engine/document/elementSchema';
 import { BORDER_WIDTHS, RADII, SPACING } from '../../../theme/metrics';
 import { createStyleHook, useTheme } from '../../../theme/ThemeProvider';
 
+const TILE_WIDTH = 50;
+
 interface InsertButtonProps {
   type: ElementType;
   onPress: () => void;
@@ -45,9 +47,9 @@ export function InsertButton({ type, onPress, isBusy, isLocked }: InsertButtonPr
 
 const useStyles = createStyleHook(({ colors }) => ({
   // A long title widens its button at the cost of the gaps.
-  button: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 6 },
+  button: { minWidth: TILE_WIDTH + 2, flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 6 },
   tile: {
-    width: 50,
+    width: TILE_WIDTH,
     height: 48,
     alignItems: 'center',
     justifyContent: 'center',
