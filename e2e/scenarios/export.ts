@@ -26,6 +26,13 @@ export const scenarios: Record<string, Scenario> = {
     await app.press(app.t('output.override.open.export'));
     await app.capture('check-digit-override');
     await app.receiveFile(app.t('output.override.printAs', { value: '4006381333931' }));
+
+    await app.press(app.t('common.record.previous'));
+    // The browser preview shares a file by clicking a link to it.
+    await app.page.evaluate('void (HTMLAnchorElement.prototype.click = () => { throw new Error("Sharing failed") })');
+    await app.press(app.t('output.actions.pdf'));
+    await app.waitForText(app.t('output.failure.share'));
+    await app.capture('share-error');
   },
 
   async batch(app) {

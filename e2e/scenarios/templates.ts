@@ -25,6 +25,17 @@ export const scenarios: Record<string, Scenario> = {
     await app.getControl(app.t('editor.print')).waitFor();
   },
 
+  async loading(app) {
+    // The browser preview fetches a label's fonts on first use. A request without a response holds the loading state.
+    await app.page.route(/\.ttf/, () => undefined);
+    await app.press(app.t('common.tabs.templates'));
+    await app.page.getByRole('tab', { name: app.t('gallery.categories.food') }).click();
+    await app.capture('gallery');
+    await app.press(app.t('templateNames.japaneseTea'));
+    await app.page.getByRole('progressbar', { name: app.t('common.loading') }).waitFor();
+    await app.capture('editor');
+  },
+
   async pro(app) {
     await app.press(app.t('common.tabs.templates'));
     const name = await openCategory(app, 'pro');
