@@ -88,8 +88,8 @@ export function ScreenCalibrationScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  columns: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
-  controls: { flex: 1, maxWidth: 440, marginHorizontal: 'auto' },
+  columns: { flex: 1, flexDirection: 'row', justifyContent: 'space-between', overflow: 'hidden' },
+  controls: { flex: 1, maxWidth: 440 },
   content: {
     flexGrow: 1,
     gap: SPACING.screen,
