@@ -8,8 +8,9 @@ import { ProLock, useLockHint } from '../../../components/ProLock';
 import { useControlBackground } from '../../../components/Surface';
 import { Touchable } from '../../../components/Touchable';
 import type { ElementType } from '../../../engine/document/elementSchema';
-import { BORDER_WIDTHS, RADII, SPACING } from '../../../theme/metrics';
+import { BORDER_WIDTHS, RADII, SPACING, TOUCH_TARGET_SIZE } from '../../../theme/metrics';
 import { createStyleHook, useTheme } from '../../../theme/ThemeProvider';
+import { useIsNarrowWindow } from '../useIsNarrowWindow';
 
 const TILE_WIDTH = 50;
 
@@ -34,7 +35,7 @@ export function InsertButton({ type, onPress, isBusy, isLocked }: InsertButtonPr
       onPress={isBusy ? undefined : onPress}
       style={styles.button}
     >
-      <View style={[styles.tile, useControlBackground()]}>
+      <View style={[styles.tile, useIsNarrowWindow() && styles.narrowTile, useControlBackground()]}>
         {isBusy ? <ActivityIndicator color={colors.selection} /> : <Icon name={ELEMENT_ICONS[type]} size="large" />}
         {isLocked && <ProLock style={styles.lock} />}
       </View>
@@ -57,5 +58,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderWidth: BORDER_WIDTHS.regular,
     borderColor: colors.border,
   },
+  narrowTile: { width: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE },
   lock: { position: 'absolute', top: -SPACING.tiny, right: -SPACING.tiny },
 }));
