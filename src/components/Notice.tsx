@@ -26,7 +26,7 @@ export interface NoticeProps {
 
 /** Of the icon and message at the default font size. An action that would leave less moves to its own line. */
 const MIN_CONTENT_WIDTH = 150;
-const MAX_ACTION_WIDTH = 135;
+const MAX_ACTION_WIDTH = 156;
 
 /** An inline message that stays until its cause is gone. */
 export function Notice({ tone, title, message, action, style }: NoticeProps): ReactElement {
