@@ -69,7 +69,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   print: { marginLeft: SPACING.tiny },
   badge: {
     position: 'absolute',
-    top: -SPACING.tiny,
+    top: -SPACING.small,
     right: -SPACING.small,
     minWidth: 23,
     minHeight: 23,
