@@ -38,6 +38,12 @@ function doNumbersOverlap(first: RulerNumber, second: RulerNumber): boolean {
   return Math.abs(first.position - second.position) < characterCount * CHARACTER_WIDTH;
 }
 
+/** While the label's `end` is in view, its number stays whole within `rulerLength`. */
+function createEndNumber(text: string, end: number, rulerLength: number): RulerNumber {
+  const maxPosition = rulerLength - ((text.length + 1) * CHARACTER_WIDTH) / 2;
+  return { text, position: end > rulerLength ? end : Math.min(end, maxPosition), color: 'selection' };
+}
+
 function NumberText({ axis, text, position, color }: RulerNumber & { axis: Axis }): ReactElement {
   const styles = useStyles();
   const placement =
@@ -66,11 +72,7 @@ function Ruler({ axis, view: { viewport, size }, die, unit }: RulersProps & { ax
 
   const ticks = listRulerTicks({ unit, scale: viewport.scale, origin, length });
   const tickPathData = ticks.map(({ position, level }) => `M${position} ${RULER_THICKNESS}v-${TICK_LENGTHS[level]}`);
-  const endNumber: RulerNumber = {
-    text: formatNumber(convertToUnit(dieLength, unit)),
-    position: end,
-    color: 'selection',
-  };
+  const endNumber = createEndNumber(formatNumber(convertToUnit(dieLength, unit)), end, length);
   const tickNumbers = ticks
     .filter(({ level }) => level === 'major')
     .map(({ position, value }): RulerNumber => {
