@@ -69,6 +69,7 @@ export function ShapeSheet({ isOpen, onClose, onSelect }: ShapeSheetProps): Reac
 
 const styles = StyleSheet.create({
   tiles: { flexWrap: 'wrap' },
-  tile: { flex: 1 },
+  // A long name widens its tile at the cost of the others.
+  tile: { flexGrow: 1, minWidth: 50 },
   wideTile: { flexGrow: 1, flexBasis: '30%' },
 });
