@@ -36,12 +36,14 @@ export function substituteTokens(text: string, record: MergeRecord): string {
   return result;
 }
 
+const splitLines = memoizeByValue(MAX_CACHED_TEXT_COUNT, (text: string) => text.split('\n'));
+
 /** Like `substituteTokens`, but removes each line that holds only empty tokens. A typed blank line stays. */
 export function substituteTextTokens(text: string, record: MergeRecord): string {
   if (getTokenNames(text).length === 0) return text;
 
   const lines: string[] = [];
-  for (const sourceLine of text.split('\n')) {
+  for (const sourceLine of splitLines(text)) {
     const line = substituteTokens(sourceLine, record);
     if (line.trim() !== '' || getTokenNames(sourceLine).length === 0) lines.push(line);
   }

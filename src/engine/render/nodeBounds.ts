@@ -1,32 +1,18 @@
 import { getPathBounds, uniteBoxes } from '../geometry/bounds';
 import { expandBox, type Box } from '../geometry/box';
 import { transformBounds } from '../geometry/matrix';
+import { measureGlyphs } from '../text/measureGlyphs';
 import { getRunTransform } from '../text/runTransform';
 import { MITER_LIMIT, type BarcodeNode, type DisplayNode, type GlyphRun, type StrokeStyle } from './displayList';
 
 // These functions return null when nothing is painted.
 
 function getRunBounds(run: GlyphRun): Box | null {
-  let offset = 0;
-  let left = Infinity;
-  let top = Infinity;
-  let right = -Infinity;
-  let bottom = -Infinity;
-  for (const { bounds, advance } of run.sequences) {
-    if (bounds) {
-      left = Math.min(left, offset + bounds.x);
-      top = Math.min(top, bounds.y);
-      right = Math.max(right, offset + bounds.x + bounds.w);
-      bottom = Math.max(bottom, bounds.y + bounds.h);
-    }
-    offset += advance;
-  }
-  if (left > right) return null;
-  const w = right - left;
-  const h = bottom - top;
-  if (run.rotation !== 0) return transformBounds(getRunTransform(run), { x: left, y: top, w, h });
+  const { bounds } = measureGlyphs(run.sequences);
+  if (!bounds) return null;
+  if (run.rotation !== 0) return transformBounds(getRunTransform(run), bounds);
   const { x, y, fontSize } = run;
-  return { x: x + left * fontSize, y: y + top * fontSize, w: w * fontSize, h: h * fontSize };
+  return { x: x + bounds.x * fontSize, y: y + bounds.y * fontSize, w: bounds.w * fontSize, h: bounds.h * fontSize };
 }
 
 /** Returns the box of the glyph outlines. */

@@ -19,6 +19,7 @@ export const SPACE_WIDTHS: ReadonlyMap<string, number | null> = new Map([
   ['\u3000', 1],
 ]);
 
+const PRINTABLE_TEXT_PATTERN = /^[ -~\u00ae-\u2027\u202a-\uffff]*$/;
 const LAYOUT_CONTROL_PATTERN = /\r\n?|[\t\v\f\u0085\u00ad\u2028\u2029]/g;
 /** Any other match of `LAYOUT_CONTROL_PATTERN` ends a line. Soft hyphens are removed because words are not hyphenated. */
 const LAYOUT_CONTROL_REPLACEMENTS: Partial<Record<string, string>> = { '\t': ' ', '\u00ad': '' };
@@ -40,6 +41,7 @@ const UNSUPPORTED_SYMBOL_PATTERN =
 const UNSUPPORTED_EMOJI_PATTERN = /^(?:\ud83c[\udde6-\uddff\udf00-\udfff]|[\ud83d\ud83e])/;
 
 export function splitParagraphs(text: string): string[] {
+  if (PRINTABLE_TEXT_PATTERN.test(text)) return [text];
   return text.replace(LAYOUT_CONTROL_PATTERN, (control) => LAYOUT_CONTROL_REPLACEMENTS[control] ?? '\n').split('\n');
 }
 

@@ -60,13 +60,22 @@ export function createLayoutShaper(font: Font, features: Record<string, boolean>
  */
 export function createPairShaper(font: Font, features: Record<string, boolean>): GlyphShaper {
   const layoutText = createLayoutShaper(font, features);
-  const hasContextualAlternates = font.availableFeatures.includes('calt');
+  // The bundled monospaced font has no kerning and no ligatures, so barcode captions need none of its layout tables.
+  const [narrowGlyph, wideGlyph] = font.glyphsForString('iW');
+  const isMonospaced = narrowGlyph.advanceWidth === wideGlyph.advanceWidth;
+  const hasContextualAlternates = !isMonospaced && font.availableFeatures.includes('calt');
   /** The first glyph of each pair of code units, with the pair's kerning in its advance. */
   const kernedGlyphs = new Map<number, ShapedGlyph>();
   const getNominalGlyph = memoizeByValue(CODE_UNIT_COUNT, (codeUnit: number) => {
     const glyph = font.glyphForCodePoint(codeUnit);
     return convertGlyph(font, glyph, glyph.advanceWidth);
   });
+
+  function getNominalGlyphs(text: string): ShapedGlyph[] {
+    const glyphs: ShapedGlyph[] = [];
+    for (let index = 0; index < text.length; index++) glyphs.push(getNominalGlyph(text.charCodeAt(index)));
+    return glyphs;
+  }
 
   function layoutAndRecordPairs(text: string): readonly ShapedGlyph[] {
     const glyphs = layoutText(text);
@@ -95,9 +104,10 @@ export function createPairShaper(font: Font, features: Record<string, boolean>):
   }
 
   return (text) => {
-    if (FULL_WIDTH_PATTERN.test(text)) return Array.from(text, (character) => getNominalGlyph(character.charCodeAt(0)));
+    const isLatin1 = LATIN_1_PATTERN.test(text);
+    if (isLatin1 ? isMonospaced : FULL_WIDTH_PATTERN.test(text)) return getNominalGlyphs(text);
     // fontkit applies the rules of one script to a whole word, so the pairs of a mixed word are not representative.
-    if (OTHER_SCRIPT_PATTERN.test(text) && LATIN_LETTER_PATTERN.test(text)) return layoutText(text);
+    if (!isLatin1 && OTHER_SCRIPT_PATTERN.test(text) && LATIN_LETTER_PATTERN.test(text)) return layoutText(text);
     if (!hasContextualAlternates) return composeFromPairs(text);
     // An alternate letter depends on more than its neighbour, so only the numbers can be composed.
     const parts = text.match(NUMBER_OR_WORD_PATTERN) ?? [];

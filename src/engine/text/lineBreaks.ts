@@ -11,6 +11,8 @@ interface ChunkBreaks {
 const MAX_CACHED_CHUNK_COUNT = 5000;
 /** Prices and serials miss the cache on every record, and have no break opportunity of their own. */
 const UNBREAKABLE_CHUNK_PATTERN = /^[$£€]?\w(?:[\w.,]|-\d)* *$/;
+/** A paragraph of such chunks breaks at its spaces and nowhere else. The bounds keep the backtracking stack small. */
+const PLAIN_PARAGRAPH_PATTERN = /^[$£€]?\w[\w.,]*(?: [$£€]?\w[\w.,]*){0,200}$/;
 /** After a closing bracket, UAX #14 applies kinsoku across a space too. */
 const LEADING_CONTEXT = ') ';
 
@@ -43,6 +45,8 @@ function findChunkEnd(paragraph: string, startIndex: number): number {
  * the paragraphs of a run differ while their chunks repeat.
  */
 export function splitWords(paragraph: string): string[] {
+  if (PLAIN_PARAGRAPH_PATTERN.test(paragraph)) return paragraph.replaceAll(' ', ' \n').split('\n');
+
   const words: string[] = [];
   let canBreak = true;
   for (let startIndex = 0; startIndex < paragraph.length;) {

@@ -8,7 +8,7 @@ import { dropGlyphNames } from './dropGlyphNames';
 import type { ShapingFace, ShapingMode } from './fontLibrary';
 import { createLayoutShaper, createPairShaper, type GlyphShaper } from './glyphShaper';
 
-const MAX_CACHED_PATH_COUNT = 2000;
+const MAX_CACHED_GLYPH_COUNT = 2000;
 const MAX_CACHED_CHARACTER_COUNT = 20_000;
 
 registerFormat(TTFFont);
@@ -64,8 +64,11 @@ export function parseFontFace(bytes: Uint8Array): ShapingFace {
       font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0),
     ),
     shapeText: (text, mode) => (shapers[mode] ??= createShaper(font, mode))(text),
-    getGlyphAdvance: (glyphId) => font.getGlyph(glyphId).advanceWidth / unitsPerEm,
-    getGlyphPath: memoizeByValue(MAX_CACHED_PATH_COUNT, (glyphId: number) => createGlyphPath(font, glyphId)),
+    getGlyphAdvance: memoizeByValue(
+      MAX_CACHED_GLYPH_COUNT,
+      (glyphId: number) => font.getGlyph(glyphId).advanceWidth / unitsPerEm,
+    ),
+    getGlyphPath: memoizeByValue(MAX_CACHED_GLYPH_COUNT, (glyphId: number) => createGlyphPath(font, glyphId)),
     createSubset(glyphIds) {
       const subset = font.createSubset();
       const subsetGlyphIds = glyphIds.map((glyphId) => subset.includeGlyph(glyphId));

@@ -2,6 +2,7 @@ import { memoizeByIdentity } from '../boundedCache';
 import type { GlyphSequence, ShapedGlyph } from '../render/displayList';
 import { isCombiningMark, isVariationSelector, normalizeCharacters, SPACE_WIDTHS } from './characters';
 import { MISSING_GLYPH_ID, type ShapingFace, type ShapingMode } from './fontLibrary';
+import { measureGlyphs } from './measureGlyphs';
 
 /** The text between two line-break opportunities, with its trailing spaces. Lengths are in ems. */
 export interface Word {
@@ -41,10 +42,6 @@ function selectFace(character: string, faces: readonly ShapingFace[], previousFa
 }
 
 function splitSegments(text: string, faces: readonly ShapingFace[]): Segment[] {
-  if (PLAIN_WORD_PATTERN.test(text)) {
-    const word = { face: faces[0], text: text.trimEnd(), isSpace: false };
-    return text.endsWith(' ') ? [word, { face: faces[0], text: ' ', isSpace: true }] : [word];
-  }
   const segments: Segment[] = [];
   let segment: Segment | undefined;
   for (const character of normalizeCharacters(text)) {
@@ -60,10 +57,13 @@ function splitSegments(text: string, faces: readonly ShapingFace[]): Segment[] {
   return segments;
 }
 
-function shapeSegment({ face, text, isSpace }: Segment, mode: ShapingMode): readonly ShapedGlyph[] {
-  if (!isSpace) return face.shapeText(text, mode);
+function createSpaceGlyph(face: ShapingFace, space: string): ShapedGlyph {
   const id = face.spaceGlyphId;
-  return [{ id, text: ' ', advance: SPACE_WIDTHS.get(text) ?? face.getGlyphAdvance(id), bounds: null }];
+  return { id, text: ' ', advance: SPACE_WIDTHS.get(space) ?? face.getGlyphAdvance(id), bounds: null };
+}
+
+function shapeSegment({ face, text, isSpace }: Segment, mode: ShapingMode): readonly ShapedGlyph[] {
+  return isSpace ? [createSpaceGlyph(face, text)] : face.shapeText(text, mode);
 }
 
 /** A cluster is a base glyph with its combining marks. */
@@ -79,26 +79,25 @@ function addLetterSpacing(glyphs: readonly ShapedGlyph[], letterSpacing: number)
 }
 
 function createSequence(face: GlyphSequence['face'], glyphs: readonly ShapedGlyph[]): GlyphSequence {
-  let advance = 0;
-  let left = Infinity;
-  let top = Infinity;
-  let right = -Infinity;
-  let bottom = -Infinity;
-  for (const glyph of glyphs) {
-    const box = glyph.bounds;
-    if (box) {
-      left = Math.min(left, advance + box.x);
-      top = Math.min(top, box.y);
-      right = Math.max(right, advance + box.x + box.w);
-      bottom = Math.max(bottom, box.y + box.h);
-    }
-    advance += glyph.advance;
-  }
-  const bounds = left < right ? { x: left, y: top, w: right - left, h: bottom - top } : null;
+  const { advance, bounds } = measureGlyphs(glyphs);
   return { face, glyphs, advance, bounds };
 }
 
-export function shapeWord(text: string, { faces, letterSpacing, mode }: ShapingStyle): Word {
+function shapePlainWord(text: string, { faces, letterSpacing, mode }: ShapingStyle): Word {
+  const face = faces[0];
+  const visibleText = text.trimEnd();
+  const hasSpace = visibleText !== text;
+  const visibleGlyphs = face.shapeText(visibleText, mode);
+  const glyphs = addLetterSpacing(
+    hasSpace ? visibleGlyphs.concat([createSpaceGlyph(face, ' ')]) : visibleGlyphs,
+    letterSpacing,
+  );
+  const sequence = createSequence(face, glyphs);
+  const width = sequence.advance - letterSpacing - (hasSpace ? glyphs[glyphs.length - 1].advance : 0);
+  return { text, sequences: [sequence], advance: sequence.advance, width, missingCharacter: undefined };
+}
+
+function shapeWordWithFallback(text: string, { faces, letterSpacing, mode }: ShapingStyle): Word {
   const segments = splitSegments(text, faces);
   const sequences: GlyphSequence[] = [];
   let glyphs: ShapedGlyph[] = [];
@@ -119,6 +118,10 @@ export function shapeWord(text: string, { faces, letterSpacing, mode }: ShapingS
     }
   });
   return { text, sequences, advance, width, missingCharacter };
+}
+
+export function shapeWord(text: string, style: ShapingStyle): Word {
+  return PLAIN_WORD_PATTERN.test(text) ? shapePlainWord(text, style) : shapeWordWithFallback(text, style);
 }
 
 /** Returns one sequence for each cluster. The clusters keep their kerning and contextual forms. */

@@ -1,9 +1,10 @@
+import { memoizeByValue } from '../../boundedCache';
 import type { Die, Stock } from '../../document/schema';
 import { createDiePath, getDieBox } from '../../geometry/die';
 import { createTranslation, multiplyMatrices } from '../../geometry/matrix';
 import type { DisplayList } from '../../render/displayList';
 import { getCalibrationTransform, type PrinterCalibration } from '../calibration';
-import { getCellPosition, getCellTransform } from '../imposition';
+import { getCellCount, getCellPosition, getCellTransform } from '../imposition';
 import type { RunWriter } from '../runWriter';
 import { createCellArtworkFormatter } from './cellArtwork';
 import { createContentWriter, type ContentWriter, type PdfSettings } from './contentWriter';
@@ -41,6 +42,14 @@ export function createSheetPdfWriter(layout: SheetLayout, settings: PdfSettings)
   const pageTransform = formatTransform(getCalibrationTransform(calibration, mediaBox));
   const cellTransform = getCellTransform(die, stock);
   const outlines = formatOutlines(writer, layout, settings);
+  const cellCount = getCellCount(stock);
+  const getCell = memoizeByValue(cellCount, (labelIndex: number) => {
+    const { x, y, column, row } = getCellPosition(stock, skipCount, labelIndex);
+    return {
+      transform: formatTransform(multiplyMatrices(createTranslation(x, y), cellTransform)),
+      isLastOfPage: column === stock.cols - 1 && row === stock.rows - 1,
+    };
+  });
   let page: PageStream | undefined;
   let labelCount = 0;
 
@@ -58,12 +67,10 @@ export function createSheetPdfWriter(layout: SheetLayout, settings: PdfSettings)
   function addLabel({ items }: DisplayList, copyCount: number): void {
     const content = formatArtwork(items) + outlines;
     for (let copyIndex = 0; copyIndex < copyCount; copyIndex++) {
-      const { x, y, column, row } = getCellPosition(stock, skipCount, labelCount++);
+      const cell = getCell(labelCount++ % cellCount);
       page ??= beginPage();
-      page.addContent(
-        isolateState(formatTransform(multiplyMatrices(createTranslation(x, y), cellTransform)) + content),
-      );
-      if (column === stock.cols - 1 && row === stock.rows - 1) completePage();
+      page.addContent(isolateState(cell.transform + content));
+      if (cell.isLastOfPage) completePage();
     }
   }
 
