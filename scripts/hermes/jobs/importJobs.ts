@@ -1,4 +1,4 @@
-import { mapInSequence, measureMilliseconds } from '../../benchmark/timing';
+import { measureInAlternation } from '../../benchmark/timing';
 import { importData, type DataFile } from './jobResources';
 
 export interface ImportCase {
@@ -8,7 +8,7 @@ export interface ImportCase {
 
 export async function timeImports(cases: ImportCase[]): Promise<number[]> {
   const { read } = await import('xlsx');
-  return mapInSequence(cases, ({ dataFile, reader }) =>
-    measureMilliseconds(() => (reader === 'sheetjs' ? read(dataFile.bytes, { dense: true }) : importData(dataFile))),
+  return measureInAlternation(cases, ({ dataFile, reader }) =>
+    reader === 'sheetjs' ? read(dataFile.bytes, { dense: true }) : importData(dataFile),
   );
 }

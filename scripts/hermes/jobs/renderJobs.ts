@@ -3,7 +3,7 @@ import type { LabelElement } from '../../../src/engine/document/elementSchema';
 import { documentSchema, type LabelDocument } from '../../../src/engine/document/schema';
 import { createItemSvg } from '../../../src/engine/export/svg/svgTree';
 import { renderLabel } from '../../../src/engine/render/renderLabel';
-import { getMedian, mapInSequence, measureMilliseconds } from '../../benchmark/timing';
+import { mapInSequence, measureInAlternation, measureMilliseconds } from '../../benchmark/timing';
 import { loadLabel, type FontFiles, type LabelInput, type LoadedLabel } from './jobResources';
 
 interface EditCase extends LabelInput {
@@ -37,22 +37,10 @@ export function timeEdits({ cases, fontFiles }: { cases: EditCase[]; fontFiles: 
   });
 }
 
-/**
- * Each sample starts from font bytes and a new copy of the document, so that no cache applies. The documents alternate,
- * so that a slow period of the machine does not affect all samples of one.
- */
-export async function timeFirstRenders(input: {
-  documents: LabelDocument[];
-  fontFiles: FontFiles;
-  sampleCount: number;
-}): Promise<number[]> {
-  async function renderDocument(document: LabelDocument): Promise<void> {
+/** Each sample starts from font bytes and a new copy of the document, so that no cache applies. */
+export function timeFirstRenders(input: { documents: LabelDocument[]; fontFiles: FontFiles }): Promise<number[]> {
+  return measureInAlternation(input.documents, async (document) => {
     const label = await loadLabel({ document: documentSchema.parse(document) }, input.fontFiles);
     drawCanvas(label, label.document);
-  }
-
-  const rounds = await mapInSequence(Array.from({ length: input.sampleCount }), () =>
-    mapInSequence(input.documents, (document) => measureMilliseconds(() => renderDocument(document), 1)),
-  );
-  return input.documents.map((_, index) => getMedian(rounds.map((round) => round[index])));
+  });
 }
