@@ -37,7 +37,7 @@ function isSameInput(first: RecordCheckInput, second: RecordCheckInput): boolean
 
 /**
  * Checks the records in slices while the screen is focused and not `isPaused`. After a change of `nextInput`, the
- * previous result stays until the first slice ends, so that a short check does not flash its progress.
+ * previous result stays until the first progress report, so that a short check does not flash its progress.
  */
 export function useRecordCheck(nextInput: RecordCheckInput, isPaused = false): RecordCheck {
   const [input, setInput] = useState(nextInput);

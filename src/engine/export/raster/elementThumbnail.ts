@@ -6,6 +6,7 @@ import type { LabelDocument } from '../../document/schema';
 import { doBoxesOverlap, expandBox, getBoundingBox, getBoxCenter, getFitScale, type Box } from '../../geometry/box';
 import { transformBounds } from '../../geometry/matrix';
 import { MILLIMETERS_PER_POINT } from '../../geometry/units';
+import { createDependencyCache } from '../../render/dependencyCache';
 import type { DisplayItem, DisplayNode, ImageAsset } from '../../render/displayList';
 import { getElementQuads } from '../../render/elementQuads';
 import type { PixelSize } from './bitmap';
@@ -59,8 +60,7 @@ function getBackdropArea({ element, item }: SceneElement): Box {
   return getBoundingBox(quads[Math.floor(quads.length / 2)]);
 }
 
-/** The last backdrop of each element, with the items that it depends on. */
-const backdropCache = new WeakMap<LabelElement, { dependencies: readonly unknown[]; color: string }>();
+const getCachedBackdrop = createDependencyCache<LabelElement, string>(1);
 
 /** Returns the printed colour behind `scene[index]`. It rasterises again only after an edit that can change it. */
 export function getElementBackdrop(skia: SkiaApi, scene: readonly SceneElement[], index: number): string {
@@ -69,13 +69,9 @@ export function getElementBackdrop(skia: SkiaApi, scene: readonly SceneElement[]
   const itemsBehind = scene
     .slice(0, index)
     .flatMap(({ item }) => (item && !item.spotLayer && doBoxesOverlap(item.bounds, area) ? [item] : []));
-  const dependencies = [itemsBehind.length, target.item, ...itemsBehind];
-  const cached = backdropCache.get(target.element);
-  if (cached?.dependencies.every((value, valueIndex) => value === dependencies[valueIndex])) return cached.color;
-
-  const color = formatHexColor(sampleBackdropColor(skia, itemsBehind, area));
-  backdropCache.set(target.element, { dependencies, color });
-  return color;
+  return getCachedBackdrop(target.element, [target.item, ...itemsBehind], () =>
+    formatHexColor(sampleBackdropColor(skia, itemsBehind, area)),
+  );
 }
 
 function widenStroke(node: DisplayNode, minWidth: number): DisplayNode {
